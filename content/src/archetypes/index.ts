@@ -1,0 +1,3 @@
+import type { Archetype } from '@tonelle/engine/schemas/archetype';
+
+export const STARTER_ARCHETYPES: Archetype[] = [];

@@ -1,0 +1,3 @@
+import type { LookTemplate } from '@tonelle/engine/schemas/look-template';
+
+export const STARTER_LOOKS: LookTemplate[] = [];

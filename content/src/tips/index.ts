@@ -1,0 +1,3 @@
+import type { Tip } from '@tonelle/engine/schemas/lesson';
+
+export const STARTER_TIPS: Tip[] = [];

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { localDateSchema, type LocalDate } from '../dates/local-date';
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+/** PostgreSQL's text and jsonb types reject NUL and unpaired surrogates. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
+
+/** Returns a schema for trimmed text of at most `maxLength` characters, which may be empty. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), 'Remove the unsupported characters');
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1, 'This is required');
+}
+
+/** A slug for starter content, a UUID for content that an editor creates. */
+export const contentIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,79}$/);
+
+/** `<directory>/<name>.<extension>`, for example `photos/<uuid>.jpg` or `moodboards/soft-autumn-1.webp`. */
+export const mediaKeySchema = z.string().regex(/^[a-z]{1,20}\/[a-z0-9-]{1,100}\.(jpg|png|webp|mp4)$/);
+
+export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Use a color such as #B79B6E');
+
+/** A 24-hour wall-clock time, formatted as `HH:mm`. */
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const timestampSchema = z.iso.datetime();
+
+export const webUrlSchema = createTextSchema(2000).pipe(
+  z.url({ protocol: /^https?$/, error: 'Use a link that starts with http:// or https://' }),
+);
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const pointSchema = z.tuple([z.number(), z.number()]);
+export type Point = z.infer<typeof pointSchema>;
+
+export const imageSizeSchema = z.object({ width: z.int().positive(), height: z.int().positive() });
+export type ImageSize = z.infer<typeof imageSizeSchema>;
+
+/** Returns `<date>_<uuid>`. The date prefix lets the phone partition history by month from ids alone. */
+export function createDatedId(date: LocalDate, uuid: string): string {
+  return `${date}_${uuid}`;
+}
+
+export function parseDatedId(datedId: string): { date: LocalDate; uuid: string } {
+  return { date: datedId.slice(0, DATE_LENGTH), uuid: datedId.slice(DATE_LENGTH + 1) };
+}
+
+export const datedIdSchema = z
+  .string()
+  .regex(/^\d{4}-\d\d-\d\d_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+  .refine((id) => localDateSchema.safeParse(parseDatedId(id).date).success, 'Invalid date prefix');
