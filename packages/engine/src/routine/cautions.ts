@@ -1,0 +1,41 @@
+import type { Product } from '../schemas/product';
+import type { RoutineStep } from '../schemas/routine';
+import { detectStepActives, type HarshActive } from './actives';
+
+const PREGNANCY_CAUTION =
+  'Skip retinoids if you’re pregnant, trying to be, or breastfeeding, and ask your doctor first.';
+const MORNING_RETINOID_CAUTION = 'Retinoids make skin more sensitive to sun, so they belong in the evening.';
+
+/** Returns the cautions to show with `step`. They are derived, so the member's own retinoid has them too. */
+export function listStepCautions(
+  step: Pick<RoutineStep, 'period' | 'title' | 'product'>,
+  catalog: readonly Product[],
+): string[] {
+  if (!detectStepActives(step, catalog).includes('retinoid')) return [];
+  return step.period === 'AM' ? [MORNING_RETINOID_CAUTION, PREGNANCY_CAUTION] : [PREGNANCY_CAUTION];
+}
+
+export interface ActiveOverlap {
+  retinoidStep: RoutineStep;
+  acidStep: RoutineStep;
+  weekdays: number[];
+}
+
+/** Returns each pair of a retinoid step and an exfoliating acid step that share an evening. */
+export function findActiveOverlaps(
+  steps: readonly RoutineStep[],
+  catalog: readonly Product[],
+): ActiveOverlap[] {
+  const listEveningSteps = (active: HarshActive): RoutineStep[] =>
+    steps.filter(
+      (step) => step.active && step.period === 'PM' && detectStepActives(step, catalog).includes(active),
+    );
+  const acidSteps = listEveningSteps('exfoliating_acid');
+
+  return listEveningSteps('retinoid').flatMap((retinoidStep) =>
+    acidSteps.flatMap((acidStep) => {
+      const weekdays = retinoidStep.weekdays.filter((weekday) => acidStep.weekdays.includes(weekday));
+      return acidStep !== retinoidStep && weekdays.length > 0 ? [{ retinoidStep, acidStep, weekdays }] : [];
+    }),
+  );
+}

@@ -1,0 +1,130 @@
+import type { LocalDate } from '../dates/local-date';
+import { CONCERN_LABELS } from '../schemas/labels';
+import { parseDatedId } from '../schemas/primitives';
+import type { Product } from '../schemas/product';
+import { MAX_STEPS_PER_PERIOD } from '../schemas/routine';
+import { detectStepActives } from './actives';
+import { findActiveOverlaps } from './cautions';
+import { deriveStepId } from './generate-routine';
+import { findProductMismatch, listAddressedNeeds } from './product-ranking';
+import { recommendSteps, type RecommendedStep } from './recommend-steps';
+import type { StepRecord } from './schedule';
+import { listSkinNeeds, type RoutineMember } from './skin-needs';
+
+export interface RoutineProposal {
+  kind: 'add' | 'replace' | 'pause';
+  /** Null for `add`. */
+  currentStep: StepRecord | null;
+  /** The record to write if the member accepts. */
+  proposedStep: StepRecord;
+  explanation: string;
+}
+
+interface ProposalInput {
+  scanId: string;
+  member: RoutineMember;
+  products: readonly Product[];
+  steps: readonly StepRecord[];
+  date: LocalDate;
+}
+
+function isSameSlot(step: StepRecord, recommendation: RecommendedStep): boolean {
+  return step.period === recommendation.period && step.category === recommendation.category;
+}
+
+/** Returns whether `candidate` would repeat a harsh active of another step, or share its evening. */
+function conflictsWithRoutine(candidate: StepRecord, { steps, products }: ProposalInput): boolean {
+  const actives = detectStepActives(candidate, products);
+  return steps.some(
+    (step) =>
+      step.id !== candidate.id &&
+      (detectStepActives(step, products).some((active) => actives.includes(active)) ||
+        findActiveOverlaps([step, candidate], products).length > 0),
+  );
+}
+
+function explainMismatch(product: Product, member: RoutineMember): string | null {
+  switch (findProductMismatch(product, member)) {
+    case 'age':
+      return 'This product is meant for adult skin.';
+    case 'harsh_active':
+      return 'This product is stronger than your skin needs right now.';
+    case 'skin_type':
+      return `Your skin now reads as ${member.skinType}, and your current product is made for other skin types.`;
+    case null:
+      return null;
+  }
+}
+
+/** A suitable product is replaced only if it addresses no stated need and `replacement` addresses one. */
+function explainImprovement(product: Product, replacement: Product, member: RoutineMember): string | null {
+  const needs = listSkinNeeds(member).filter((need) => need.source !== 'baseline');
+  const need = listAddressedNeeds(replacement, needs).find(({ source }) => source === 'scan');
+  if (!need || listAddressedNeeds(product, needs).length > 0) return null;
+  return `A closer match for the ${CONCERN_LABELS[need.concern].toLowerCase()} in your latest scan.`;
+}
+
+function proposeChange(
+  currentStep: StepRecord,
+  recommendation: RecommendedStep | undefined,
+  input: ProposalInput,
+): RoutineProposal | null {
+  const { member, products, date } = input;
+  const product = products.find(({ id }) => id === currentStep.product?.productId);
+  if (!currentStep.active || !product) return null;
+  const mismatchText = explainMismatch(product, member);
+  const replacement = products.find(({ id }) => id === recommendation?.product?.productId);
+
+  if (recommendation && replacement) {
+    const explanation = mismatchText ?? explainImprovement(product, replacement, member);
+    const isHarsh = detectStepActives(recommendation, products).length > 0;
+    const proposedStep = {
+      ...currentStep,
+      product: recommendation.product,
+      reason: recommendation.reason,
+      weekdays: isHarsh ? recommendation.weekdays : currentStep.weekdays,
+      startedOn: date,
+    };
+    if (explanation !== null && !conflictsWithRoutine(proposedStep, input)) {
+      return { kind: 'replace', currentStep, proposedStep, explanation };
+    }
+  }
+  if (mismatchText === null) return null;
+  return {
+    kind: 'pause',
+    currentStep,
+    proposedStep: { ...currentStep, active: false },
+    explanation: mismatchText,
+  };
+}
+
+function proposeAddition(recommendation: RecommendedStep, input: ProposalInput): RoutineProposal | null {
+  const id = deriveStepId(parseDatedId(input.scanId).uuid, recommendation);
+  const proposedStep = { ...recommendation, id, startedOn: input.date, active: true };
+  const isSlotFilled = input.steps.some((step) => isSameSlot(step, recommendation));
+  if (isSlotFilled || conflictsWithRoutine(proposedStep, input)) return null;
+  return { kind: 'add', currentStep: null, proposedStep, explanation: recommendation.reason };
+}
+
+/**
+ * Returns the changes that a rescan suggests for `steps`, each of which can be accepted alone. A paused
+ * step and a step with the member's own product are never changed.
+ */
+export function proposeRoutineChanges(input: ProposalInput): RoutineProposal[] {
+  const recommendations = recommendSteps(input.member, input.products);
+  const proposals = input.steps.flatMap((step) => {
+    const recommendation = recommendations.find((candidate) => isSameSlot(step, candidate));
+    return proposeChange(step, recommendation, input) ?? [];
+  });
+
+  const plannedSteps = [...input.steps];
+  for (const recommendation of recommendations) {
+    const addition = proposeAddition(recommendation, input);
+    const stepCount = plannedSteps.filter((step) => step.period === recommendation.period).length;
+    if (addition && stepCount < MAX_STEPS_PER_PERIOD) {
+      proposals.push(addition);
+      plannedSteps.push(addition.proposedStep);
+    }
+  }
+  return proposals;
+}

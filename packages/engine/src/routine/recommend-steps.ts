@@ -1,0 +1,140 @@
+import { isMinor } from '../members/age-rules';
+import type { Product } from '../schemas/product';
+import type { RoutineStep } from '../schemas/routine';
+import type { Goal, Period, SkincareCategory } from '../schemas/vocabulary';
+import { detectProductActives, type HarshActive } from './actives';
+import { findSunscreen, listAddressedNeeds, rankProducts } from './product-ranking';
+import { createProductReference } from './product-reference';
+import { ALL_WEEKDAYS } from './schedule';
+import { listSkinNeeds, type RoutineMember } from './skin-needs';
+import { describeChoice, getStepPurpose, getStepTitle } from './step-text';
+
+export interface RecommendedStep extends Omit<RoutineStep, 'startedOn' | 'active'> {
+  category: SkincareCategory;
+}
+
+interface StepSlot {
+  period: Period;
+  category: SkincareCategory;
+  /** `essential` is kept even without a product; `targeted` needs one that addresses a concern or goal. */
+  kind: 'essential' | 'optional' | 'targeted';
+  isOffered?: (member: RoutineMember) => boolean;
+  allowedActives?: readonly HarshActive[];
+}
+
+const MIN_DAILY_SPF = 30;
+const SUN_PROTECTION_GOAL_SPF = 50;
+const MAKEUP_GOALS: readonly Goal[] = ['everyday_makeup', 'creative_makeup'];
+
+/** Disjoint, so that no evening combines two of a harsh treatment, an exfoliant and a mask. */
+const HARSH_TREATMENT_WEEKDAYS = [1, 3, 5];
+const EXFOLIANT_WEEKDAYS = [2, 6];
+const MASK_WEEKDAYS = [0];
+
+function isExperienced(member: RoutineMember): boolean {
+  return member.skillLevel !== 'beginner';
+}
+
+function isAdvancedAdult(member: RoutineMember): boolean {
+  return member.skillLevel === 'advanced' && !isMinor(member.ageBand);
+}
+
+function hasMakeupGoal(member: RoutineMember): boolean {
+  return member.goals.some((goal) => MAKEUP_GOALS.includes(goal));
+}
+
+function canExfoliate(member: RoutineMember): boolean {
+  return isExperienced(member) && !isMinor(member.ageBand) && member.skinType !== 'sensitive';
+}
+
+/** In layering order, with at most one slot per period and category. */
+const STEP_SLOTS: readonly StepSlot[] = [
+  { period: 'AM', category: 'cleanser', kind: 'essential' },
+  { period: 'AM', category: 'toner', kind: 'optional', isOffered: isAdvancedAdult },
+  {
+    period: 'AM',
+    category: 'serum',
+    kind: 'optional',
+    isOffered: isExperienced,
+    allowedActives: ['other_irritant'],
+  },
+  { period: 'AM', category: 'eye_care', kind: 'targeted', isOffered: isAdvancedAdult },
+  { period: 'AM', category: 'moisturizer', kind: 'essential' },
+  { period: 'AM', category: 'sunscreen', kind: 'essential' },
+  { period: 'PM', category: 'makeup_remover', kind: 'optional', isOffered: hasMakeupGoal },
+  { period: 'PM', category: 'cleanser', kind: 'essential' },
+  { period: 'PM', category: 'mask', kind: 'targeted', isOffered: isAdvancedAdult },
+  {
+    period: 'PM',
+    category: 'exfoliant',
+    kind: 'targeted',
+    isOffered: canExfoliate,
+    allowedActives: ['exfoliating_acid'],
+  },
+  { period: 'PM', category: 'serum', kind: 'targeted' },
+  {
+    period: 'PM',
+    category: 'treatment',
+    kind: 'targeted',
+    isOffered: isExperienced,
+    allowedActives: ['retinoid', 'other_irritant'],
+  },
+  { period: 'PM', category: 'moisturizer', kind: 'essential' },
+  { period: 'PM', category: 'face_oil', kind: 'targeted', isOffered: isAdvancedAdult },
+];
+
+function selectProduct(
+  slot: StepSlot,
+  member: RoutineMember,
+  products: readonly Product[],
+): Product | undefined {
+  if (slot.category === 'sunscreen') {
+    const minSpf = member.goals.includes('sun_protection') ? SUN_PROTECTION_GOAL_SPF : MIN_DAILY_SPF;
+    return findSunscreen(products, member, minSpf);
+  }
+  const statedNeeds = listSkinNeeds(member).filter((need) => need.source !== 'baseline');
+  const candidates = products.filter(
+    (product) =>
+      product.category === slot.category &&
+      (slot.kind !== 'targeted' || listAddressedNeeds(product, statedNeeds).length > 0) &&
+      detectProductActives(product).every((active) => slot.allowedActives?.includes(active)),
+  );
+  return rankProducts(candidates, member)[0];
+}
+
+function getWeekdays(category: SkincareCategory, product: Product | undefined): readonly number[] {
+  if (category === 'mask') return MASK_WEEKDAYS;
+  if (category === 'exfoliant') return EXFOLIANT_WEEKDAYS;
+  const isHarshTreatment = category === 'treatment' && product && detectProductActives(product).length > 0;
+  return isHarshTreatment ? HARSH_TREATMENT_WEEKDAYS : ALL_WEEKDAYS;
+}
+
+function createStep(slot: StepSlot, member: RoutineMember, product: Product | undefined): RecommendedStep {
+  const { period, category } = slot;
+  const need = product && listAddressedNeeds(product, listSkinNeeds(member))[0];
+  const purpose = getStepPurpose(period, category);
+  return {
+    period,
+    category,
+    title: getStepTitle(category, need),
+    reason: product ? `${purpose} ${describeChoice(need, member.skinType)}` : purpose,
+    product: product ? createProductReference(product) : null,
+    weekdays: [...getWeekdays(category, product)],
+  };
+}
+
+/** Returns the morning and evening steps that suit `member`, each period in layering order. */
+export function recommendSteps(member: RoutineMember, products: readonly Product[]): RecommendedStep[] {
+  const steps: RecommendedStep[] = [];
+  for (const slot of STEP_SLOTS) {
+    if (slot.isOffered?.(member) === false) continue;
+    const isEssential = slot.kind === 'essential';
+    // One cleanser or moisturizer may serve both periods; any other product is recommended once.
+    const availableProducts = products.filter(
+      ({ id }) => isEssential || steps.every((step) => step.product?.productId !== id),
+    );
+    const product = selectProduct(slot, member, availableProducts);
+    if (product || isEssential) steps.push(createStep(slot, member, product));
+  }
+  return steps;
+}
