@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/tonelle_dev';
+
+const CONNECTION_TIMEOUT_MS = 20_000;
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs `statement` in the `postgres` database of the server that `databaseUrl` names. */
+export async function runMaintenanceQuery(databaseUrl: string, statement: string): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const { rowCount } = await runMaintenanceQuery(
+    databaseUrl,
+    `select from pg_database where datname = ${pg.escapeLiteral(name)}`,
+  );
+  if (rowCount === 0) {
+    await runMaintenanceQuery(
+      databaseUrl,
+      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    );
+  }
+}
+
+export interface ThrowawayDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** Creates an empty database on the server that `DATABASE_URL` names. */
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const name = `tonelle_test_${randomUUID().replaceAll('-', '')}`;
+  const url = replaceDatabaseName(DEV_DATABASE_URL, name);
+  await createDatabaseIfMissing(url);
+  return {
+    url,
+    drop: async () => {
+      await runMaintenanceQuery(url, `drop database if exists ${name} with (force)`);
+    },
+  };
+}

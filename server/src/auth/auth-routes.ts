@@ -1,0 +1,76 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import {
+  codeRequestSchema,
+  sessionSchema,
+  socialRequestSchema,
+  verifyRequestSchema,
+} from '@tonelle/engine/schemas/api';
+import type { RoutePlugin } from '../dependencies';
+import { enforceRateLimit } from '../http/rate-limits';
+import { getBearerToken } from './access';
+import { createSession, revokeSession } from './sessions';
+import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
+import { findOrCreateSocialUser } from './social-accounts';
+import { findOrCreateUser } from './users';
+
+export const authRoutes: RoutePlugin = (app, dependencies, done) => {
+  const { database, clock, identityVerifier } = dependencies;
+
+  app.post(
+    '/auth/code',
+    { config: { access: 'public' }, schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
+    async (request, reply) => {
+      await enforceRateLimit(dependencies, 'codesPerClient', normalizeIP(request.ip));
+      await enforceRateLimit(dependencies, 'codesPerAddress', request.body.email);
+      await sendSignInCode(dependencies, request.body.email);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Exchange a sign-in code for a session',
+        body: verifyRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async (request) => {
+      const { email, code } = request.body;
+      await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
+      await redeemSignInCode(dependencies, email, code);
+      return createSession(database, await findOrCreateUser(database, email), clock.now());
+    },
+  );
+
+  app.post(
+    '/auth/social',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Exchange an Apple or Google identity token for a session',
+        body: socialRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async (request) => {
+      await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
+      const identity = await identityVerifier.verifyIdentity(request.body);
+      const user = await findOrCreateSocialUser(database, request.body.provider, identity);
+      return createSession(database, user, clock.now());
+    },
+  );
+
+  app.delete(
+    '/auth/session',
+    { config: { access: 'member' }, schema: { summary: 'Revoke the session token' } },
+    async (request, reply) => {
+      await revokeSession(database, getBearerToken(request));
+      return reply.code(204).send();
+    },
+  );
+
+  done();
+};

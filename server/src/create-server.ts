@@ -1,0 +1,52 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { fastify, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { adminRoutes } from './admin/admin-routes';
+import { addAccessControl } from './auth/access';
+import { authRoutes } from './auth/auth-routes';
+import { ContentCache } from './content/content-cache';
+import type { RouteDependencies, ServerDependencies } from './dependencies';
+import { ApiError } from './http/api-error';
+import { sendError } from './http/error-handler';
+import { OPENAPI_OPTIONS } from './http/openapi';
+import { SECURITY_HEADER_OPTIONS } from './http/security-headers';
+import { systemRoutes } from './http/system-routes';
+import { picksRoutes } from './picks/picks-routes';
+import { uvRoutes } from './uv/uv-routes';
+
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+
+const ROUTE_PLUGINS = [systemRoutes, authRoutes, picksRoutes, uvRoutes, adminRoutes];
+
+/** Builds the API on a migrated database. The caller listens, and closes the dependencies. */
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: dependencies.logger,
+    trustProxy: dependencies.trustedProxies,
+    connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError(404, 'not_found', `No route matches this ${request.method} request`);
+  });
+  addAccessControl(app, dependencies);
+
+  await app.register(helmet, SECURITY_HEADER_OPTIONS);
+  await app.register(rateLimit, {
+    max: dependencies.rateLimits.requestsPerClientPerMinute,
+    timeWindow: '1 minute',
+  });
+  await app.register(swagger, OPENAPI_OPTIONS);
+
+  const routeDependencies: RouteDependencies = {
+    ...dependencies,
+    contentCache: new ContentCache(dependencies.database),
+  };
+  for (const plugin of ROUTE_PLUGINS) await app.register(plugin, routeDependencies);
+  return app;
+}

@@ -1,0 +1,34 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { Analyzer } from './analysis/analyzer';
+import type { IdentityVerifier } from './auth/identity-verifier';
+import type { Clock } from './clock';
+import type { ContentCache } from './content/content-cache';
+import type { Database } from './database/database';
+import type { RateLimits } from './http/rate-limits';
+import type { Logger } from './logger';
+import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/media-store';
+import type { UvSource } from './uv/uv-source';
+
+export interface ServerDependencies {
+  database: Database;
+  analyzer: Analyzer;
+  uvSource: UvSource;
+  mailer: Mailer;
+  identityVerifier: IdentityVerifier;
+  mediaStore: MediaStore;
+  clock: Clock;
+  logger: Logger;
+  /** The key of media URL signatures and of the hashes of sign-in codes and addresses. */
+  secret: string;
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is believed. */
+  trustedProxies: string[];
+  rateLimits: RateLimits;
+}
+
+export interface RouteDependencies extends ServerDependencies {
+  contentCache: ContentCache;
+}
+
+/** A feature's routes. Each route declares `config.access`; a route without it answers 403. */
+export type RoutePlugin = FastifyPluginCallbackZod<RouteDependencies>;
