@@ -1,0 +1,59 @@
+import { CHANNEL_COUNT, type RgbaImage } from '@tonelle/engine/capture/rgba-image';
+import { convertRgbToLab, type Lab, type Rgb } from '@tonelle/engine/color/color';
+import type { FacePhoto } from '../face-photo';
+import { listPolygonPixels } from '../image/polygon';
+import { encodeSrgb, getLuminance, SRGB_TO_LINEAR } from '../image/srgb';
+import { getPolygon } from '../landmarks/landmark';
+
+const MAX_SAMPLE_COUNT = 1000;
+
+/** sRGB primaries in linear light; 1 is the image's full scale. */
+export type LinearRgb = readonly [red: number, green: number, blue: number];
+
+/** Returns the colors at `pixelIndices`, evenly thinned to at most `MAX_SAMPLE_COUNT`. */
+export function samplePixels({ data }: RgbaImage, pixelIndices: readonly number[]): LinearRgb[] {
+  const stride = Math.ceil(pixelIndices.length / MAX_SAMPLE_COUNT);
+  const readChannel = (offset: number): number => SRGB_TO_LINEAR[data[offset] ?? 0] ?? 0;
+  return pixelIndices
+    .filter((_, index) => index % stride === 0)
+    .map((pixelIndex) => {
+      const offset = pixelIndex * CHANNEL_COUNT;
+      return [readChannel(offset), readChannel(offset + 1), readChannel(offset + 2)];
+    });
+}
+
+/** Returns colors from inside the polygon that `landmarkIndices` outline. */
+export function sampleRegion(
+  { image, landmarks }: FacePhoto,
+  landmarkIndices: readonly number[],
+): LinearRgb[] {
+  return samplePixels(image, listPolygonPixels(getPolygon(landmarks, landmarkIndices), image));
+}
+
+/** Returns the mean of `colors`, or black when there are none. */
+export function averageColors(colors: readonly LinearRgb[]): LinearRgb {
+  const averageChannel = (channel: 0 | 1 | 2): number =>
+    colors.reduce((sum, color) => sum + color[channel], 0) / Math.max(colors.length, 1);
+  return [averageChannel(0), averageChannel(1), averageChannel(2)];
+}
+
+/** Returns the colors between two quantiles, 0-1, of `getKey`. */
+export function selectQuantileRange(
+  colors: readonly LinearRgb[],
+  [low, high]: readonly [number, number],
+  getKey: (color: LinearRgb) => number = (color) => getLuminance(...color),
+): LinearRgb[] {
+  return colors
+    .map((color) => ({ color, key: getKey(color) }))
+    .sort((first, second) => first.key - second.key)
+    .slice(Math.floor(low * colors.length), Math.ceil(high * colors.length))
+    .map(({ color }) => color);
+}
+
+export function convertLinearToRgb([red, green, blue]: LinearRgb): Rgb {
+  return [encodeSrgb(red), encodeSrgb(green), encodeSrgb(blue)];
+}
+
+export function convertLinearToLab(color: LinearRgb): Lab {
+  return convertRgbToLab(convertLinearToRgb(color));
+}

@@ -1,0 +1,86 @@
+import type { FaceDetection } from '@tonelle/engine/capture/detect-faces';
+import {
+  computeSigmoid,
+  createInputTensor,
+  findOutput,
+  type ModelRunner,
+} from '@tonelle/engine/capture/model-runner';
+import { scaleRectangle, type Rectangle } from '@tonelle/engine/capture/rectangle';
+import { resampleImage, type RgbaImage } from '@tonelle/engine/capture/rgba-image';
+import type { Point } from '@tonelle/engine/schemas/primitives';
+import { LANDMARK_COUNT } from '@tonelle/engine/schemas/scan';
+import { extent } from 'simple-statistics';
+import type { ReducedImage } from '../image/reduce';
+import { getPoint, OUTER_EYE_CORNERS, type Landmark } from './landmark';
+
+const INPUT_SIZE_PX = 192;
+/** The model was trained on crops with a margin of 25% on each side of the face. */
+const CROP_SCALE = 1.5;
+const MIN_PRESENCE = 0.5;
+
+/** A square, rotated about its center so that the eyes are level. */
+interface Crop {
+  area: Rectangle;
+  angleRadians: number;
+}
+
+function getAngle([startX, startY]: Point, [endX, endY]: Point): number {
+  return Math.atan2(endY - startY, endX - startX);
+}
+
+function getLandmarkCrop(landmarks: Landmark[]): Crop {
+  const [leftCorner, rightCorner] = OUTER_EYE_CORNERS;
+  const angleRadians = getAngle(getPoint(landmarks, leftCorner), getPoint(landmarks, rightCorner));
+  const cos = Math.cos(angleRadians);
+  const sin = Math.sin(angleRadians);
+  const [minU, maxU] = extent(landmarks.map(({ x, y }) => x * cos + y * sin));
+  const [minV, maxV] = extent(landmarks.map(({ x, y }) => y * cos - x * sin));
+  const centerU = (minU + maxU) / 2;
+  const centerV = (minV + maxV) / 2;
+  const side = CROP_SCALE * Math.max(maxU - minU, maxV - minV);
+  const x = centerU * cos - centerV * sin - side / 2;
+  const y = centerU * sin + centerV * cos - side / 2;
+  return { area: { x, y, width: side, height: side }, angleRadians };
+}
+
+async function runMesh(
+  mesh: ModelRunner,
+  image: RgbaImage,
+  { area, angleRadians }: Crop,
+): Promise<Landmark[] | null> {
+  const scale = area.width / INPUT_SIZE_PX;
+  const size = { width: INPUT_SIZE_PX, height: INPUT_SIZE_PX };
+  const input = resampleImage(image, area, size, { angleRadians, supersampling: Math.ceil(scale / 2.5) });
+  const outputs = await mesh.run(createInputTensor(input, 0));
+  const [presenceLogit = -Infinity] = findOutput(outputs, 1);
+  if (computeSigmoid(presenceLogit) < MIN_PRESENCE) return null;
+
+  const coordinates = findOutput(outputs, LANDMARK_COUNT * 3);
+  const cos = Math.cos(angleRadians);
+  const sin = Math.sin(angleRadians);
+  return Array.from({ length: LANDMARK_COUNT }, (_, index) => {
+    const u = ((coordinates[index * 3] ?? 0) - INPUT_SIZE_PX / 2) * scale;
+    const v = ((coordinates[index * 3 + 1] ?? 0) - INPUT_SIZE_PX / 2) * scale;
+    return {
+      x: area.x + area.width / 2 + u * cos - v * sin,
+      y: area.y + area.height / 2 + u * sin + v * cos,
+      z: (coordinates[index * 3 + 2] ?? 0) * scale,
+    };
+  });
+}
+
+/** Returns the 468 landmarks of a detected face in pixels of the original image, or null if it is no face. */
+export async function locateLandmarks(
+  mesh: ModelRunner,
+  image: ReducedImage,
+  { box, eyes }: FaceDetection,
+): Promise<Landmark[] | null> {
+  const estimate = await runMesh(mesh, image, {
+    area: scaleRectangle(box, CROP_SCALE),
+    angleRadians: getAngle(...eyes),
+  });
+  // The detector's box shifts with roll and scale; a second crop, taken from the landmarks, does not.
+  const landmarks = estimate && (await runMesh(mesh, image, getLandmarkCrop(estimate)));
+  const { scale } = image;
+  return landmarks?.map(({ x, y, z }) => ({ x: x * scale, y: y * scale, z: z * scale })) ?? null;
+}
