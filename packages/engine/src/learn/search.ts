@@ -1,15 +1,11 @@
 import { GOAL_LABELS, LESSON_KIND_LABELS, SKILL_LEVEL_LABELS, SKIN_TYPE_LABELS } from '../schemas/labels';
 import type { Lesson } from '../schemas/lesson';
+import { foldText } from '../text/fold-text';
 
 export const MAX_QUERY_LENGTH = 80;
 
 /** Shorter terms match across word boundaries by accident, such as "aha" in "a half". */
 const MIN_COMPOUND_TERM_LENGTH = 5;
-
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’]/g;
-
-/** Whitespace, and ASCII, general and CJK punctuation. It covers every regular expression metacharacter. */
-const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206f\u3000-\u3003·]+/g;
 
 const AMERICAN_SPELLINGS = [
   ['colour', 'color'],
@@ -21,16 +17,6 @@ interface SearchEntry<Item> {
   item: Item;
   /** Normalized text in descending order of relevance: title, description, steps. */
   fields: string[];
-}
-
-/** Lowercases `text`, removes accents, and replaces each run of separators with one space. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(IGNORED_CHARACTER_PATTERN, '')
-    .replace(SEPARATOR_PATTERN, ' ')
-    .trim();
 }
 
 function listSearchFields(lesson: Lesson): string[] {
@@ -45,7 +31,7 @@ function listSearchFields(lesson: Lesson): string[] {
   ];
   const steps = lesson.steps.map((step) => `${step.title} ${step.text}`);
   // The leading space lets a pattern anchor on the start of any word, including the first.
-  return [lesson.title, description.join(' '), steps.join(' ')].map((field) => ` ${normalizeText(field)}`);
+  return [lesson.title, description.join(' '), steps.join(' ')].map((field) => ` ${foldText(field)}`);
 }
 
 export function createSearchIndex<Item extends { lesson: Lesson }>(
@@ -58,7 +44,10 @@ function removePluralSuffix(term: string): string {
   return term.replace(/^(.+[cs]h)es$/, '$1').replace(/^(.{2,}[^s])s$/, '$1');
 }
 
-/** Matches a word that starts with `term`. A long term may span words, so "guasha" finds "gua sha". */
+/**
+ * Matches a word that starts with `term`. A long term may span words, so "guasha" finds "gua sha".
+ * `term` needs no escaping, because `foldText` removes every metacharacter.
+ */
 function createTermPattern(term: string): RegExp {
   const stem = removePluralSuffix(term);
   return new RegExp(` ${stem.length < MIN_COMPOUND_TERM_LENGTH ? stem : Array.from(stem).join(' ?')}`);
@@ -82,7 +71,7 @@ function computeFieldRank(fields: readonly string[], patterns: readonly RegExp[]
 export function searchLessons<Item>(index: readonly SearchEntry<Item>[], query: string): Item[] {
   const terms = AMERICAN_SPELLINGS.reduce(
     (text, [british, american]) => text.replaceAll(british, american),
-    normalizeText(query.slice(0, MAX_QUERY_LENGTH)),
+    foldText(query.slice(0, MAX_QUERY_LENGTH)),
   ).split(' ');
   const patternSets = [terms.map(createTermPattern)];
   // The joined terms let "sun screen" find "sunscreen".
