@@ -62,14 +62,70 @@ export type Intensity = (typeof INTENSITIES)[number];
 
 export const INTENSITY_LABELS: Record<Intensity, string> = { sheer: 'Sheer', medium: 'Medium', bold: 'Bold' };
 
-const lookStepSchema = z.object({
-  title: createRequiredTextSchema(80),
-  text: createRequiredTextSchema(600),
-  zone: z.enum(LOOK_ZONES),
-  colorRole: z.enum(COLOR_ROLES),
-  intensity: z.enum(INTENSITIES),
-  imageKey: mediaKeySchema.nullable(),
-});
+const TECHNIQUES = [
+  'classic',
+  'freckled',
+  'draped',
+  'sun_kissed',
+  'dotted',
+  'smoky',
+  'halo',
+  'winged',
+  'double_wing',
+  'floating',
+  'blotted',
+  'glossy',
+  'ombre',
+] as const;
+export type Technique = (typeof TECHNIQUES)[number];
+
+export const TECHNIQUE_LABELS: Record<Technique, string> = {
+  classic: 'Classic',
+  freckled: 'Faux freckles',
+  draped: 'Draped to the temple',
+  sun_kissed: 'Across the nose',
+  dotted: 'Dotted',
+  smoky: 'Smoky',
+  halo: 'Center of the lid',
+  winged: 'Winged',
+  double_wing: 'Double wing',
+  floating: 'Floating line',
+  blotted: 'Blotted',
+  glossy: 'Glossy',
+  ombre: 'Ombré',
+};
+
+/** The techniques that the face chart can draw in each zone. */
+export const ZONE_TECHNIQUES: Record<LookZone, readonly Technique[]> = {
+  base: ['classic'],
+  under_eyes: ['classic'],
+  contour: ['classic', 'freckled'],
+  blush: ['classic', 'draped', 'sun_kissed'],
+  highlight: ['classic', 'dotted'],
+  brows: ['classic'],
+  lids: ['classic', 'smoky', 'halo', 'winged'],
+  crease: ['classic'],
+  inner_corners: ['classic'],
+  lower_lash_line: ['classic', 'dotted'],
+  liner: ['classic', 'smoky', 'winged', 'double_wing', 'floating'],
+  lashes: ['classic'],
+  lips: ['classic', 'blotted', 'glossy', 'ombre'],
+};
+
+const lookStepSchema = z
+  .object({
+    title: createRequiredTextSchema(80),
+    text: createRequiredTextSchema(600),
+    zone: z.enum(LOOK_ZONES),
+    technique: z.enum(TECHNIQUES),
+    colorRole: z.enum(COLOR_ROLES),
+    intensity: z.enum(INTENSITIES),
+    imageKey: mediaKeySchema.nullable(),
+  })
+  .refine((step) => ZONE_TECHNIQUES[step.zone].includes(step.technique), {
+    path: ['technique'],
+    error: 'Choose a technique that fits this zone',
+  });
 export type LookStep = z.infer<typeof lookStepSchema>;
 
 export const lookTemplateSchema = z.object({
