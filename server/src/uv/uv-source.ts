@@ -1,8 +1,10 @@
-export interface UvForecast {
-  current: number;
-  hourly: { time: string; uv: number }[];
+import type { Coordinates, UvResponse } from '@tonelle/engine/schemas/uv';
+
+export interface UvQuery extends Coordinates {
+  time: Date;
 }
 
 export interface UvSource {
-  getForecast: (latitude: number, longitude: number, time: Date) => Promise<UvForecast>;
+  /** Returns the index at `time`, and the hourly curve of the location's calendar day that contains it. */
+  getReading: (query: UvQuery) => Promise<UvResponse>;
 }

@@ -1,5 +1,4 @@
 import type { LocalDate } from '../dates/local-date';
-import { CONCERN_LABELS } from '../schemas/labels';
 import { parseDatedId } from '../schemas/primitives';
 import type { Product } from '../schemas/product';
 import { MAX_STEPS_PER_PERIOD } from '../schemas/routine';
@@ -61,7 +60,7 @@ function explainImprovement(product: Product, replacement: Product, member: Rout
   const needs = listSkinNeeds(member).filter((need) => need.source !== 'baseline');
   const need = listAddressedNeeds(replacement, needs).find(({ source }) => source === 'scan');
   if (!need || listAddressedNeeds(product, needs).length > 0) return null;
-  return `A closer match for the ${CONCERN_LABELS[need.concern].toLowerCase()} in your latest scan.`;
+  return `A closer match for the ${need.sourceLabel.toLowerCase()} in your latest scan.`;
 }
 
 function proposeChange(

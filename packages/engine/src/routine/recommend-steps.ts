@@ -6,7 +6,7 @@ import { detectProductActives, type HarshActive } from './actives';
 import { findSunscreen, listAddressedNeeds, rankProducts } from './product-ranking';
 import { createProductReference } from './product-reference';
 import { ALL_WEEKDAYS } from './schedule';
-import { listSkinNeeds, type RoutineMember } from './skin-needs';
+import { listSkinNeeds, type RoutineMember, type SkinNeed } from './skin-needs';
 import { describeChoice, getStepPurpose, getStepTitle } from './step-text';
 
 export interface RecommendedStep extends Omit<RoutineStep, 'startedOn' | 'active'> {
@@ -83,6 +83,11 @@ const STEP_SLOTS: readonly StepSlot[] = [
   { period: 'PM', category: 'face_oil', kind: 'targeted', isOffered: isAdvancedAdult },
 ];
 
+/** Dryness is no reason to exfoliate, even with an exfoliant that suits dry skin. */
+function listSlotNeeds(slot: StepSlot, member: RoutineMember): SkinNeed[] {
+  return listSkinNeeds(member).filter((need) => slot.category !== 'exfoliant' || need.concern !== 'dryness');
+}
+
 function selectProduct(
   slot: StepSlot,
   member: RoutineMember,
@@ -92,7 +97,7 @@ function selectProduct(
     const minSpf = member.goals.includes('sun_protection') ? SUN_PROTECTION_GOAL_SPF : MIN_DAILY_SPF;
     return findSunscreen(products, member, minSpf);
   }
-  const statedNeeds = listSkinNeeds(member).filter((need) => need.source !== 'baseline');
+  const statedNeeds = listSlotNeeds(slot, member).filter((need) => need.source !== 'baseline');
   const candidates = products.filter(
     (product) =>
       product.category === slot.category &&
@@ -111,7 +116,7 @@ function getWeekdays(category: SkincareCategory, product: Product | undefined): 
 
 function createStep(slot: StepSlot, member: RoutineMember, product: Product | undefined): RecommendedStep {
   const { period, category } = slot;
-  const need = product && listAddressedNeeds(product, listSkinNeeds(member))[0];
+  const need = product && listAddressedNeeds(product, listSlotNeeds(slot, member))[0];
   const purpose = getStepPurpose(period, category);
   return {
     period,

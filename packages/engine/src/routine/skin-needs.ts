@@ -1,4 +1,5 @@
 import { filterConcernsForAge, filterGoalsForAge } from '../members/age-rules';
+import { CONCERN_LABELS, GOAL_LABELS, SKIN_TYPE_LABELS } from '../schemas/labels';
 import type { Profile } from '../schemas/profile';
 import type { ScanResult } from '../schemas/scan';
 import type { AgeBand, ConcernType, Goal, Severity, SkinType } from '../schemas/vocabulary';
@@ -11,6 +12,8 @@ export type RoutineMember = Pick<ScanResult, 'skinType' | 'concerns'> &
 export interface SkinNeed {
   concern: ConcernType;
   source: 'scan' | 'goal' | 'baseline';
+  /** The label of the concern, goal or skin type that causes the need. */
+  sourceLabel: string;
   weight: number;
 }
 
@@ -45,13 +48,20 @@ export function listSkinNeeds({ skinType, concerns, ageBand, goals }: RoutineMem
   const scanNeeds = filterConcernsForAge(concerns, ageBand).map(({ type, severity }): SkinNeed => ({
     concern: type,
     source: 'scan',
+    sourceLabel: CONCERN_LABELS[type],
     weight: SEVERITY_WEIGHTS[severity],
   }));
-  const goalNeeds = filterGoalsForAge(goals, ageBand)
-    .flatMap((goal) => GOAL_CONCERNS[goal] ?? [])
-    .map((concern): SkinNeed => ({ concern, source: 'goal', weight: GOAL_WEIGHT }));
+  const goalNeeds = filterGoalsForAge(goals, ageBand).flatMap((goal): SkinNeed[] => {
+    const concern = GOAL_CONCERNS[goal];
+    return concern ? [{ concern, source: 'goal', sourceLabel: GOAL_LABELS[goal], weight: GOAL_WEIGHT }] : [];
+  });
   const baselineNeeds = [...SKIN_TYPE_CONCERNS[skinType], ...(AGE_BAND_CONCERNS[ageBand] ?? [])].map(
-    (concern): SkinNeed => ({ concern, source: 'baseline', weight: BASELINE_WEIGHT }),
+    (concern): SkinNeed => ({
+      concern,
+      source: 'baseline',
+      sourceLabel: SKIN_TYPE_LABELS[skinType],
+      weight: BASELINE_WEIGHT,
+    }),
   );
   return [...scanNeeds, ...goalNeeds, ...baselineNeeds].sort((first, second) => second.weight - first.weight);
 }

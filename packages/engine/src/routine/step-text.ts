@@ -1,4 +1,3 @@
-import { CONCERN_LABELS } from '../schemas/labels';
 import type { ConcernType, Period, SkincareCategory, SkinType } from '../schemas/vocabulary';
 import type { SkinNeed } from './skin-needs';
 
@@ -61,8 +60,6 @@ export function getStepPurpose(period: Period, category: SkincareCategory): stri
 /** Returns why a product was chosen, where `need` is the heaviest need that it addresses. */
 export function describeChoice(need: SkinNeed | undefined, skinType: SkinType): string {
   if (!need || need.source === 'baseline') return `Chosen for ${skinType} skin.`;
-  const concernName = CONCERN_LABELS[need.concern].toLowerCase();
-  return need.source === 'scan'
-    ? `Chosen for the ${concernName} in your scan.`
-    : `Chosen for your goals: it helps with ${concernName}.`;
+  const label = need.sourceLabel.toLowerCase();
+  return need.source === 'scan' ? `Chosen for the ${label} in your scan.` : `Chosen for your ${label} goal.`;
 }

@@ -3,13 +3,14 @@ import { timestampSchema } from './primitives';
 
 const uvIndexSchema = z.number().min(0);
 
-export const coordinatesSchema = z.object({
+const coordinatesSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
-const uvSampleSchema = z.object({ time: timestampSchema, uv: uvIndexSchema });
+/** `time` carries the location's UTC offset, so the phone needs no time zone database to show it. */
+const uvSampleSchema = z.object({ time: z.iso.datetime({ offset: true }), uv: uvIndexSchema });
 export type UvSample = z.infer<typeof uvSampleSchema>;
 
 export const uvResponseSchema = z.object({

@@ -1,0 +1,71 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import type { UvReading, UvSample } from '../schemas/uv';
+import { PROTECTION_UV_INDEX } from './spf-advice';
+
+const REAPPLY_INTERVAL_MS = 2 * millisecondsInHour;
+const WINDOW_RESOLUTION_MS = 10 * millisecondsInMinute;
+
+interface ProtectionWindow {
+  start: Date;
+  end: Date;
+}
+
+/** Returns the earliest sample with the highest index. */
+export function findPeak(hourly: readonly UvSample[]): UvSample {
+  return hourly.reduce((peak, sample) => (sample.uv > peak.uv ? sample : peak));
+}
+
+/** Returns the day's peak if `reading` was taken before it and is lower. */
+export function findUpcomingPeak(reading: UvReading): UvSample | null {
+  const peak = findPeak(reading.hourly);
+  return Date.parse(peak.time) > Date.parse(reading.fetchedAt) && peak.uv > reading.current ? peak : null;
+}
+
+/** Returns when the line from `inside` (at or above the threshold) to `outside` crosses the threshold. */
+function findCrossingTime(inside: UvSample, outside: UvSample | undefined): Date {
+  if (!outside) return new Date(inside.time);
+  const fraction = (inside.uv - PROTECTION_UV_INDEX) / (inside.uv - outside.uv);
+  const offsetMs = fraction * (Date.parse(outside.time) - Date.parse(inside.time));
+  return new Date(
+    Date.parse(inside.time) + Math.round(offsetMs / WINDOW_RESOLUTION_MS) * WINDOW_RESOLUTION_MS,
+  );
+}
+
+/** Returns the part of the day with an index of 3 or more, to the nearest 10 minutes, or null if none. */
+export function findProtectionWindow(hourly: readonly UvSample[]): ProtectionWindow | null {
+  const strongSamples = hourly.filter((sample) => sample.uv >= PROTECTION_UV_INDEX);
+  const first = strongSamples[0];
+  const last = strongSamples.at(-1);
+  if (!first || !last) return null;
+  return {
+    start: findCrossingTime(first, hourly[hourly.indexOf(first) - 1]),
+    end: findCrossingTime(last, hourly[hourly.indexOf(last) + 1]),
+  };
+}
+
+/**
+ * Returns the reminder times after `now`: every 2 hours within the protection window, from its start or
+ * from 2 hours after `lastAppliedAt`, whichever is later.
+ */
+export function listReapplyTimes(hourly: readonly UvSample[], lastAppliedAt: Date | null, now: Date): Date[] {
+  const window = findProtectionWindow(hourly);
+  if (!window) return [];
+  const expiryMs = lastAppliedAt ? lastAppliedAt.getTime() + REAPPLY_INTERVAL_MS : 0;
+  const firstTimeMs = Math.max(window.start.getTime(), expiryMs);
+
+  const times: Date[] = [];
+  for (let timeMs = firstTimeMs; timeMs <= window.end.getTime(); timeMs += REAPPLY_INTERVAL_MS) {
+    if (timeMs > now.getTime()) times.push(new Date(timeMs));
+  }
+  return times;
+}
+
+/** Returns the location's wall-clock time at `time` as `HH:mm`, using the offset of the preceding sample. */
+export function toLocationClockTime(hourly: readonly UvSample[], time: Date): string {
+  const sample = hourly.reduce((latest, next) => (Date.parse(next.time) <= time.getTime() ? next : latest));
+  const wallClockText = sample.time.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+  const offsetMs = Date.parse(`${wallClockText}Z`) - Date.parse(sample.time);
+  return new Date(time.getTime() + offsetMs)
+    .toISOString()
+    .slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
+}
