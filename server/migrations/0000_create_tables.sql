@@ -69,7 +69,6 @@ CREATE TABLE "photos" (
 	"key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"upload_id" uuid NOT NULL,
-	"kind" text NOT NULL,
 	"is_stored" boolean DEFAULT false NOT NULL,
 	"reference_count" integer DEFAULT 0 NOT NULL,
 	"uploaded_at" timestamp with time zone NOT NULL
@@ -115,10 +114,10 @@ ALTER TABLE "member_records" ADD CONSTRAINT "member_records_user_id_users_id_fk"
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "baselines_user_id_captured_at_index" ON "baselines" USING btree ("user_id","captured_at");--> statement-breakpoint
-CREATE INDEX "baselines_analyzer_version_index" ON "baselines" USING btree ("analyzer_version");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "member_records_user_id_revision_index" ON "member_records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "member_records_analyzing_scans_index" ON "member_records" USING btree ("edited_at") WHERE collection = 'scans' and data->>'status' = 'analyzing';--> statement-breakpoint
+CREATE INDEX "member_records_analyzer_version_index" ON "member_records" USING btree (((data->>'analyzerVersion')::integer)) WHERE collection = 'skinChecks';--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_user_id_upload_id_index" ON "photos" USING btree ("user_id","upload_id");--> statement-breakpoint
 CREATE INDEX "photos_unreferenced_index" ON "photos" USING btree ("uploaded_at") WHERE reference_count = 0;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

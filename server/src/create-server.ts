@@ -3,22 +3,42 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/account-routes';
 import { adminRoutes } from './admin/admin-routes';
 import { addAccessControl } from './auth/access';
 import { authRoutes } from './auth/auth-routes';
+import { checkRoutes } from './checks/check-routes';
 import { ContentCache } from './content/content-cache';
+import { contentRoutes } from './content/content-routes';
 import type { RouteDependencies, ServerDependencies } from './dependencies';
 import { ApiError } from './http/api-error';
 import { sendError } from './http/error-handler';
 import { OPENAPI_OPTIONS } from './http/openapi';
 import { SECURITY_HEADER_OPTIONS } from './http/security-headers';
 import { systemRoutes } from './http/system-routes';
+import { downloadRoutes } from './media/download-routes';
+import { uploadRoutes } from './media/upload-routes';
 import { picksRoutes } from './picks/picks-routes';
+import { scanRoutes } from './scans/scan-routes';
+import { syncRoutes } from './sync/sync-routes';
 import { uvRoutes } from './uv/uv-routes';
 
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
-const ROUTE_PLUGINS = [systemRoutes, authRoutes, picksRoutes, uvRoutes, adminRoutes];
+const ROUTE_PLUGINS = [
+  systemRoutes,
+  authRoutes,
+  accountRoutes,
+  syncRoutes,
+  contentRoutes,
+  uploadRoutes,
+  downloadRoutes,
+  scanRoutes,
+  checkRoutes,
+  picksRoutes,
+  uvRoutes,
+  adminRoutes,
+];
 
 /** Builds the API on a migrated database. The caller listens, and closes the dependencies. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {

@@ -1,7 +1,7 @@
 import type { SocialProvider } from '@tonelle/engine/schemas/api';
 import type { CollectionName } from '@tonelle/engine/schemas/collections';
 import type { ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
-import type { AgeBand, CaptureKind } from '@tonelle/engine/schemas/vocabulary';
+import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -104,6 +104,9 @@ export const memberRecords = pgTable(
     index('member_records_analyzing_scans_index')
       .on(table.editedAt)
       .where(sql`collection = 'scans' and data->>'status' = 'analyzing'`),
+    index('member_records_analyzer_version_index')
+      .on(sql`((data->>'analyzerVersion')::integer)`)
+      .where(sql`collection = 'skinChecks'`),
   ],
 );
 
@@ -130,7 +133,7 @@ export const baselines = pgTable(
     analyzerVersion: integer().notNull(),
     measurements: jsonb().$type<BaselineMeasurements>().notNull(),
   },
-  (table) => [index().on(table.userId, table.capturedAt), index().on(table.analyzerVersion)],
+  (table) => [index().on(table.userId, table.capturedAt)],
 );
 
 export const photos = pgTable(
@@ -142,7 +145,6 @@ export const photos = pgTable(
       .references(() => users.id, CASCADE),
     /** The id that the phone made, which makes an upload idempotent. */
     uploadId: uuid().notNull(),
-    kind: text().$type<CaptureKind>().notNull(),
     /** The row precedes the file, so that a crash never leaves a file without a row. */
     isStored: boolean().notNull().default(false),
     /** The number of scans and skin checks that show the photo. */

@@ -1,0 +1,41 @@
+import { eq, inArray } from 'drizzle-orm';
+import { hashEmail } from '../auth/sign-in-codes';
+import { lockUser } from '../auth/users';
+import {
+  deletedAccountTokens,
+  photos,
+  rateLimitCounters,
+  sessions,
+  signInCodes,
+  users,
+} from '../database/schema';
+import type { ServerDependencies } from '../dependencies';
+import { hashRateLimitSubject } from '../http/rate-limits';
+import { deletePhotos } from '../media/media-deletions';
+
+/** Deletes every row of the member in one transaction, and queues their files for the purge job. */
+export async function deleteAccount({ database, secret }: ServerDependencies, userId: string): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const { email } = await lockUser(transaction, userId);
+    await transaction
+      .insert(deletedAccountTokens)
+      .select(
+        transaction
+          .select({ tokenHash: sessions.tokenHash })
+          .from(sessions)
+          .where(eq(sessions.userId, userId)),
+      );
+    await deletePhotos(transaction, eq(photos.userId, userId));
+
+    const subjectHashes = [userId, email]
+      .filter((subject) => subject !== null)
+      .map((subject) => hashRateLimitSubject(secret, subject));
+    await transaction.delete(rateLimitCounters).where(inArray(rateLimitCounters.subjectHash, subjectHashes));
+    if (email !== null) {
+      await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, hashEmail(secret, email)));
+    }
+
+    // Every other table of the member cascades from this row.
+    await transaction.delete(users).where(eq(users.id, userId));
+  });
+}

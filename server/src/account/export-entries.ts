@@ -1,0 +1,104 @@
+import { Readable } from 'node:stream';
+import { getVisibleMetrics } from '@tonelle/engine/members/age-rules';
+import {
+  COLLECTIONS,
+  isCollectionName,
+  type CollectionName,
+  type MemberRecord,
+} from '@tonelle/engine/schemas/collections';
+import { stringify } from 'csv-stringify/sync';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Caller } from '../auth/access';
+import type { Database } from '../database/database';
+import { iteratePages } from '../database/pages';
+import { memberRecords, photos } from '../database/schema';
+import type { ServerDependencies } from '../dependencies';
+import { filterVersionForAge } from '../sync/age-filter';
+import type { ZipEntry } from './zip-stream';
+
+async function* iterateRecords<Name extends CollectionName>(
+  database: Database,
+  { userId, ageBand }: Caller,
+  collection: Name,
+): AsyncGenerator<MemberRecord<Name>> {
+  const pages = iteratePages((lastKey, pageSize) =>
+    database
+      .select({ key: memberRecords.id, version: memberRecords })
+      .from(memberRecords)
+      .where(
+        and(
+          eq(memberRecords.userId, userId),
+          eq(memberRecords.collection, collection),
+          gt(memberRecords.id, lastKey),
+        ),
+      )
+      .orderBy(memberRecords.id)
+      .limit(pageSize),
+  );
+  for await (const page of pages) {
+    for (const { version } of page) {
+      const { id, data } = filterVersionForAge(version, ageBand);
+      if (data !== null) yield { id, ...COLLECTIONS[collection].dataSchema.parse(data) };
+    }
+  }
+}
+
+async function* serializeJsonArray(records: AsyncIterable<object>): AsyncGenerator<string> {
+  let separator = '';
+  yield '[';
+  for await (const record of records) {
+    yield `${separator}\n${JSON.stringify(record)}`;
+    separator = ',';
+  }
+  yield '\n]\n';
+}
+
+async function* serializeChecksCsv(database: Database, caller: Caller): AsyncGenerator<string> {
+  const columns = [
+    'date',
+    'capturedAt',
+    ...getVisibleMetrics(caller.ageBand),
+    'quality',
+    'analyzerVersion',
+    'baselineId',
+    'photoKey',
+  ];
+  yield stringify([columns]);
+  for await (const check of iterateRecords(database, caller, 'skinChecks')) {
+    yield stringify([check], { columns, escape_formulas: true });
+  }
+}
+
+/** Yields the files of a member's export. A photo's name is its media key, as the records give it. */
+export async function* iterateExportEntries(
+  { database, mediaStore, clock }: ServerDependencies,
+  caller: Caller,
+): AsyncGenerator<ZipEntry> {
+  const { userId, email } = caller;
+  const account = JSON.stringify({ userId, email, exportedAt: clock.now() }, null, 2);
+  yield { name: 'account.json', source: Readable.from(account), isCompressed: false };
+  for (const collection of Object.keys(COLLECTIONS).filter(isCollectionName)) {
+    const source = Readable.from(serializeJsonArray(iterateRecords(database, caller, collection)));
+    yield { name: `records/${collection}.json`, source, isCompressed: false };
+  }
+  yield {
+    name: 'skin-checks.csv',
+    source: Readable.from(serializeChecksCsv(database, caller)),
+    isCompressed: false,
+  };
+
+  const photoPages = iteratePages((lastKey, pageSize) =>
+    database
+      .select({ key: photos.key })
+      .from(photos)
+      .where(and(eq(photos.userId, userId), gt(photos.key, lastKey)))
+      .orderBy(photos.key)
+      .limit(pageSize),
+  );
+  for await (const page of photoPages) {
+    for (const { key } of page) {
+      const file = await mediaStore.findFile(key);
+      if (file !== null) yield { name: key, source: file.createStream(), isCompressed: true };
+    }
+  }
+}

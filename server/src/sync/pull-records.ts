@@ -1,0 +1,29 @@
+import { PULL_PAGE_SIZE, type PullResponse } from '@tonelle/engine/schemas/sync';
+import { and, eq, gt } from 'drizzle-orm';
+import { getEffectiveAgeBand } from '../auth/users';
+import type { Database } from '../database/database';
+import { memberRecords, users } from '../database/schema';
+import { filterVersionForAge } from './age-filter';
+
+/** Returns one page of the records that changed after revision `cursor`. */
+export async function pullRecords(
+  database: Database,
+  userId: string,
+  cursor: number,
+): Promise<Omit<PullResponse, 'serverTime'>> {
+  // One statement reads both, so records that an age change re-sent are never filtered by the old band.
+  const rows = await database
+    .select({ version: memberRecords, ageBand: users.ageBand })
+    .from(memberRecords)
+    .innerJoin(users, eq(users.id, memberRecords.userId))
+    .where(and(eq(memberRecords.userId, userId), gt(memberRecords.revision, cursor)))
+    .orderBy(memberRecords.revision)
+    .limit(PULL_PAGE_SIZE + 1);
+
+  const page = rows.slice(0, PULL_PAGE_SIZE);
+  return {
+    records: page.map((row) => filterVersionForAge(row.version, getEffectiveAgeBand(row))),
+    cursor: page.at(-1)?.version.revision ?? cursor,
+    hasMore: rows.length > PULL_PAGE_SIZE,
+  };
+}
