@@ -48,6 +48,7 @@ function createCity(record: GeoNamesRecord): ListedCity {
     country: countryNames.of(record.countryCode) ?? record.countryCode,
     ...roundCoordinates(record),
     elevationMeters: Math.max(0, record.elevationMeters),
+    timeZone: record.timeZone,
     aliases: listAliases(record),
     areaCodes: getAreaCodes(record),
   };

@@ -11,6 +11,7 @@ export interface GeoNamesRecord {
   population: number;
   /** From a terrain model; -9999 where the model has no data. */
   elevationMeters: number;
+  timeZone: string;
 }
 
 /** The column indexes are those of the `geoname` table in GeoNames' export format. */
@@ -27,6 +28,7 @@ function parseRecord(line: string): GeoNamesRecord {
     admin1Code: getColumn(10),
     population: Number(getColumn(14)),
     elevationMeters: Number(getColumn(16)),
+    timeZone: getColumn(17),
   };
 }
 
