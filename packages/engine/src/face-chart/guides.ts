@@ -1,0 +1,149 @@
+import type { Point } from '../schemas/primitives';
+import {
+  createClosedCurvePath,
+  createCurvePath,
+  createEllipsePath,
+  formatPoint,
+  getCurveDirection,
+  getCurvePoint,
+  interpolatePoint,
+  projectPoint,
+  reverseCurve,
+  createRange,
+  type Curve,
+  type Ellipse,
+} from './curves';
+import type { FaceHalf } from './face-half';
+import { bendCurve, createEyeGeometry } from './features/eye-geometry';
+import { drawBothHalves, getFullCurve, getOutline, orientCurve, type FaceSide } from './geometry';
+import { getEyeshadowEllipse } from './makeup/eyeshadow';
+import { getComplexionEllipses, getShapedBrow } from './makeup/face-placement';
+import type { MakeupSurface, ZoneTarget } from './makeup/layer';
+import { getFloatingLine, getLinerTip } from './makeup/liner';
+import { fillPath, getEllipseShape, strokePath, type PathNode, type SceneNode } from './scene';
+
+type Shape = Pick<PathNode, 'path' | 'transform'>;
+
+const GUIDE_HEX = '#FFFFFF';
+/** Drawn under each white guide, so that it shows on very fair skin. */
+const GUIDE_SHADOW_HEX = '#3A2C25';
+const DOT_PATTERN = '0.1 3.6';
+const ARROWHEAD_LENGTH = 7;
+const ARROWHEAD_ANGLE = 148;
+
+function getMajorAxis({ center, radiusX, rotation }: Ellipse): Curve {
+  return [
+    projectPoint(center, rotation, -radiusX * 0.8),
+    center,
+    projectPoint(center, rotation, radiusX * 0.8),
+  ];
+}
+
+function getHalfStrokes(half: FaceHalf, surface: MakeupSurface, target: ZoneTarget): Curve[] {
+  const eye = createEyeGeometry(half, surface.eyeState);
+  switch (target.zone) {
+    case 'brows':
+      return [getShapedBrow(half, surface)];
+    case 'lids':
+    case 'inner_corners':
+      return [getMajorAxis(getEyeshadowEllipse(eye, target, surface.eyeShape))];
+    case 'crease':
+      return [reverseCurve(eye.crease)];
+    case 'lower_lash_line':
+      return [reverseCurve(bendCurve(eye.lowerLashLine, 0, 4))];
+    case 'liner': {
+      const tip = getLinerTip(eye, target, surface.eyeShape);
+      return [target.technique === 'floating' ? getFloatingLine(eye, tip) : [...eye.lashLine, tip]];
+    }
+    case 'lashes':
+      return [bendCurve(eye.lashLine, 0, eye.isClosed ? 3 : -3)];
+    case 'lips':
+      return [bendCurve(half.curves.upperLipBottom, -3, -2), bendCurve(half.curves.lowerLipTop, 3, 3)];
+    default:
+      return getComplexionEllipses(half, target, surface.faceShape).map(getMajorAxis);
+  }
+}
+
+/** Returns the curves along which a brush applies `target` on one side, in chart coordinates. */
+export function getZoneStrokes(surface: MakeupSurface, target: ZoneTarget, side: FaceSide): Point[][] {
+  return getHalfStrokes(surface.geometry[side], surface, target).map((stroke) => orientCurve(stroke, side));
+}
+
+/** Returns an outline with round ends at `margin` from `curve`. */
+function surroundCurve(curve: Curve, margin: number): Shape {
+  const getMarginPoint = (position: number, angle: number): Point =>
+    projectPoint(getCurvePoint(curve, position), getCurveDirection(curve, position) + angle, margin);
+  return {
+    path: createClosedCurvePath([
+      getMarginPoint(0, 180),
+      ...createRange(5).map((position) => getMarginPoint(position, -90)),
+      getMarginPoint(1, 0),
+      ...createRange(5, 1, 0).map((position) => getMarginPoint(position, 90)),
+    ]),
+  };
+}
+
+function getHalfShapes(half: FaceHalf, surface: MakeupSurface, target: ZoneTarget): Shape[] {
+  switch (target.zone) {
+    case 'lids':
+    case 'inner_corners':
+      return [
+        getEllipseShape(
+          getEyeshadowEllipse(createEyeGeometry(half, surface.eyeState), target, surface.eyeShape),
+        ),
+      ];
+    case 'brows':
+    case 'lashes':
+      return getHalfStrokes(half, surface, target).map((stroke) => surroundCurve(stroke, 7.5));
+    case 'crease':
+    case 'liner':
+    case 'lower_lash_line':
+      return getHalfStrokes(half, surface, target).map((stroke) => surroundCurve(stroke, 6));
+    default:
+      return getComplexionEllipses(half, target, surface.faceShape).map(getEllipseShape);
+  }
+}
+
+function drawDottedOutline(shape: Shape): SceneNode[] {
+  return [
+    {
+      kind: 'path',
+      ...shape,
+      opacity: 0.2,
+      stroke: { hex: GUIDE_SHADOW_HEX, width: 2.2, dashArray: DOT_PATTERN },
+    },
+    { kind: 'path', ...shape, opacity: 1, stroke: { hex: GUIDE_HEX, width: 1.5, dashArray: DOT_PATTERN } },
+  ];
+}
+
+function drawScaledOutline(outline: Curve, center: Point, scale: number): SceneNode[] {
+  return drawDottedOutline({
+    path: createClosedCurvePath(outline.map((point) => interpolatePoint(center, point, scale))),
+  });
+}
+
+export function drawZoneMark(surface: MakeupSurface, target: ZoneTarget): SceneNode[] {
+  const { geometry } = surface;
+  if (target.zone === 'base') {
+    return drawScaledOutline(getOutline(geometry, 'hairline'), geometry.right.anchors.noseBase, 0.88);
+  }
+  if (target.zone === 'lips') {
+    const lowerEdge = reverseCurve(getFullCurve(geometry, 'lowerLipBottom')).slice(1, -1);
+    const center = getCurvePoint(geometry.right.curves.lowerLipTop, 0);
+    return drawScaledOutline([...getFullCurve(geometry, 'upperLipTop'), ...lowerEdge], center, 1.24);
+  }
+  return drawBothHalves(geometry, (half) => getHalfShapes(half, surface, target).flatMap(drawDottedOutline));
+}
+
+/** Draws an arrow along `curve`, with a dot where the movement starts. */
+export function drawArrow(curve: Curve): SceneNode[] {
+  const end = getCurvePoint(curve, 1);
+  const formatBarb = (angle: number): string =>
+    formatPoint(projectPoint(end, getCurveDirection(curve, 1) + angle, ARROWHEAD_LENGTH));
+  const path = `${createCurvePath(curve)}M${formatBarb(ARROWHEAD_ANGLE)}L${formatPoint(end)}L${formatBarb(-ARROWHEAD_ANGLE)}`;
+  return [
+    strokePath(path, GUIDE_SHADOW_HEX, 3.2, 0.2),
+    strokePath(path, GUIDE_HEX, 1.8),
+    fillPath(createEllipsePath(getCurvePoint(curve, 0), 2.8), GUIDE_HEX),
+  ];
+}

@@ -1,0 +1,88 @@
+import type { Point } from '../schemas/primitives';
+import type { ScanResult } from '../schemas/scan';
+import { createClosedCurvePath, formatPoint } from './curves';
+import type { ChartOverlay } from './face-chart';
+import { createEyeGeometry, createEyeOpeningPath } from './features/eye-geometry';
+import {
+  convertToPhotoPoint,
+  createPhotoGeometry,
+  getOutline,
+  measureFacePose,
+  orientCurve,
+  type FaceGeometry,
+  type FaceSide,
+} from './geometry';
+import { drawZoneMark } from './guides';
+import type { MakeupSurface } from './makeup/layer';
+import { paintLayers } from './makeup/paint-layers';
+import { clipNodes, transformNodes, type Scene, type ViewBox } from './scene';
+import { clampValue } from './tones';
+
+export type PhotoFace = Pick<ScanResult, 'landmarks' | 'photoSize' | 'faceShape' | 'eyeShape'>;
+
+/** Returns the closed outline of the face, hairline included, as an SVG path in photo pixels. */
+export function createPhotoOutlinePath(landmarks: readonly Point[]): string {
+  const pose = measureFacePose(landmarks);
+  const outline = getOutline(createPhotoGeometry(landmarks), 'hairline');
+  return createClosedCurvePath(outline.map((point) => convertToPhotoPoint(point, pose)));
+}
+
+/** Returns the part of the photo that frames the face as `chartViewBox` does, shrunk and moved to fit inside it. */
+export function getPhotoCrop(
+  { landmarks, photoSize }: Pick<PhotoFace, 'landmarks' | 'photoSize'>,
+  chartViewBox: ViewBox,
+): ViewBox {
+  const pose = measureFacePose(landmarks);
+  const scale = Math.min(
+    pose.scale,
+    photoSize.width / chartViewBox.width,
+    photoSize.height / chartViewBox.height,
+  );
+  const width = chartViewBox.width * scale;
+  const height = chartViewBox.height * scale;
+  const [centerX, centerY] = convertToPhotoPoint(
+    [chartViewBox.x + chartViewBox.width / 2, chartViewBox.y + chartViewBox.height / 2],
+    pose,
+  );
+  return {
+    x: clampValue(centerX - width / 2, 0, photoSize.width - width),
+    y: clampValue(centerY - height / 2, 0, photoSize.height - height),
+    width,
+    height,
+  };
+}
+
+function createEyeHolePath(geometry: FaceGeometry, side: FaceSide): string {
+  const eye = createEyeGeometry(geometry[side], 'photo');
+  return createEyeOpeningPath({
+    ...eye,
+    lashLine: orientCurve(eye.lashLine, side),
+    lowerLashLine: orientCurve(eye.lowerLashLine, side),
+  });
+}
+
+/** Returns makeup to lay over the scan photo, clipped to the face without its eyes. `viewBox` is in photo pixels. */
+export function createPhotoOverlay(face: PhotoFace, overlay: Omit<ChartOverlay, 'arrows'>): Scene {
+  const { layers = [], markedZone, viewBox = { x: 0, y: 0, ...face.photoSize } } = overlay;
+  const geometry = createPhotoGeometry(face.landmarks);
+  const surface: MakeupSurface = {
+    geometry,
+    faceShape: face.faceShape,
+    eyeShape: face.eyeShape,
+    eyeState: 'photo',
+  };
+  const { skinNodes, lashLineNodes } = paintLayers(surface, layers);
+  const skinPath =
+    createClosedCurvePath(getOutline(geometry, 'hairline')) +
+    createEyeHolePath(geometry, 'left') +
+    createEyeHolePath(geometry, 'right');
+  const markNodes = markedZone ? drawZoneMark(surface, markedZone) : [];
+
+  const { origin, rollRadians, scale } = measureFacePose(face.landmarks);
+  const rollDegrees = (rollRadians * 180) / Math.PI;
+  const transform = `translate(${formatPoint(origin)}) rotate(${rollDegrees.toFixed(2)}) scale(${scale.toFixed(4)})`;
+  return {
+    viewBox,
+    nodes: [transformNodes(transform, [clipNodes(skinPath, [...skinNodes, ...lashLineNodes, ...markNodes])])],
+  };
+}
