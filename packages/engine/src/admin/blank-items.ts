@@ -1,0 +1,97 @@
+import type { ContentItem, ContentKind } from '../schemas/content';
+import type { LessonStep } from '../schemas/lesson';
+import type { LookStep } from '../schemas/look-template';
+
+export const BLANK_LESSON_STEP: LessonStep = {
+  title: '',
+  text: '',
+  startSeconds: null,
+  durationSeconds: null,
+};
+
+export const BLANK_LOOK_STEP: LookStep = {
+  title: '',
+  text: '',
+  zone: 'base',
+  colorRole: 'natural',
+  intensity: 'medium',
+  imageKey: null,
+};
+
+/** The initial values of a new item's form. They are invalid until the editor fills the required fields. */
+export const BLANK_ITEMS: { [Kind in ContentKind]: ContentItem<Kind> } = {
+  archetypes: {
+    id: '',
+    name: '',
+    tagline: '',
+    description: '',
+    palette: [],
+    moodboardKeys: [],
+    celebrityMatches: [],
+    hairStyleIds: [],
+    hairColors: [],
+    published: false,
+  },
+  products: {
+    id: '',
+    name: '',
+    brand: '',
+    category: 'cleanser',
+    description: '',
+    keyIngredients: [],
+    shadeHex: null,
+    price: null,
+    currency: 'USD',
+    linkUrl: '',
+    imageKey: null,
+    suitsSkinTypes: [],
+    suitsUndertones: [],
+    targetConcerns: [],
+    isAntiAging: null,
+    published: false,
+  },
+  looks: {
+    id: '',
+    title: '',
+    summary: '',
+    category: 'natural',
+    durationMin: 10,
+    archetypeIds: [],
+    faceShapes: [],
+    steps: [BLANK_LOOK_STEP],
+    published: false,
+  },
+  lessons: {
+    id: '',
+    kind: 'epic',
+    title: '',
+    summary: '',
+    result: '',
+    caution: '',
+    level: 'beginner',
+    archetypeIds: [],
+    goals: [],
+    skinTypes: [],
+    durationMin: 10,
+    coverKey: null,
+    videoKey: null,
+    steps: [BLANK_LESSON_STEP],
+    productIds: [],
+    authorName: '',
+    authorRole: '',
+    isAntiAging: false,
+    published: false,
+  },
+  tips: {
+    id: '',
+    title: '',
+    text: '',
+    lessonId: null,
+    period: null,
+    skinTypes: [],
+    concerns: [],
+    goals: [],
+    isAntiAging: false,
+    published: false,
+  },
+};

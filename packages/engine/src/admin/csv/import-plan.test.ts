@@ -1,0 +1,172 @@
+import { describe, expect, it } from 'vitest';
+import type { z } from 'zod';
+import type { Product } from '../../schemas/product';
+import { createDraftProduct } from '../testing/content-fixtures';
+import { importOptionsSchema } from './import-api';
+import { suggestMapping } from './import-fields';
+import { planImport } from './import-plan';
+import { createExportRows } from './product-export';
+
+function planRows(
+  [headers = [], ...rows]: string[][],
+  existingProducts: Product[] = [],
+  options: z.input<typeof importOptionsSchema> = { defaults: { category: 'serum' } },
+) {
+  let idCount = 0;
+  return planImport({
+    table: {
+      header: { rowNumber: 1, cells: headers },
+      rows: rows.map((cells, index) => ({ rowNumber: index + 2, cells })),
+    },
+    mapping: suggestMapping(headers),
+    options: importOptionsSchema.parse(options),
+    existingProducts,
+    createId: () => `new-${(idCount += 1)}`,
+  });
+}
+
+function planCell(header: string, cell: string, existingProducts: Product[] = []) {
+  return planRows(
+    [
+      ['Name', header],
+      ['Gel cleanser', cell],
+    ],
+    existingProducts,
+  );
+}
+
+describe('planImport for new products', () => {
+  it.each([
+    ['CATEGORY', 'Lip_Balm', { category: 'lip_care' }],
+    ['Product type', 'moisturisers.', { category: 'moisturizer' }],
+    ['hex', 'a06f4a', { shadeHex: '#A06F4A' }],
+    ['Colour', '#fa0', { shadeHex: '#FFAA00' }],
+    ['skin_types', 'Oily|combination', { suitsSkinTypes: ['oily', 'combination'] }],
+    ['Skin type', 'Dry and sensitive skin', { suitsSkinTypes: ['dry', 'sensitive'] }],
+    ['Skin type', 'All skin types', { suitsSkinTypes: [] }],
+    ['Concerns', 'acne; pores', { targetConcerns: ['breakouts', 'visible_pores'] }],
+    ['Actives', 'Zinc, 1,2-Hexanediol', { keyIngredients: ['Zinc', '1,2-Hexanediol'] }],
+    ['Anti-aging', 'TRUE', { isAntiAging: true }],
+    ['Price', '12,50 €', { price: 12.5, currency: 'EUR' }],
+    ['URL', 'www.shop.example/gel', { linkUrl: 'https://www.shop.example/gel' }],
+    ['Shade', '120W', { name: 'Gel cleanser, 120W' }],
+    ['Brand', 'Cre\u0300me\u00A0Co\0', { brand: 'Crème Co' }],
+    ['Published', 'Yes', { published: false }],
+  ])('reads column %s with %j', (header, cell, expectedValues) => {
+    expect(planCell(header, cell).plannedRows[0]?.product).toMatchObject(expectedValues);
+  });
+
+  it.each([
+    ['Category', 'perfume', 'Category: “perfume” isn’t one of Tonelle’s categories'],
+    ['Hex', '120', 'Shade color: “120” isn’t a color'],
+    ['Undertone', 'warm, peach', 'Undertones: “peach” isn’t one of Warm, Cool, Neutral, Olive.'],
+    ['Anti-aging', 'maybe', 'Anti-aging: “maybe” isn’t Yes or No.'],
+    ['Link', 'javascript:alert(1)', 'Link: Use a link that starts with http:// or https://'],
+    ['Brand', '#REF!', 'Brand: “#REF!” is a spreadsheet error.'],
+    ['Brand', 'b'.repeat(121), 'Brand: Use at most 120 characters.'],
+    [
+      'Tonelle image',
+      'photos/member.jpg',
+      'Tonelle image: “photos/member.jpg” didn’t come from a Tonelle export.',
+    ],
+  ])('rejects column %s with %j', (header, cell, expectedMessage) => {
+    expect(planCell(header, cell).rejectedRows).toEqual([
+      { rowNumber: 2, name: 'Gel cleanser', messages: [expect.stringContaining(expectedMessage)] },
+    ]);
+  });
+
+  it('links to a web search when the file has no link', () => {
+    const { plannedRows } = planCell('Brand', 'Oak & Ash');
+
+    expect(plannedRows[0]?.product.linkUrl).toBe(
+      'https://duckduckgo.com/?q=Oak%20%26%20Ash%20Gel%20cleanser',
+    );
+  });
+
+  it('asks for a category when there is neither a column nor a default', () => {
+    const { rejectedRows } = planRows([['Name'], ['Toner']], [], {});
+
+    expect(rejectedRows[0]?.messages).toEqual([
+      'Category: This is empty. Fill it in, or choose a default category.',
+    ]);
+  });
+
+  it('rejects the second of two rows for the same product', () => {
+    const { rejectedRows } = planRows([['Name'], ['L’Eau Rosée'], ["l'eau  rosee"]]);
+
+    expect(rejectedRows).toMatchObject([
+      { rowNumber: 3, messages: ['Row 2 has the same brand, name and shade color.'] },
+    ]);
+  });
+
+  it('creates one product for each shade', () => {
+    const { plannedRows } = planRows([
+      ['Name', 'Hex'],
+      ['Tint', '#111111'],
+      ['Tint', '#222222'],
+    ]);
+
+    expect(plannedRows.map((row) => row.action)).toEqual(['create', 'create']);
+  });
+
+  it.each([
+    [['Total', '240'], 'looks like a total'],
+    [['Prices include tax'], 'looks like a note'],
+    [['Toner', '12', '50'], 'has 3 cells and the header has 2'],
+  ])('rejects the row %j', (cells, expectedMessage) => {
+    expect(planRows([['Name', 'Price'], cells]).rejectedRows[0]?.messages[0]).toContain(expectedMessage);
+  });
+});
+
+describe('planImport for existing products', () => {
+  const existing = createDraftProduct({
+    price: 10,
+    description: 'Mild.',
+    isAntiAging: false,
+    published: true,
+  });
+
+  it('changes only the field that the file states', () => {
+    expect(planCell('Price', '12', [existing]).plannedRows).toEqual([
+      { rowNumber: 2, action: 'update', product: { ...existing, price: 12 }, changedFields: ['price'] },
+    ]);
+  });
+
+  it('keeps a value whose cell is empty', () => {
+    expect(planCell('Description', '', [existing]).plannedRows[0]?.action).toBe('keep');
+  });
+
+  it('clears a value whose cell was emptied in an export', () => {
+    const { plannedRows } = planRows(createExportRows([{ ...existing, price: null }]), [existing]);
+
+    expect(plannedRows[0]?.product).toEqual({ ...existing, price: null });
+  });
+
+  it('renames a product that an export identifies by id', () => {
+    const { plannedRows } = planRows(createExportRows([{ ...existing, name: 'Foam cleanser' }]), [existing]);
+
+    expect(plannedRows[0]).toMatchObject({ action: 'update', changedFields: ['name'] });
+  });
+
+  it('rejects an exported row that was copied with its id', () => {
+    const { rejectedRows } = planRows(createExportRows([existing, { ...existing, name: 'Copy' }]), [
+      existing,
+    ]);
+
+    expect(rejectedRows[0]?.messages[0]).toContain('Empty the Tonelle ID');
+  });
+
+  it('refuses to clear the anti-aging answer of a published product', () => {
+    const { rejectedRows } = planRows(createExportRows([{ ...existing, isAntiAging: null }]), [existing]);
+
+    expect(rejectedRows[0]?.messages[0]).toContain('Anti-aging: Say whether');
+  });
+
+  it('changes nothing when shouldUpdateExisting is false', () => {
+    const rows = createExportRows([{ ...existing, price: 99 }]);
+
+    const { plannedRows } = planRows(rows, [existing], { shouldUpdateExisting: false });
+
+    expect(plannedRows[0]).toMatchObject({ action: 'keep', product: existing });
+  });
+});

@@ -1,0 +1,142 @@
+import { productSchema, type Product } from '../../schemas/product';
+import { foldText } from '../../text/fold-text';
+import { cleanCell, escapeFormula, foldKeyword } from './cell-text';
+import type { CsvRow, CsvTable } from './header-row';
+import type { ImportDefaults, ImportOptions, PlannedRow, RejectedRow } from './import-api';
+import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ColumnMapping, type ExportField } from './import-fields';
+import { formatProductCells } from './product-export';
+import { parseProductRow } from './product-row';
+
+const SEARCH_URL = 'https://duckduckgo.com/?q=';
+const MAX_SEARCH_QUERY_LENGTH = 150;
+const MAX_REPORTED_NAME_LENGTH = 80;
+const TOTAL_KEYWORDS = ['total', 'totals', 'subtotal', 'grandtotal', 'sum'];
+
+const EMPTY_VALUES = {
+  brand: '',
+  description: '',
+  shadeHex: null,
+  price: null,
+  suitsSkinTypes: [],
+  suitsUndertones: [],
+  targetConcerns: [],
+  keyIngredients: [],
+  isAntiAging: null,
+  imageKey: null,
+} satisfies Partial<Product>;
+
+export interface ImportPlan {
+  plannedRows: PlannedRow[];
+  rejectedRows: RejectedRow[];
+}
+
+interface ImportInput {
+  table: CsvTable;
+  mapping: ColumnMapping;
+  options: ImportOptions;
+  existingProducts: Product[];
+  createId: () => string;
+}
+
+/** Two rows or products with the same brand, name and shade are the same product. */
+function getNaturalKey({ brand = '', name = '', shadeHex }: Partial<Product>): string {
+  // foldText drops punctuation, but "SPF 50+" is not "SPF 50".
+  return [brand, name, shadeHex ?? ''].map((text) => foldText(text.replaceAll('+', ' plus '))).join('\n');
+}
+
+function pickFields(values: Partial<Product>, fields: readonly (string | null)[]): Partial<Product> {
+  return Object.fromEntries(Object.entries(values).filter(([field]) => fields.includes(field)));
+}
+
+function findShapeProblem({ cells }: CsvRow, header: CsvRow): string | null {
+  if (cells.slice(header.cells.length).some((cell) => cell !== '')) {
+    return `This row has ${cells.length} cells and the header has ${header.cells.length}. Put quotes around text that contains the separator.`;
+  }
+  if (cells.length === 1 && header.cells.length > 1)
+    return 'This row has a single cell, so it looks like a note.';
+  const [label = '', ...otherCells] = cells.filter((cell) => cell !== '');
+  const isTotal = TOTAL_KEYWORDS.includes(foldKeyword(label)) && otherCells.every((cell) => /\d/.test(cell));
+  return isTotal ? 'This row looks like a total, not a product.' : null;
+}
+
+function createDraft(values: Partial<Product>, defaults: ImportDefaults, id: string): unknown {
+  const query = `${values.brand ?? defaults.brand} ${values.name ?? ''}`.trim();
+  const searchTerms = Array.from(query).slice(0, MAX_SEARCH_QUERY_LENGTH).join('');
+  const linkUrl = defaults.linkUrl ?? SEARCH_URL + encodeURIComponent(searchTerms.replace(/\p{Cs}/gu, ''));
+  return { ...EMPTY_VALUES, ...defaults, id, linkUrl, ...values, published: false };
+}
+
+/** Differences that reading a cell removes, such as doubled spaces, are not changes. */
+function listChangedFields(existing: Product, updated: Product): ExportField[] {
+  const existingCells = formatProductCells(existing);
+  const updatedCells = formatProductCells(updated);
+  const normalize = (cell: string): string => cleanCell(escapeFormula(cell)).replace(/\s+/g, ' ');
+  return EXPORT_FIELDS.filter(
+    (field) =>
+      existingCells[field] !== updatedCells[field] &&
+      normalize(existingCells[field]) !== normalize(updatedCells[field]),
+  );
+}
+
+/** An empty cell clears its field only in an exported row; in any other file it means "not stated". */
+function getChanges(existing: Product, values: Partial<Product>, mapping: ColumnMapping): Partial<Product> {
+  const clearedValues = values.id === existing.id ? pickFields(EMPTY_VALUES, mapping) : {};
+  const updated = { ...existing, ...clearedValues, ...values, id: existing.id };
+  return pickFields(updated, listChangedFields(existing, updated));
+}
+
+function describeIssue(issue: { path: PropertyKey[]; message: string }, values: Partial<Product>): string {
+  const field = EXPORT_FIELDS.find((candidate) => candidate === issue.path[0]) ?? 'name';
+  if (field === 'name' && values.name === undefined) return 'Name: This is empty.';
+  if (field === 'category') return 'Category: This is empty. Fill it in, or choose a default category.';
+  return `${IMPORT_FIELD_LABELS[field]}: ${issue.message}.`;
+}
+
+/** Decides for each row whether it creates, updates or keeps a product, or is rejected. Writes nothing. */
+export function planImport({ table, mapping, options, existingProducts, createId }: ImportInput): ImportPlan {
+  const productsById = new Map(existingProducts.map((product) => [product.id, product]));
+  const productsByKey = new Map(existingProducts.map((product) => [getNaturalKey(product), product]));
+  /** The row that first used each product id and natural key. */
+  const rowNumbersByIdentity = new Map<string, number>();
+
+  function planRow({ rowNumber, cells }: CsvRow): PlannedRow | string[] {
+    const { values, messages } = parseProductRow(cells, mapping, options);
+    if (messages.length > 0) return messages;
+
+    const naturalKey = getNaturalKey({ brand: options.defaults.brand, ...values });
+    const existing = productsById.get(values.id ?? '') ?? productsByKey.get(naturalKey);
+    const earlierRowNumber = rowNumbersByIdentity.get(existing?.id ?? values.id ?? naturalKey);
+    if (earlierRowNumber !== undefined) {
+      return values.id === undefined
+        ? [`Row ${earlierRowNumber} has the same brand, name and shade color.`]
+        : [
+            `Row ${earlierRowNumber} is the same product. Empty the Tonelle ID and rename it to add a new one.`,
+          ];
+    }
+
+    const changes = existing && options.shouldUpdateExisting ? getChanges(existing, values, mapping) : {};
+    const result = productSchema.safeParse(
+      existing ? { ...existing, ...changes } : createDraft(values, options.defaults, createId()),
+    );
+    if (!result.success)
+      return [...new Set(result.error.issues.map((issue) => describeIssue(issue, values)))];
+
+    rowNumbersByIdentity.set(result.data.id, rowNumber).set(naturalKey, rowNumber);
+    const changedFields = EXPORT_FIELDS.filter((field) => field in changes);
+    const existingAction = changedFields.length > 0 ? 'update' : 'keep';
+    return { rowNumber, action: existing ? existingAction : 'create', product: result.data, changedFields };
+  }
+
+  const plan: ImportPlan = { plannedRows: [], rejectedRows: [] };
+  for (const row of table.rows) {
+    const shapeProblem = findShapeProblem(row, table.header);
+    const outcome = shapeProblem === null ? planRow(row) : [shapeProblem];
+    if (Array.isArray(outcome)) {
+      const name = cleanCell(row.cells[mapping.indexOf('name')] ?? '').slice(0, MAX_REPORTED_NAME_LENGTH);
+      plan.rejectedRows.push({ rowNumber: row.rowNumber, name, messages: outcome });
+    } else {
+      plan.plannedRows.push(outcome);
+    }
+  }
+  return plan;
+}

@@ -1,0 +1,49 @@
+import {
+  CONCERN_LABELS,
+  PRODUCT_CATEGORY_LABELS,
+  SKIN_TYPE_LABELS,
+  UNDERTONE_LABELS,
+} from '../../schemas/labels';
+import type { Product } from '../../schemas/product';
+import { escapeFormula, joinList } from './cell-text';
+import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ExportField } from './import-fields';
+
+function formatBoolean(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+/** A fourth decimal keeps 1.250 from being read as a thousands group. */
+function formatPrice(price: number): string {
+  return String(price).replace(/\.\d{3}$/, '$&0');
+}
+
+/** Returns the text of each of a product's cells, before formula escaping. */
+export function formatProductCells(product: Product): Record<ExportField, string> {
+  return {
+    name: product.name,
+    brand: product.brand,
+    category: PRODUCT_CATEGORY_LABELS[product.category],
+    description: product.description,
+    shadeHex: product.shadeHex?.toUpperCase() ?? '',
+    price: product.price === null ? '' : formatPrice(product.price),
+    currency: product.currency,
+    linkUrl: product.linkUrl,
+    suitsSkinTypes: joinList(product.suitsSkinTypes.map((skinType) => SKIN_TYPE_LABELS[skinType])),
+    suitsUndertones: joinList(product.suitsUndertones.map((undertone) => UNDERTONE_LABELS[undertone])),
+    targetConcerns: joinList(product.targetConcerns.map((concern) => CONCERN_LABELS[concern])),
+    keyIngredients: joinList(product.keyIngredients),
+    isAntiAging: product.isAntiAging === null ? '' : formatBoolean(product.isAntiAging),
+    imageKey: product.imageKey ?? '',
+    id: product.id,
+  };
+}
+
+/** Returns the header and one row per product. An import ignores the last column, "Published". */
+export function createExportRows(products: Product[]): string[][] {
+  const header = [...EXPORT_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]), 'Published'];
+  const rows = products.map((product) => {
+    const cells = formatProductCells(product);
+    return [...EXPORT_FIELDS.map((field) => escapeFormula(cells[field])), formatBoolean(product.published)];
+  });
+  return [header, ...rows];
+}

@@ -1,0 +1,63 @@
+import type { ContentFilter, ContentRecord, ListQuery } from '@tonelle/engine/admin/api';
+import { createContentMatcher, getSearchText } from '@tonelle/engine/admin/content-filter';
+import { getContentTitle } from '@tonelle/engine/admin/content-items';
+import type { ContentKind } from '@tonelle/engine/schemas/content';
+import type { Database } from '../database/database';
+import { contentRevision } from '../database/schema';
+import { readRecords } from './content-store';
+
+type SortOrder = ListQuery['sort'];
+
+interface IndexEntry {
+  record: ContentRecord;
+  title: string;
+  searchText: string;
+  updatedAtMs: number;
+}
+
+interface KindIndex {
+  revision: number | undefined;
+  entries: Record<SortOrder, IndexEntry[]>;
+}
+
+const TITLE_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+function sortEntries(records: ContentRecord[]): KindIndex['entries'] {
+  const byTitle = records
+    .map((record) => ({
+      record,
+      title: getContentTitle(record.item),
+      searchText: getSearchText(record.item),
+      updatedAtMs: Date.parse(record.updatedAt),
+    }))
+    .sort((first, second) => TITLE_COLLATOR.compare(first.title, second.title));
+  return {
+    title: byTitle,
+    updated: [...byTitle].sort((first, second) => second.updatedAtMs - first.updatedAtMs),
+  };
+}
+
+/** The editors' lists, drafts included, kept sorted in memory and rebuilt when the content revision changes. */
+export class ContentIndex {
+  private readonly indexes = new Map<ContentKind, KindIndex>();
+
+  constructor(private readonly database: Database) {}
+
+  async findRecords(kind: ContentKind, filter: ContentFilter, sort: SortOrder): Promise<ContentRecord[]> {
+    const isMatch = createContentMatcher(filter);
+    const { entries } = await this.getIndex(kind);
+    return entries[sort]
+      .filter((entry) => isMatch(entry.record.item, entry.searchText))
+      .map((entry) => entry.record);
+  }
+
+  private async getIndex(kind: ContentKind): Promise<KindIndex> {
+    const [row] = await this.database.select().from(contentRevision);
+    const cachedIndex = this.indexes.get(kind);
+    if (cachedIndex !== undefined && cachedIndex.revision === row?.revision) return cachedIndex;
+
+    const index = { revision: row?.revision, entries: sortEntries(await readRecords(this.database, kind)) };
+    this.indexes.set(kind, index);
+    return index;
+  }
+}
