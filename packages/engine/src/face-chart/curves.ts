@@ -50,6 +50,12 @@ export function reverseCurve(curve: Curve): Point[] {
   return [...curve].reverse();
 }
 
+/** Returns the point that follows `third`, on a parabola through all three or a line through the last two. */
+function extrapolatePoint(first: Point | undefined, second: Point, third: Point): Point {
+  if (!first) return interpolatePoint(second, third, 2);
+  return translatePoint(first, 3 * (third[0] - second[0]), 3 * (third[1] - second[1]));
+}
+
 /** Returns the point at `position`, 0-1, with the control points evenly spaced over that range. */
 export function getCurvePoint(curve: Curve, position: number): Point {
   const scaledPosition = Math.min(Math.max(position, 0), 1) * (curve.length - 1);
@@ -57,8 +63,8 @@ export function getCurvePoint(curve: Curve, position: number): Point {
   const t = scaledPosition - index;
   const start = getPoint(curve, index);
   const end = getPoint(curve, index + 1);
-  const previous = curve[index - 1] ?? interpolatePoint(end, start, 2);
-  const next = curve[index + 2] ?? interpolatePoint(start, end, 2);
+  const previous = curve[index - 1] ?? extrapolatePoint(curve[index + 2], end, start);
+  const next = curve[index + 2] ?? extrapolatePoint(curve[index - 1], start, end);
   const evaluateAxis = (axis: 0 | 1): number => {
     const [p0, p1, p2, p3] = [previous[axis], start[axis], end[axis], next[axis]];
     return p1 + 0.5 * t * (p2 - p0 + t * (2 * p0 - 5 * p1 + 4 * p2 - p3 + t * (3 * (p1 - p2) + p3 - p0)));

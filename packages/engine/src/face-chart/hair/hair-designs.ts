@@ -38,7 +38,7 @@ const PULLED_BACK_SECTIONS = [
 ];
 const LONG_SECTIONS = createSectionPair(
   '0,-99 34,-86 68,-48 85,10 83,80 72,150 68,215 72,275',
-  '0,-144 50,-132 95,-86 114,-10 120,70 127,145 132,210 126,270',
+  '0,-140 50,-131 95,-86 114,-10 120,70 127,145 132,210 126,270',
   0.1,
 );
 const SHORT_SIDE_SECTIONS = createSectionPair(
@@ -105,7 +105,7 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
     nape: parsePoints('90,-40 106,60 112,150 100,196'),
     front: createSectionPair(
       '0,-99 34,-86 68,-48 85,10 83,80 74,148 62,208',
-      '0,-144 50,-132 95,-86 114,-12 121,62 124,134 112,194',
+      '0,-140 50,-131 95,-86 114,-12 121,62 124,134 112,194',
       0.04,
     ),
     parting: CENTER_PARTING,
@@ -126,7 +126,7 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
       createSection('-8,-138 -54,-116 -78,-78 -84,-35', '8,-138 54,-116 78,-78 84,-35', 0.13),
       ...createSectionPair(
         '0,-130 42,-110 72,-60 84,10 83,80 76,150 72,215 74,275',
-        '0,-145 52,-132 96,-85 113,-10 118,70 122,145 126,210 124,270',
+        '0,-142 52,-131 96,-85 113,-10 118,70 122,145 126,210 124,270',
         0.06,
       ),
     ],
@@ -138,7 +138,7 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
       ...LONG_SECTIONS,
       ...createSectionPair(
         '0,-110 40,-98 76,-52 92,20 94,90 98,150 118,200',
-        '0,-144 50,-132 96,-86 116,-12 122,60 128,116 146,164',
+        '0,-140 50,-131 96,-86 116,-12 122,60 128,116 146,164',
         0.16,
       ),
       ...createSectionPair(
