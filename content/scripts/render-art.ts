@@ -1,0 +1,19 @@
+import { renderIcons, renderScreenArt } from './app-art/render-app-art';
+
+const RENDERERS = new Map([
+  ['icons', renderIcons],
+  ['screens', renderScreenArt],
+]);
+
+const requestedNames = process.argv.slice(2);
+const unknownName = requestedNames.find((name) => !RENDERERS.has(name));
+if (unknownName !== undefined) {
+  console.error(`Unknown art group "${unknownName}"; expected one of: ${[...RENDERERS.keys()].join(', ')}`);
+  process.exit(2);
+}
+
+for (const [name, render] of RENDERERS) {
+  if (requestedNames.length > 0 && !requestedNames.includes(name)) continue;
+  console.log(`Rendering ${name}`);
+  await render();
+}
