@@ -44,20 +44,12 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export interface ThrowawayDatabase {
-  url: string;
-  drop: () => Promise<void>;
+/** Returns the URL of an unused database name on the server that `DATABASE_URL` names. */
+export function createThrowawayDatabaseUrl(): string {
+  return replaceDatabaseName(DEV_DATABASE_URL, `tonelle_test_${randomUUID().replaceAll('-', '')}`);
 }
 
-/** Creates an empty database on the server that `DATABASE_URL` names. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
-  const name = `tonelle_test_${randomUUID().replaceAll('-', '')}`;
-  const url = replaceDatabaseName(DEV_DATABASE_URL, name);
-  await createDatabaseIfMissing(url);
-  return {
-    url,
-    drop: async () => {
-      await runMaintenanceQuery(url, `drop database if exists ${name} with (force)`);
-    },
-  };
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runMaintenanceQuery(databaseUrl, `drop database if exists ${name} with (force)`);
 }

@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { createServer } from './create-server';
 import { createTestServer, type TestServer } from './testing/test-server';
 
 let server: TestServer;
 
 beforeAll(async () => {
   server = await createTestServer();
-  server.app.get('/undeclared', () => 'private');
 });
 afterAll(() => server.stop());
 
@@ -22,7 +22,10 @@ it('describes its routes in OpenAPI', async () => {
 });
 
 it('refuses a route that declares no access level', async () => {
-  const response = await server.app.inject('/undeclared');
+  const app = await createServer(server);
+  app.get('/undeclared', () => 'private');
+
+  const response = await app.inject('/undeclared');
 
   expect(response.statusCode).toBe(403);
 });

@@ -1,0 +1,18 @@
+import assert from 'node:assert';
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:net';
+
+/** Listens on a free loopback port and returns it. */
+export async function listenOnLoopback(server: Server): Promise<number> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const address = server.address();
+  assert(address !== null && typeof address === 'object', 'A listening TCP server has a port');
+  return address.port;
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer();
+  const port = await listenOnLoopback(server);
+  await once(server.close(), 'close');
+  return port;
+}

@@ -1,0 +1,66 @@
+import os from 'node:os';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const MAX_DEFAULT_WORKER_COUNT = 4;
+
+const requiredTextSchema = z.string({ error: 'is required' }).trim();
+
+const commaSeparatedListSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter((item) => item !== ''));
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list IP addresses or CIDR ranges',
+});
+
+/** Leaves one core to the event loop, so that sync stays responsive while analysis is saturated. */
+export function getDefaultWorkerCount(): number {
+  return Math.min(MAX_DEFAULT_WORKER_COUNT, Math.max(1, os.availableParallelism() - 1));
+}
+
+const configSchema = z.object({
+  DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SECRET_KEY: requiredTextSchema.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  SMTP_URL: requiredTextSchema.pipe(
+    z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  ),
+  MAIL_FROM: requiredTextSchema.includes('@', { error: 'must hold an email address' }),
+  MEDIA_DIRECTORY: requiredTextSchema,
+  HOST: z.string().trim().default('127.0.0.1'),
+  PORT: z.coerce
+    .number({ error: 'must be an integer from 0 to 65535' })
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
+  TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)),
+  APPLE_CLIENT_IDS: commaSeparatedListSchema,
+  GOOGLE_CLIENT_IDS: commaSeparatedListSchema,
+  ANALYSIS_WORKER_COUNT: z.coerce
+    .number({ error: 'must be an integer from 1 to 64' })
+    .int()
+    .min(1)
+    .max(64)
+    .default(getDefaultWorkerCount),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], {
+      error: 'must be debug, info, warn, error or silent',
+    })
+    .default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** The message names each invalid variable, and never its value. */
+export class ConfigError extends Error {}
+
+/** Validates the environment. An empty variable counts as unset. */
+export function parseConfig(environment: Partial<Record<string, string>>): Config {
+  const setVariables = Object.entries(environment).filter(([, value]) => value?.trim() !== '');
+  const result = configSchema.safeParse(Object.fromEntries(setVariables));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
+  throw new ConfigError(`Invalid configuration: ${problems.join('; ')}`);
+}
