@@ -1,8 +1,12 @@
 import { renderIcons, renderScreenArt } from './app-art/render-app-art';
+import { renderMoodboards } from './moodboards/render-moodboards';
+import { renderProductTiles } from './product-tiles/render-product-tiles';
 
 const RENDERERS = new Map([
   ['icons', renderIcons],
   ['screens', renderScreenArt],
+  ['moodboards', renderMoodboards],
+  ['products', renderProductTiles],
 ]);
 
 const requestedNames = process.argv.slice(2);

@@ -1,6 +1,6 @@
 import { clampUnit, GOLDEN_ANGLE, interpolate, normalizeVector, smoothstep, type Vector3 } from './math';
 
-const LIGHT_SAMPLE_COUNT = 14;
+const LIGHT_SAMPLE_COUNT = 20;
 const LIGHT_RADIUS = 0.2;
 /** The depth below an occluder's shadow line at which the shadow is complete. */
 const SHADOW_FADE_DEPTH = 0.012;

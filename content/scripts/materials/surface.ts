@@ -26,7 +26,7 @@ export const FINISHES = {
   pearl: { ...MATTE, gloss: 0.7, luster: 0.35, metalness: 0.08, translucency: 0.3 },
   metal: { ...MATTE, gloss: 0.3, luster: 0.6, metalness: 1 },
   frosted: { ...MATTE, gloss: 0.4, translucency: 0.45 },
-  gel: { ...MATTE, gloss: 0.22, translucency: 1 },
+  gel: { ...MATTE, gloss: 0.3, luster: 0.55, translucency: 0.85 },
   liquid: { ...MATTE, gloss: 1, translucency: 1 },
 } satisfies Record<string, Finish>;
 

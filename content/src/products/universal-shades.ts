@@ -4,6 +4,28 @@ import { createShadeProduct, type ShadeRange } from './create-product';
 
 const RANGES: (ShadeRange & { shades: HexByName })[] = [
   {
+    category: 'lipstick',
+    productType: 'tinted balm',
+    description: 'A sheer, balanced shade that lets your own lip color show through.',
+    shades: {
+      'Sheer rose': '#C9797A',
+      'Sheer red': '#D04440',
+      'Sheer spice': '#A85A4C',
+      'Sheer raisin': '#73333A',
+    },
+  },
+  {
+    category: 'blush',
+    productType: 'cheek tint',
+    description: 'A sheer, balanced shade that adapts to the skin beneath it.',
+    shades: {
+      'Peach pink': '#EE9A8A',
+      'Neutral rose': '#C9726A',
+      'Sheer poppy': '#D2514A',
+      'Red currant': '#993838',
+    },
+  },
+  {
     category: 'contour',
     productType: 'contour cream',
     description: 'A matte shade that reads as a natural shadow once blended.',
@@ -132,7 +154,7 @@ const RANGES: (ShadeRange & { shades: HexByName })[] = [
   },
 ];
 
-/** Shades that look steps call for and that suit every undertone. */
+/** Shades that suit every undertone: for look steps, and for members whose undertone and palette differ. */
 export const UNIVERSAL_SHADES: Product[] = RANGES.flatMap((range) =>
   listNamedColors(range.shades).map((shade) => createShadeProduct(range, shade)),
 );

@@ -1,0 +1,37 @@
+import path from 'node:path';
+import type { Archetype } from '@tonelle/engine/schemas/archetype';
+import type { ImageSize } from '@tonelle/engine/schemas/primitives';
+import { STARTER_ARCHETYPES } from '../../src/archetypes';
+import { STARTER_MEDIA_DIRECTORY } from '../../src/starter-content';
+import { renderMaterial } from '../materials/render-material';
+import { writeImage } from '../write-image';
+import { MOODBOARD_TILES } from './moodboard-tiles';
+
+const LAST_SQUARE_TILE_INDEX = 4;
+
+function getTileSize(tileIndex: number): ImageSize {
+  if (tileIndex === 0) return { width: 450, height: 690 };
+  return { width: tileIndex <= LAST_SQUARE_TILE_INDEX ? 340 : 560, height: 340 };
+}
+
+function getSwatchHex(archetype: Archetype, swatchName: string): string {
+  const swatch = archetype.palette.find(({ name }) => name === swatchName);
+  if (!swatch) throw new Error(`Archetype ${archetype.id} has no swatch named "${swatchName}"`);
+  return swatch.hex;
+}
+
+export async function renderMoodboards(): Promise<void> {
+  let seed = 0;
+  for (const archetype of STARTER_ARCHETYPES) {
+    for (const [tileIndex, mediaKey] of archetype.moodboardKeys.entries()) {
+      const tile = MOODBOARD_TILES[archetype.id]?.[tileIndex];
+      if (!tile) throw new Error(`MOODBOARD_TILES has no entry for ${mediaKey}`);
+      const [material, swatchName, accentSwatchName = swatchName] = tile;
+      const colorHex = getSwatchHex(archetype, swatchName);
+      const accentHex = getSwatchHex(archetype, accentSwatchName);
+      seed += 1;
+      const image = renderMaterial({ material, colorHex, accentHex, seed }, getTileSize(tileIndex));
+      await writeImage(image, path.join(STARTER_MEDIA_DIRECTORY, mediaKey));
+    }
+  }
+}
