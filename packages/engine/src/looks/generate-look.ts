@@ -1,0 +1,107 @@
+import { convertHexToLch, convertLchToHex } from '../color/color';
+import type { MakeupLayer } from '../face-chart/makeup/layer';
+import { createFaceTones, stylizeColoring } from '../face-chart/tones';
+import { INTENSITIES, type LookStep, type LookTemplate, type LookZone } from '../schemas/look-template';
+import type { ColorCategory, LookCategory } from '../schemas/vocabulary';
+import { explainStep } from './explain-step';
+import type { Shade } from './palette-shades';
+import { selectShade } from './select-shade';
+import { CONCERN_ADVICE, SKIN_TYPE_ADVICE } from './skin-advice';
+import type { Wearer } from './wearer';
+
+export interface GeneratedStep extends LookStep {
+  shade: Shade;
+  productCategory: ColorCategory;
+  /** Why the step suits this face. */
+  reason: string;
+}
+
+export interface GeneratedLook {
+  steps: GeneratedStep[];
+  /** One for each step, in the same order. */
+  layers: MakeupLayer[];
+  /** What to do before the first step and after the last. */
+  preparation: string;
+  setting: string;
+  /** A pale tint of the look's leading shade, to draw the chart on. */
+  backdropHex: string;
+}
+
+const PRODUCT_CATEGORIES: Record<LookZone, ColorCategory> = {
+  base: 'foundation',
+  under_eyes: 'concealer',
+  contour: 'contour',
+  blush: 'blush',
+  highlight: 'highlighter',
+  brows: 'brow',
+  lids: 'eyeshadow',
+  crease: 'eyeshadow',
+  inner_corners: 'eyeshadow',
+  lower_lash_line: 'eyeshadow',
+  liner: 'eyeliner',
+  lashes: 'mascara',
+  lips: 'lipstick',
+};
+
+const BACKDROP_TINTS: Record<LookCategory, { l: number; c: number }> = {
+  natural: { l: 90, c: 9 },
+  date_night: { l: 79, c: 15 },
+  creative: { l: 83, c: 16 },
+};
+const DEFAULT_BACKDROP_HUE = 75;
+
+function computeVariant(templateId: string): number {
+  return Array.from(templateId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+}
+
+function getProminence({ colorRole, intensity }: LookStep): number {
+  return INTENSITIES.indexOf(intensity) + (colorRole === 'accent' ? INTENSITIES.length : 0);
+}
+
+function selectBackdrop(category: LookCategory, steps: GeneratedStep[]): string {
+  const [leadingStep] = steps
+    .filter(({ shade }) => shade.source !== 'coloring')
+    .sort((first, second) => getProminence(second) - getProminence(first));
+  const h = leadingStep ? convertHexToLch(leadingStep.shade.hex).h : DEFAULT_BACKDROP_HUE;
+  return convertLchToHex({ ...BACKDROP_TINTS[category], h });
+}
+
+/** Personalizes a template. The face chart places its layers by the wearer's face and eye shape. */
+export function generateLook(
+  template: Pick<LookTemplate, 'id' | 'category' | 'steps'>,
+  wearer: Wearer,
+): GeneratedLook {
+  const tones = createFaceTones(stylizeColoring(wearer.coloring));
+  const context = {
+    palette: wearer.palette,
+    skinHex: tones.skin,
+    browHex: tones.brow,
+    variant: computeVariant(template.id),
+  };
+  const skinAdvice = SKIN_TYPE_ADVICE[wearer.skinType];
+  const steps = template.steps.map((step): GeneratedStep => {
+    const shade = selectShade(step.zone, step.colorRole, context);
+    return {
+      ...step,
+      shade,
+      productCategory: PRODUCT_CATEGORIES[step.zone],
+      reason: explainStep(step, shade, wearer),
+    };
+  });
+  return {
+    steps,
+    layers: steps.map(({ zone, technique, intensity, colorRole, shade }) => ({
+      zone,
+      technique,
+      intensity,
+      hex: shade.hex,
+      finish: colorRole === 'metallic' ? 'shimmer' : skinAdvice.finish,
+    })),
+    preparation: [
+      skinAdvice.preparation,
+      ...wearer.concerns.map(({ type }) => CONCERN_ADVICE[type].preparation),
+    ].join(' '),
+    setting: skinAdvice.setting,
+    backdropHex: selectBackdrop(template.category, steps),
+  };
+}
