@@ -75,7 +75,7 @@ export type Metric = (typeof METRICS)[number];
 export const CHECK_QUALITIES = ['ok', 'low_light', 'blurred', 'not_comparable'] as const;
 export type CheckQuality = (typeof CHECK_QUALITIES)[number];
 
-/** How a `not_comparable` check differs from the member's baseline. */
+/** How a `not_comparable` check differs from the member's baseline. `covered` needs no baseline. */
 export const BASELINE_MISMATCHES = [
   'darker',
   'brighter',
@@ -83,6 +83,8 @@ export const BASELINE_MISMATCHES = [
   'light_direction',
   'closer',
   'farther',
+  'sharper',
+  'covered',
 ] as const;
 export type BaselineMismatch = (typeof BASELINE_MISMATCHES)[number];
 

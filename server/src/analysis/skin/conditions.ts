@@ -1,0 +1,95 @@
+import type { BaselineMismatch, CheckQuality } from '@tonelle/engine/schemas/vocabulary';
+import { mean } from 'simple-statistics';
+import { z } from 'zod';
+import { measureSclera } from '../color/eyes';
+import type { FacePhoto } from '../face-photo';
+import { extractPatch, measureLevel, measurePixelsPerMm } from './patch';
+import { filterBand, selectValues } from './plane';
+import { EYE_AND_BROW_OUTLINES } from './regions';
+import { measureRootMeanSquare } from './statistics';
+import type { RegionPatches } from './visible-skin';
+
+/** Real selfies in a dim room measured 0.02-0.07; studio photos at -0.6 EV measured 0.10 or more. */
+const MIN_SCLERA_LUMINANCE = 0.08;
+const FINEST_BAND_MM = [0.25, 0.5] as const;
+
+/** Each but `scleraLuminance` is a natural logarithm, so a difference between two photos is a ratio. */
+export const photoConditionsSchema = z.object({
+  scleraLuminance: z.number(),
+  cheekLuminance: z.number(),
+  cheekBlueness: z.number(),
+  /** Left cheek over right cheek. */
+  sideLight: z.number(),
+  /** Nose over under-eyes, which a ceiling light shades. */
+  topLight: z.number(),
+  /** Face size over frame size. */
+  faceSize: z.number(),
+  sharpness: z.number(),
+});
+export type PhotoConditions = z.infer<typeof photoConditionsSchema>;
+
+interface Tolerance {
+  condition: keyof PhotoConditions;
+  maxDifference: number;
+  below: BaselineMismatch | 'blurred';
+  above: BaselineMismatch;
+}
+
+/** In reporting order. Distance precedes sharpness, because a distant face also has less detail. */
+const BASELINE_TOLERANCES: readonly Tolerance[] = [
+  { condition: 'cheekLuminance', maxDifference: 0.72, below: 'darker', above: 'brighter' },
+  { condition: 'cheekBlueness', maxDifference: 0.52, below: 'light_color', above: 'light_color' },
+  { condition: 'sideLight', maxDifference: 0.5, below: 'light_direction', above: 'light_direction' },
+  { condition: 'topLight', maxDifference: 0.35, below: 'light_direction', above: 'light_direction' },
+  { condition: 'faceSize', maxDifference: 0.34, below: 'farther', above: 'closer' },
+  { condition: 'sharpness', maxDifference: 0.15, below: 'blurred', above: 'sharper' },
+];
+
+export interface QualityResult {
+  quality: CheckQuality;
+  mismatch: BaselineMismatch | null;
+}
+
+/** Blur looks like better skin, so it is measured on the eyes and brows: their finest band over the next. */
+function measureSharpness(face: FacePhoto): number {
+  const ratios = EYE_AND_BROW_OUTLINES.map((outline) => {
+    const { logLuminance, detail, pixelIndices } = extractPatch(face, outline);
+    const finest = measureRootMeanSquare(
+      selectValues(filterBand(logLuminance, FINEST_BAND_MM), pixelIndices),
+    );
+    return (
+      (finest + Number.EPSILON) / (measureRootMeanSquare(selectValues(detail, pixelIndices)) + Number.EPSILON)
+    );
+  });
+  return Math.log(mean(ratios));
+}
+
+export function measureConditions(
+  face: FacePhoto,
+  { cheeks, nose, underEyes }: RegionPatches,
+): PhotoConditions {
+  return {
+    scleraLuminance: measureSclera(face).luminance,
+    cheekLuminance: measureLevel(cheeks, 'logLuminance'),
+    cheekBlueness: measureLevel(cheeks, 'blueness'),
+    sideLight:
+      measureLevel(cheeks.slice(0, 1), 'logLuminance') - measureLevel(cheeks.slice(-1), 'logLuminance'),
+    topLight: measureLevel(nose, 'logLuminance') - measureLevel(underEyes, 'logLuminance'),
+    faceSize: Math.log(measurePixelsPerMm(face.landmarks) / Math.min(face.image.width, face.image.height)),
+    sharpness: measureSharpness(face),
+  };
+}
+
+export function judgeConditions(conditions: PhotoConditions, baseline: PhotoConditions): QualityResult {
+  if (conditions.scleraLuminance < MIN_SCLERA_LUMINANCE) return { quality: 'low_light', mismatch: null };
+
+  for (const { condition, maxDifference, below, above } of BASELINE_TOLERANCES) {
+    const difference = conditions[condition] - baseline[condition];
+    if (Math.abs(difference) <= maxDifference) continue;
+    const reason = difference < 0 ? below : above;
+    return reason === 'blurred'
+      ? { quality: reason, mismatch: null }
+      : { quality: 'not_comparable', mismatch: reason };
+  }
+  return { quality: 'ok', mismatch: null };
+}

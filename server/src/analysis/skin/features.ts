@@ -1,0 +1,40 @@
+import { SHADING_SIGMA_MM, type Patch } from './patch';
+import { blurPlane, filterBand, selectValues, type Plane } from './plane';
+import { estimateQuantile, measureAmplitude } from './statistics';
+
+const ROUGHNESS_BAND_MM = [0.7, 1.4] as const;
+/** A blur along a line keeps it, and averages pores and noise away. */
+const ALONG_LINE_SIGMA_MM = 1.5;
+const ACROSS_LINE_SIGMA_MM = 0.1;
+const HIGHLIGHT_QUANTILE = 0.95;
+/** Keeps the logarithm of the sheen steady on fully matte skin. */
+const SHEEN_OFFSET = 0.15;
+
+/** Measures how much brighter and less saturated the highlights are than the skin around them. */
+export function measureSheen({ shading, blueness, pixelIndices }: Patch): number {
+  const measureHighlight = (plane: Plane): number => {
+    const values = selectValues(plane, pixelIndices);
+    return estimateQuantile(values, HIGHLIGHT_QUANTILE) - estimateQuantile(values, 0.5);
+  };
+  return SHEEN_OFFSET + measureHighlight(shading) + measureHighlight(blurPlane(blueness, SHADING_SIGMA_MM));
+}
+
+export function measureRoughness({ logLuminance, pixelIndices }: Patch): number {
+  return measureAmplitude(selectValues(filterBand(logLuminance, ROUGHNESS_BAND_MM), pixelIndices));
+}
+
+export function measurePores({ detail, pixelIndices }: Patch): number {
+  return measureAmplitude(selectValues(detail, pixelIndices));
+}
+
+export function measureHorizontalLines({ detail, pixelIndices }: Patch): number {
+  return measureAmplitude(
+    selectValues(blurPlane(detail, ALONG_LINE_SIGMA_MM, ACROSS_LINE_SIGMA_MM), pixelIndices),
+  );
+}
+
+export function measureVerticalLines({ detail, pixelIndices }: Patch): number {
+  return measureAmplitude(
+    selectValues(blurPlane(detail, ACROSS_LINE_SIGMA_MM, ALONG_LINE_SIGMA_MM), pixelIndices),
+  );
+}

@@ -1,0 +1,65 @@
+import type { Point } from '@tonelle/engine/schemas/primitives';
+import type { CheckGeometry, SkinRegion } from '@tonelle/engine/schemas/skin-check';
+import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import type { BaselineMeasurements, ScoredCheck } from '../analyzer';
+import type { FacePhoto } from '../face-photo';
+import { getPoint } from '../landmarks/landmark';
+import { judgeConditions, measureConditions, photoConditionsSchema, type QualityResult } from './conditions';
+import { computeStandardScore, convertToScore, measureLogFeatures } from './scores';
+import { findVisibleSkin, mapRegions, type RegionPatches } from './visible-skin';
+
+const LEFT_EYE_CORNERS = [33, 133] as const;
+const RIGHT_EYE_CORNERS = [263, 362] as const;
+/** Every score can do without the forehead. */
+const REQUIRED_REGIONS: readonly SkinRegion[] = ['cheeks', 'nose', 'underEyes'];
+const COVERED_RESULT: QualityResult = { quality: 'not_comparable', mismatch: 'covered' };
+
+function roundPoint([x, y]: Point): Point {
+  return [Math.round(x), Math.round(y)];
+}
+
+function describeGeometry({ image, landmarks }: FacePhoto, patches: RegionPatches): CheckGeometry {
+  const getEyeCenter = ([outerIndex, innerIndex]: readonly [number, number]): Point => {
+    const [outerX, outerY] = getPoint(landmarks, outerIndex);
+    const [innerX, innerY] = getPoint(landmarks, innerIndex);
+    return roundPoint([(outerX + innerX) / 2, (outerY + innerY) / 2]);
+  };
+  return {
+    photoSize: { width: image.width, height: image.height },
+    eyeCenters: [getEyeCenter(LEFT_EYE_CORNERS), getEyeCenter(RIGHT_EYE_CORNERS)],
+    regions: mapRegions((region) => patches[region].map(({ polygon }) => polygon.map(roundPoint))),
+  };
+}
+
+/** Scores a daily check, and judges whether it compares with `baseline`. With null, it is its own baseline. */
+export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null): ScoredCheck {
+  const skin = findVisibleSkin(face);
+  // A check with a covered region does not count, but is stored with the scores of what the photo shows.
+  const coveredRegions = REQUIRED_REGIONS.filter((region) => skin.patches[region].length === 0);
+  const patches = mapRegions(
+    (region) => (coveredRegions.includes(region) ? skin.allPatches : skin.patches)[region],
+  );
+
+  const features = measureLogFeatures(patches);
+  const conditions = measureConditions(face, patches);
+  const baselineConditions = baseline ? photoConditionsSchema.parse(baseline) : conditions;
+  const result = judgeConditions(conditions, baselineConditions);
+  // The tone comes from the baseline, so that a day's exposure does not move the scores.
+  const computeScore = (metric: Metric): number =>
+    convertToScore(
+      computeStandardScore(metric, features, baselineConditions.cheekLuminance, baseline ?? features),
+    );
+
+  return {
+    errorCode: null,
+    scores: {
+      hydration: computeScore('hydration'),
+      texture: computeScore('texture'),
+      pores: computeScore('pores'),
+      aging: computeScore('aging'),
+    },
+    ...(result.quality === 'ok' && coveredRegions.length > 0 ? COVERED_RESULT : result),
+    geometry: describeGeometry(face, skin.patches),
+    measurements: { ...features, ...conditions },
+  };
+}

@@ -1,0 +1,51 @@
+import { excludePixels, type Patch } from './patch';
+import { filterBand } from './plane';
+
+const RED_SPOT_BAND_MM = [1, 3] as const;
+const MIN_RED_SPOT_CONTRAST = 0.1;
+/** A mole, a freckle or a hair changes luminance far more than it changes redness. */
+const MIN_REDNESS_PER_LUMINANCE = 0.5;
+
+const PIGMENT_SPOT_BAND_MM = [0.6, 2] as const;
+const MIN_PIGMENT_SPOT_CONTRAST = 0.05;
+const PIGMENT_SPOT_MARGIN_MM = 2.3;
+const MIN_UNSPOTTED_FRACTION = 0.7;
+
+/** Color noise grows as pixels darken. The contrasts above hold at this log luminance. */
+const REFERENCE_LOG_LUMINANCE = -1;
+const COLOR_NOISE_EXPONENT = -0.4;
+
+/** Returns the factor by which color contrasts at `logLuminance` exceed those of the reference. */
+export function getColorNoiseFactor(logLuminance: number): number {
+  return Math.exp(COLOR_NOISE_EXPONENT * (logLuminance - REFERENCE_LOG_LUMINANCE));
+}
+
+/** Counts the local peaks of redness, a few millimeters wide, that brown pigment does not explain. */
+export function countRedSpots(patch: Patch): number {
+  const { width, values: redness } = filterBand(patch.redness, RED_SPOT_BAND_MM);
+  const luminance = filterBand(patch.logLuminance, RED_SPOT_BAND_MM).values;
+  const neighborOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+
+  return patch.pixelIndices.filter((index) => {
+    const contrast = redness[index] ?? 0;
+    return (
+      contrast > MIN_RED_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0) &&
+      contrast > MIN_REDNESS_PER_LUMINANCE * Math.abs(luminance[index] ?? 0) &&
+      neighborOffsets.every((offset) => contrast > (redness[index + offset] ?? 0))
+    );
+  }).length;
+}
+
+/** Removes freckles and moles, which are both darker and browner than the skin, and densely freckled patches. */
+export function removePigmentSpots(patches: readonly Patch[]): Patch[] {
+  return patches.flatMap((patch) => {
+    const blueness = filterBand(patch.blueness, PIGMENT_SPOT_BAND_MM).values;
+    const luminance = filterBand(patch.logLuminance, PIGMENT_SPOT_BAND_MM).values;
+    const unspottedPatch = excludePixels(patch, PIGMENT_SPOT_MARGIN_MM, (index) => {
+      const contrast = -Math.max(blueness[index] ?? 0, luminance[index] ?? 0);
+      return contrast > MIN_PIGMENT_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0);
+    });
+    const unspottedFraction = unspottedPatch.pixelIndices.length / patch.pixelIndices.length;
+    return unspottedFraction >= MIN_UNSPOTTED_FRACTION ? [unspottedPatch] : [];
+  });
+}
