@@ -13,6 +13,7 @@ export const BLANK_LOOK_STEP: LookStep = {
   title: '',
   text: '',
   zone: 'base',
+  technique: 'classic',
   colorRole: 'natural',
   intensity: 'medium',
   imageKey: null,

@@ -14,7 +14,7 @@ describe('parsePrice', () => {
     ['1’299.50', 1299.5],
     ['1,250,000', 1_250_000],
     ['1,25,000.00', 125_000],
-    ['1.25E+01', 12.5],
+    ['3.075E+01', 30.75],
     ['１２．５', 12.5],
   ])('reads %s as %d', (cell, expectedPrice) => {
     expect(parsePrice(cell, 'USD', null).price).toBe(expectedPrice);
@@ -41,7 +41,7 @@ describe('parsePrice', () => {
     expect(parsePrice('1,250', 'USD', separator).price).toBe(expectedPrice);
   });
 
-  it.each(['free', 'NaN', '-5', '12-15', '1.2.3', '.', '12 50'])('refuses %s', (cell) => {
+  it.each(['about 12', 'NaN', '-5', '12-15', '1.2.3', '.', '12 50'])('refuses %s', (cell) => {
     expect(() => parsePrice(cell, 'USD', null)).toThrow('isn’t a price');
   });
 

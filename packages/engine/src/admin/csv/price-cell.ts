@@ -14,7 +14,7 @@ const CURRENCY_BY_SYMBOL = new Map([
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 
 const MAX_PRICE_LENGTH = 40;
-const PRICE_PATTERN = /^([\p{L}\p{Sc}]*) ?([\d.,][\d.,'’ ]*?(?:e[+-]?\d+)?) ?([\p{L}\p{Sc}]*)$/iu;
+const PRICE_PATTERN = /^([\p{L}\p{Sc}]{0,3}) ?([\d.,][\d.,'’ ]*?(?:e[+-]?\d+)?) ?([\p{L}\p{Sc}]{0,3})$/iu;
 
 /** Digits with optional groups, the last of three digits, then optional decimals and an exponent. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
@@ -26,7 +26,10 @@ function parseNumber(text: string, decimalSeparator: DecimalSeparator): number |
   const match = NUMBER_PATTERNS[decimalSeparator].exec(text);
   if (match === null) return null;
   const [, integerPart = '', fractionPart = '0', exponent = ''] = match;
-  return Number(`0${integerPart.replace(/\D/g, '')}.${fractionPart}${exponent}`);
+  const integerDigits = integerPart.replace(/\D/g, '');
+  // Exponent notation never groups digits.
+  if (exponent !== '' && integerDigits !== integerPart) return null;
+  return Number(`0${integerDigits}.${fractionPart}${exponent}`);
 }
 
 function findCurrency(text: string): string | undefined {
