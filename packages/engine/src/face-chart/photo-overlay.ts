@@ -1,3 +1,5 @@
+import { convertHexToLch, convertLchToHex } from '../color/color';
+import type { LookZone } from '../schemas/look-template';
 import type { Point } from '../schemas/primitives';
 import type { ScanResult } from '../schemas/scan';
 import { createClosedCurvePath, formatPoint } from './curves';
@@ -13,12 +15,14 @@ import {
   type FaceSide,
 } from './geometry';
 import { drawZoneMark } from './guides';
-import type { MakeupSurface } from './makeup/layer';
+import type { MakeupLayer, MakeupSurface } from './makeup/layer';
 import { paintLayers } from './makeup/paint-layers';
 import { clipNodes, transformNodes, type Scene, type ViewBox } from './scene';
 import { clampValue } from './tones';
 
 export type PhotoFace = Pick<ScanResult, 'landmarks' | 'photoSize' | 'faceShape' | 'eyeShape'>;
+
+const BRIGHTENING_ZONES: readonly LookZone[] = ['base', 'under_eyes', 'highlight', 'inner_corners'];
 
 /** Returns the closed outline of the face, hairline included, as an SVG path in photo pixels. */
 export function createPhotoOutlinePath(landmarks: readonly Point[]): string {
@@ -52,6 +56,13 @@ export function getPhotoCrop(
   };
 }
 
+/** A photo of a face is darker and grayer than its chart, so the chart's colors would glow on it. */
+function dimForPhoto(layer: MakeupLayer): MakeupLayer {
+  const { l, c, h } = convertHexToLch(layer.hex);
+  const lightnessScale = BRIGHTENING_ZONES.includes(layer.zone) ? 0.92 : 0.76;
+  return { ...layer, hex: convertLchToHex({ l: l * lightnessScale, c: c * 0.8, h }) };
+}
+
 function createEyeHolePath(geometry: FaceGeometry, side: FaceSide): string {
   const eye = createEyeGeometry(geometry[side], 'photo');
   return createEyeOpeningPath({
@@ -71,7 +82,7 @@ export function createPhotoOverlay(face: PhotoFace, overlay: Omit<ChartOverlay, 
     eyeShape: face.eyeShape,
     eyeState: 'photo',
   };
-  const { skinNodes, lashLineNodes } = paintLayers(surface, layers);
+  const { skinNodes, lashLineNodes } = paintLayers(surface, layers.map(dimForPhoto));
   const skinPath =
     createClosedCurvePath(getOutline(geometry, 'hairline')) +
     createEyeHolePath(geometry, 'left') +

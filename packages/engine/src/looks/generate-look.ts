@@ -1,4 +1,4 @@
-import { convertHexToLch, convertLchToHex } from '../color/color';
+import { convertHexToLch, convertLchToHex, mixColors } from '../color/color';
 import type { MakeupLayer } from '../face-chart/makeup/layer';
 import { createFaceTones, stylizeColoring } from '../face-chart/tones';
 import { INTENSITIES, type LookStep, type LookTemplate, type LookZone } from '../schemas/look-template';
@@ -8,6 +8,7 @@ import type { Shade } from './palette-shades';
 import { selectShade } from './select-shade';
 import { CONCERN_ADVICE, SKIN_TYPE_ADVICE } from './skin-advice';
 import type { Wearer } from './wearer';
+import { getWornColor } from './worn-color';
 
 export interface GeneratedStep extends LookStep {
   shade: Shade;
@@ -44,10 +45,11 @@ const PRODUCT_CATEGORIES: Record<LookZone, ColorCategory> = {
 };
 
 const BACKDROP_TINTS: Record<LookCategory, { l: number; c: number }> = {
-  natural: { l: 90, c: 9 },
-  date_night: { l: 79, c: 15 },
-  creative: { l: 83, c: 16 },
+  natural: { l: 92, c: 7 },
+  date_night: { l: 74, c: 19 },
+  creative: { l: 79, c: 18 },
 };
+const BACKDROP_IVORY_HEX = '#EDE0CD';
 const DEFAULT_BACKDROP_HUE = 75;
 
 function computeVariant(templateId: string): number {
@@ -63,7 +65,7 @@ function selectBackdrop(category: LookCategory, steps: GeneratedStep[]): string 
     .filter(({ shade }) => shade.source !== 'coloring')
     .sort((first, second) => getProminence(second) - getProminence(first));
   const h = leadingStep ? convertHexToLch(leadingStep.shade.hex).h : DEFAULT_BACKDROP_HUE;
-  return convertLchToHex({ ...BACKDROP_TINTS[category], h });
+  return mixColors(convertLchToHex({ ...BACKDROP_TINTS[category], h }), BACKDROP_IVORY_HEX, 0.45);
 }
 
 /** Personalizes a template. The face chart places its layers by the wearer's face and eye shape. */
@@ -90,12 +92,12 @@ export function generateLook(
   });
   return {
     steps,
-    layers: steps.map(({ zone, technique, intensity, colorRole, shade }) => ({
-      zone,
-      technique,
-      intensity,
-      hex: shade.hex,
-      finish: colorRole === 'metallic' ? 'shimmer' : skinAdvice.finish,
+    layers: steps.map((step) => ({
+      zone: step.zone,
+      technique: step.technique,
+      intensity: step.intensity,
+      hex: getWornColor(step, step.shade.hex, tones),
+      finish: step.colorRole === 'metallic' ? 'shimmer' : skinAdvice.finish,
     })),
     preparation: [
       skinAdvice.preparation,

@@ -24,7 +24,7 @@ const VERY_DEEP_SKIN_LIGHTNESS = 30;
 const VERY_FAIR_SKIN_LIGHTNESS = 85;
 export const MAX_DEEP_SKIN_LIGHTNESS = 56;
 /** The CIEDE2000 difference from the skin below which a sheer layer no longer shows. */
-const MIN_VISIBLE_DELTA_E = 11;
+const MIN_VISIBLE_DELTA_E = 9;
 /** A smaller change than this keeps the swatch's own name and color. */
 const MIN_DEEPENING_DELTA_E = 3;
 
@@ -32,16 +32,16 @@ const MIN_DEEPENING_DELTA_E = 3;
 const TARGET_LIGHTNESS: Record<Feature, Record<TonalRole, readonly [number, number]>> = {
   lip: { natural: [32, 66], soft: [44, 60], rich: [38, 47], deep: [20, 30] },
   cheek: { natural: [38, 72], soft: [46, 68], rich: [44, 58], deep: [34, 46] },
-  eye: { natural: [42, 70], soft: [52, 62], rich: [40, 42], deep: [12, 24] },
+  eye: { natural: [42, 70], soft: [52, 62], rich: [40, 42], deep: [12, 20] },
 };
 
 /** On deep skin, a shade looks ashy when it is much lighter than the skin, or lighter and gray. */
 const DEEP_SKIN_LIMITS: Record<ShadeFamily, { maxLightnessGain: number; minChroma: number }> = {
-  lip: { maxLightnessGain: 10, minChroma: 36 },
+  lip: { maxLightnessGain: 7, minChroma: 36 },
   cheek: { maxLightnessGain: 14, minChroma: 46 },
   eye: { maxLightnessGain: 14, minChroma: 27 },
   accent: { maxLightnessGain: 28, minChroma: 38 },
-  metal: { maxLightnessGain: 28, minChroma: 16 },
+  metal: { maxLightnessGain: 22, minChroma: 0 },
 };
 
 const DEFAULT_SWATCHES: Record<ShadeFamily, Record<string, string>> = {
@@ -122,14 +122,22 @@ function selectTonalShade(feature: Feature, role: TonalRole, context: ShadeConte
   return feature === 'eye' && role === 'deep' ? darkenShade(shade, skinLightness * 0.5) : shade;
 }
 
-/** Accepts hues from violet through red to orange. */
+/** Accepts clear hues from magenta through red to orange; a muted violet on the cheek looks like a bruise. */
 function isFlushHue({ hex }: Shade): boolean {
-  const { h } = convertHexToLch(hex);
-  return h >= 315 || h <= 58;
+  const { c, h } = convertHexToLch(hex);
+  return c >= 30 && (h >= 335 || h <= 58);
+}
+
+/** Deep skin gets the most colorful metal, since the grayest would look ashy. */
+function selectMetal(context: ShadeContext): Shade {
+  const metals = listShades('metal', context);
+  if (convertHexToLch(context.skinHex).l > MAX_DEEP_SKIN_LIGHTNESS)
+    return selectVariant(metals, context.variant);
+  return findLowestCost(metals, ({ hex }) => -convertHexToLch(hex).c);
 }
 
 export function selectPaletteShade(feature: Feature, role: ColorRole, context: ShadeContext): Shade {
-  if (role === 'metallic') return selectVariant(listShades('metal', context), context.variant);
+  if (role === 'metallic') return selectMetal(context);
   if (role !== 'accent' && role !== 'second_accent') return selectTonalShade(feature, role, context);
 
   const accents = listShades('accent', context).filter((shade) => feature === 'eye' || isFlushHue(shade));

@@ -12,6 +12,7 @@ import {
 /** Silver and platinum are below this chroma; gold and copper are above it. */
 const MIN_WARM_METAL_CHROMA = 22;
 const LINER_TO_SKIN_LIGHTNESS = 0.4;
+const BLACK: Shade = { name: 'Black', hex: '#151316', source: 'coloring' };
 
 /** From fair to deep: a pale highlighter turns gray on deep skin. */
 const HIGHLIGHTERS = [
@@ -51,18 +52,16 @@ function selectContour(role: ColorRole, skinHex: string): Shade {
 
 function selectLiner(role: ColorRole, context: ShadeContext): Shade {
   if (isVividRole(role)) return selectPaletteShade('eye', role, context);
-  const skinLightness = convertHexToLch(context.skinHex).l;
-  if (role === 'deep' && skinLightness <= MAX_DEEP_SKIN_LIGHTNESS)
-    return createColoringShade('Black', '#151316');
-  const shade = selectPaletteShade('eye', role === 'rich' ? 'rich' : 'deep', context);
-  return darkenShade(shade, skinLightness * LINER_TO_SKIN_LIGHTNESS);
+  if (role === 'deep') return BLACK;
+  const maxLightness = convertHexToLch(context.skinHex).l * LINER_TO_SKIN_LIGHTNESS;
+  return darkenShade(selectPaletteShade('eye', 'deep', context), maxLightness);
 }
 
 function selectMascara(role: ColorRole, context: ShadeContext): Shade {
   if (isVividRole(role)) return selectPaletteShade('eye', role, context);
   const isSoft =
     (role === 'natural' || role === 'soft') && convertHexToLch(context.skinHex).l > MAX_DEEP_SKIN_LIGHTNESS;
-  return isSoft ? createColoringShade('Brown black', '#2E221D') : createColoringShade('Black', '#151316');
+  return isSoft ? createColoringShade('Brown black', '#2E221D') : BLACK;
 }
 
 /** Turns a template's color role into a shade for one zone of one face. */

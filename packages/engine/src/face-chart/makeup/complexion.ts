@@ -14,7 +14,7 @@ import type { MakeupLayer, MakeupSurface } from './layer';
 
 /** Blending carries a product this far beyond the area where it is applied. */
 const BLEND_SCALE_X = 1.6;
-const BLEND_SCALE_Y = 1.9;
+const BLEND_SCALE_Y = 2.1;
 /** Both halves paint an area that is closer than this to the midline. */
 const MIDLINE_TOLERANCE = 10;
 const DOTS_PER_UNIT_LENGTH = 0.8;
@@ -33,16 +33,14 @@ function createDotsPath({ center, radiusX, radiusY, rotation }: Ellipse, maxRadi
 
 function paintArea(area: Ellipse, layer: MakeupLayer, opacity: number): SceneNode[] {
   if (layer.technique === 'freckled') {
-    return [
-      fillPath(createDotsPath(area, 1.05), adjustColor(layer.hex, -10, 1.3), Math.min(opacity * 1.7, 1)),
-    ];
+    return [fillPath(createDotsPath(area, 1.05), adjustColor(layer.hex, -6), Math.min(opacity * 1.4, 1))];
   }
   const { center, radiusX, radiusY, rotation } = area;
   const blendedArea = createEllipse(center, radiusX * BLEND_SCALE_X, radiusY * BLEND_SCALE_Y, rotation);
   const isOnMidline = Math.abs(center[0]) < MIDLINE_TOLERANCE;
   const nodes = [fillSoftEllipse(blendedArea, layer.hex, isOnMidline ? opacity * 0.42 : opacity)];
   if (layer.technique === 'dotted') {
-    nodes.push(fillPath(createDotsPath(area, 1.5), adjustColor(layer.hex, 12), Math.min(opacity * 2, 1)));
+    nodes.push(fillPath(createDotsPath(area, 1.2), adjustColor(layer.hex, 12), Math.min(opacity * 2, 1)));
   }
   if (layer.zone === 'blush' && layer.finish === 'dewy') {
     const sheen = createEllipse(translatePoint(center, 0, -9), 17, 7, rotation);

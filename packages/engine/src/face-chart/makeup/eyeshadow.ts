@@ -46,10 +46,10 @@ export function getEyeshadowEllipse(
     const center = translatePoint(getCurvePoint(eye.lowerLashLine, 0.55), 0, eye.isClosed ? 2 : 0);
     return createEllipse(center, halfWidth * 0.95, 5, -6);
   }
-  if (technique === 'halo') return createEllipse(lidCenter, 8, lidRadius * 0.9);
+  if (technique === 'halo') return createEllipse(lidCenter, 10, lidRadius * 0.9);
   if (technique === 'smoky')
-    return createEllipse(translatePoint(lidCenter, 2, -1), halfWidth + 3, lidRadius + 2, -5);
-  return createEllipse(lidCenter, halfWidth + 1, lidRadius, -3);
+    return createEllipse(translatePoint(lidCenter, 3, 0.5), halfWidth + 5, lidRadius + 0.5, -9);
+  return createEllipse(translatePoint(lidCenter, 1, 0), halfWidth + 3, lidRadius, -4);
 }
 
 /** Returns the region above the lash line and its extension toward the tail of the brow. */
@@ -74,7 +74,11 @@ function paintShimmer({ center, radiusX, radiusY }: Ellipse, hex: string, opacit
     );
   }).join('');
   return [
-    fillSoftEllipse(createEllipse(center, radiusX * 0.6, radiusY), adjustColor(hex, 18), opacity * 0.85),
+    fillSoftEllipse(
+      createEllipse(center, radiusX * 0.6, radiusY),
+      adjustColor(hex, 16, 0.85),
+      opacity * 0.75,
+    ),
     fillPath(glitterPath, adjustColor(hex, 34, 0.5), opacity),
   ];
 }
@@ -114,13 +118,13 @@ export function paintEyeshadow(
     );
   }
   if (technique === 'winged') {
-    const wing = createEllipse(translatePoint(eye.outerCorner, 2, -5), 23, 9, -26);
+    const wing = createEllipse(translatePoint(eye.outerCorner, -5, -4), 29, 13, -20);
     nodes.push(fillSoftEllipse(wing, hex, opacity, 'dense'));
   }
   if (layer.finish === 'shimmer') nodes.push(...paintShimmer(area, hex, opacity));
   if (zone === 'inner_corners' || zone === 'lower_lash_line') return nodes;
 
-  const smoke = createEllipse(translatePoint(eye.center, 4, 0), area.radiusX * 1.5, 21, -8);
+  const smoke = createEllipse(translatePoint(eye.center, 4, 0), area.radiusX * 1.45, 19, -10);
   return [
     ...(technique === 'smoky' ? [fillSoftEllipse(smoke, hex, opacity * 0.9)] : []),
     clipNodes(createUpperLidPath(eye), nodes),

@@ -21,8 +21,9 @@ const AREAS = {
   blushInner: { anchor: 'cheekApple', center: [-3, 0], radiusX: 21, radiusY: 14, rotation: -8 },
   blushHigh: { anchor: 'cheekApple', center: [9, -9], radiusX: 25, radiusY: 13, rotation: -30 },
   blushTemple: { anchor: 'temple', center: [-2, 22], radiusX: 32, radiusY: 11, rotation: -92 },
-  blushNose: { anchor: 'noseTip', center: [27, -11], radiusX: 36, radiusY: 11, rotation: 10 },
-  hollow: { anchor: 'cheekHollow', center: [1, 2], radiusX: 25, radiusY: 8, rotation: -46 },
+  blushNose: { anchor: 'noseTip', center: [0, -11], radiusX: 30, radiusY: 10, rotation: 0 },
+  freckles: { anchor: 'noseTip', center: [33, -11], radiusX: 34, radiusY: 10, rotation: 10 },
+  hollow: { anchor: 'cheekHollow', center: [3, -2], radiusX: 29, radiusY: 9, rotation: -48 },
   hollowSteep: { anchor: 'cheekHollow', center: [-1, 7], radiusX: 32, radiusY: 9, rotation: -58 },
   hollowLevel: { anchor: 'cheekHollow', center: [-2, 0], radiusX: 20, radiusY: 7, rotation: -22 },
   cheekEdge: { anchor: 'earFront', center: [-8, 10], radiusX: 27, radiusY: 8, rotation: -82 },
@@ -77,7 +78,7 @@ const BROW_OFFSETS: Record<FaceShape, readonly number[]> = {
 
 function listAreaNames({ zone, technique }: ZoneTarget, faceShape: FaceShape): AreaName[] {
   if (technique === 'draped') return ['blushHigh', 'blushTemple'];
-  if (technique === 'freckled') return ['blushNose'];
+  if (technique === 'freckled') return ['freckles'];
   if (technique === 'sun_kissed') return [...FACE_SHAPE_AREAS[faceShape].blush, 'blushNose'];
   if (technique === 'dotted') return ['cheekbone'];
   if (zone === 'blush' || zone === 'contour' || zone === 'highlight')

@@ -32,7 +32,7 @@ const LINER_SHAPES: Record<EyeShape, LinerShape> = {
   hooded: { thicknesses: [0.2, 0.8, 1.1, 1.3, 1.7, 2.8], wingAngle: 22, wingLength: 12 },
   monolid: { thicknesses: [0.6, 2.2, 3.2, 3.8, 4, 4.2], wingAngle: 28, wingLength: 11 },
 };
-const THICKNESS_SCALES: Record<Intensity, number> = { sheer: 0.6, medium: 0.85, bold: 1.15 };
+const THICKNESS_SCALES: Record<Intensity, number> = { sheer: 0.65, medium: 0.95, bold: 1.3 };
 const WINGLESS_LENGTH = 4;
 const MASCARA_LASHES = {
   sheer: { count: 15, length: 7.5, width: 0.7 },

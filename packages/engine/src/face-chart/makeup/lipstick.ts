@@ -53,11 +53,15 @@ export function paintLipstick(
     const stain = fillSoftEllipse(createEllipse(center, mouthWidth * 0.5, 17), hex, opacity * 0.9, 'dense');
     return [fillPath(path, hex, opacity * 0.25), clipNodes(path, [stain])];
   }
-  const nodes: SceneNode[] = [strokePath(path, hex, 1.4, opacity * 0.3), fillPath(path, hex, opacity)];
+  const outline = createMouthPath(geometry);
+  const edgeNodes = isPhoto
+    ? strokeSoftPath(outline, hex, 4, opacity * 0.6)
+    : [strokePath(outline, hex, 1.4, opacity * 0.3)];
+  const nodes: SceneNode[] = [...edgeNodes, fillPath(path, hex, opacity)];
   if (technique === 'ombre') {
     nodes.push(
       clipNodes(path, [
-        ...strokeSoftPath(createMouthPath(geometry), adjustColor(hex, -16), 9, opacity * 0.8),
+        ...strokeSoftPath(outline, adjustColor(hex, -16), 9, opacity * 0.8),
         fillSoftEllipse(
           createEllipse(center, mouthWidth * 0.33, 12),
           adjustColor(hex, 20, 1.1),

@@ -1,0 +1,46 @@
+import { computeHexDeltaE, convertHexToLab, convertLabToHex, mixColors } from '../color/color';
+import type { FaceTones } from '../face-chart/tones';
+import type { LookStep } from '../schemas/look-template';
+
+/** The share of the skin's CIELAB a* and b* that shows through a layer of pigment. */
+const SKIN_TINT = { a: 0.5, b: 0.26 };
+/** Cheek color, and a lip color meant to look natural, are blended out to these CIEDE2000 differences. */
+const MAX_BLUSH_DELTA_E = 17;
+const MAX_NATURAL_LIP_DELTA_E = 7;
+
+function tintBySkin(shadeHex: string, skinHex: string, strength: number): string {
+  const shade = convertHexToLab(shadeHex);
+  const skin = convertHexToLab(skinHex);
+  return convertLabToHex({
+    l: shade.l,
+    a: shade.a + skin.a * SKIN_TINT.a * strength,
+    b: shade.b + skin.b * SKIN_TINT.b * strength,
+  });
+}
+
+function limitDifference(shadeHex: string, baseHex: string, maxDeltaE: number): string {
+  const deltaE = computeHexDeltaE(shadeHex, baseHex);
+  return deltaE <= maxDeltaE ? shadeHex : mixColors(baseHex, shadeHex, maxDeltaE / deltaE);
+}
+
+/** Returns how a shade looks once applied. Drawn as in the pan, a taupe reads gray and a gold green. */
+export function getWornColor({ zone, colorRole }: LookStep, shadeHex: string, tones: FaceTones): string {
+  switch (zone) {
+    case 'lids':
+    case 'crease':
+    case 'lower_lash_line':
+      return tintBySkin(
+        shadeHex,
+        tones.skin,
+        colorRole === 'accent' || colorRole === 'second_accent' ? 0.2 : 1,
+      );
+    case 'blush':
+      return limitDifference(tintBySkin(shadeHex, tones.skin, 1), tones.skin, MAX_BLUSH_DELTA_E);
+    case 'lips':
+      return colorRole === 'natural'
+        ? limitDifference(shadeHex, tones.lip, MAX_NATURAL_LIP_DELTA_E)
+        : tintBySkin(shadeHex, tones.skin, 0.4);
+    default:
+      return shadeHex;
+  }
+}
