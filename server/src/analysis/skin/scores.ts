@@ -6,7 +6,7 @@ import type { Patch } from './patch';
 import type { RegionPatches } from './visible-skin';
 
 /** The natural logarithm of each measured feature, keyed by `<metric>.<region>`. A covered region has none. */
-export type LogFeatures = Record<string, number>;
+type LogFeatures = Record<string, number>;
 
 interface MetricModel {
   measureFeature: (patch: Patch) => number;
@@ -20,11 +20,11 @@ interface MetricModel {
 }
 
 /** A tone is the log luminance of the cheeks. */
-export const REFERENCE_TONE = -1.2;
+const REFERENCE_TONE = -1.2;
 const MIN_CALIBRATED_TONE = -2.7;
 const MAX_CALIBRATED_TONE = -0.65;
 
-/** Fitted to 51 neutral photos of the Face Research Lab London Set; `npm run evaluate` prints the fit. */
+/** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. The weights are chosen. */
 const METRIC_MODELS: Record<Metric, MetricModel> = {
   hydration: {
     measureFeature: measureSheen,
@@ -98,11 +98,6 @@ function averageDifference(
   return totalWeight === 0 ? 0 : weightedSum / totalWeight;
 }
 
-/** Returns how far `features` lie from typical skin, before the correction for tone. */
-export function computeDeviation(metric: Metric, features: LogFeatures): number {
-  return averageDifference(metric, features, 'typical');
-}
-
 /**
  * Returns the standard deviations by which `features` are better than typical skin of `tone`. It adds the
  * change since `baseline` to the baseline's level, so a fringe in only one of two photos is not a change.
@@ -115,7 +110,7 @@ export function computeStandardScore(
 ): number {
   const { direction, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
   const calibratedTone = Math.min(Math.max(tone, MIN_CALIBRATED_TONE), MAX_CALIBRATED_TONE);
-  const baselineLevel = computeDeviation(metric, baseline) - toneSlope * (calibratedTone - REFERENCE_TONE);
+  const baselineLevel = averageDifference(metric, baseline, 'typical') - toneSlope * (calibratedTone - REFERENCE_TONE);
   return (direction * (baselineLevel + averageDifference(metric, features, baseline))) / betweenPersonSd;
 }
 

@@ -75,7 +75,7 @@ export function paintFreckles(face: FacePhoto): FacePhoto {
   return paintMarks(face, centers, { radiusMm: 0.9, absorption: [0.11, 0.17, 0.24] });
 }
 
-export function paintMoles(face: FacePhoto): FacePhoto {
+function paintMoles(face: FacePhoto): FacePhoto {
   const centers = scatterPoints(face, [FOREHEAD, ...CHEEKS], 0.25);
   return paintMarks(face, centers, { radiusMm: 1.5, featherMm: 0.7, absorption: [0.5, 0.6, 0.65] });
 }
@@ -121,3 +121,13 @@ export function paintFaceCovering(face: FacePhoto): FacePhoto {
   const centers = scatterPoints(face, [NOSE, ...CHEEKS], 20);
   return paintMarks(face, centers, { radiusMm: 3, featherMm: 0.4, absorption: [0.8, 0.7, 0.5] });
 }
+
+/** Things that are not a change in the skin's condition. */
+export const NON_SKIN_PAINTERS: Record<string, (face: FacePhoto) => FacePhoto> = {
+  freckles: paintFreckles,
+  moles: paintMoles,
+  beard: paintBeard,
+  glasses: paintGlasses,
+  'dark fringe': paintFringe,
+  'fair fringe': (face) => paintFringe(face, 0.2),
+};
