@@ -24,12 +24,12 @@ export function getPoint(points: Curve, index: number): Point {
   return point;
 }
 
-export function interpolatePoint([startX, startY]: Point, [endX, endY]: Point, ratio: number): Point {
-  return [startX + (endX - startX) * ratio, startY + (endY - startY) * ratio];
+export function interpolatePoint(start: Point, end: Point, ratio: number): Point {
+  return [start[0] + (end[0] - start[0]) * ratio, start[1] + (end[1] - start[1]) * ratio];
 }
 
-export function translatePoint([x, y]: Point, deltaX: number, deltaY: number): Point {
-  return [x + deltaX, y + deltaY];
+export function translatePoint(point: Point, deltaX: number, deltaY: number): Point {
+  return [point[0] + deltaX, point[1] + deltaY];
 }
 
 /** Moves `point` by `distance` in the direction `degrees`, measured clockwise from the x axis. */
@@ -46,6 +46,11 @@ export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
 
+/** Returns degrees clockwise from the x axis. */
+export function getDirection(start: Point, end: Point): number {
+  return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
+}
+
 export function reverseCurve(curve: Curve): Point[] {
   return [...curve].reverse();
 }
@@ -54,6 +59,10 @@ export function reverseCurve(curve: Curve): Point[] {
 function extrapolatePoint(first: Point | undefined, second: Point, third: Point): Point {
   if (!first) return interpolatePoint(second, third, 2);
   return translatePoint(first, 3 * (third[0] - second[0]), 3 * (third[1] - second[1]));
+}
+
+function evaluateCatmullRom(p0: number, p1: number, p2: number, p3: number, t: number): number {
+  return p1 + 0.5 * t * (p2 - p0 + t * (2 * p0 - 5 * p1 + 4 * p2 - p3 + t * (3 * (p1 - p2) + p3 - p0)));
 }
 
 /** Returns the point at `position`, 0-1, with the control points evenly spaced over that range. */
@@ -65,18 +74,18 @@ export function getCurvePoint(curve: Curve, position: number): Point {
   const end = getPoint(curve, index + 1);
   const previous = curve[index - 1] ?? extrapolatePoint(curve[index + 2], end, start);
   const next = curve[index + 2] ?? extrapolatePoint(curve[index - 1], start, end);
-  const evaluateAxis = (axis: 0 | 1): number => {
-    const [p0, p1, p2, p3] = [previous[axis], start[axis], end[axis], next[axis]];
-    return p1 + 0.5 * t * (p2 - p0 + t * (2 * p0 - 5 * p1 + 4 * p2 - p3 + t * (3 * (p1 - p2) + p3 - p0)));
-  };
-  return [evaluateAxis(0), evaluateAxis(1)];
+  return [
+    evaluateCatmullRom(previous[0], start[0], end[0], next[0], t),
+    evaluateCatmullRom(previous[1], start[1], end[1], next[1], t),
+  ];
 }
 
 /** Returns the direction of travel at `position`, in degrees clockwise from the x axis. */
 export function getCurveDirection(curve: Curve, position: number): number {
-  const [startX, startY] = getCurvePoint(curve, position - TANGENT_STEP);
-  const [endX, endY] = getCurvePoint(curve, position + TANGENT_STEP);
-  return (Math.atan2(endY - startY, endX - startX) * 180) / Math.PI;
+  return getDirection(
+    getCurvePoint(curve, position - TANGENT_STEP),
+    getCurvePoint(curve, position + TANGENT_STEP),
+  );
 }
 
 /** Returns `count` evenly spaced values from `start` to `end`, both included. */
@@ -103,8 +112,8 @@ export function getNoise(index: number, seed: number): number {
   return value - Math.floor(value);
 }
 
-export function formatPoint([x, y]: Point): string {
-  return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+export function formatPoint(point: Point): string {
+  return `${Math.round(point[0] * 10) / 10},${Math.round(point[1] * 10) / 10}`;
 }
 
 export function createCurvePath(curve: Curve): string {
@@ -144,7 +153,7 @@ export function createPointedPath(curve: Curve, width: number): string {
 /** Returns a crescent whose middle lies `bulge` to the left of the direction from `start` to `end`. */
 export function createCrescentPath(start: Point, end: Point, bulge: number, width: number): string {
   const middle = interpolatePoint(start, end, 0.5);
-  const normal = (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI - 90;
+  const normal = getDirection(start, end) - 90;
   const outerControl = formatPoint(projectPoint(middle, normal, 2 * bulge + width));
   const innerControl = formatPoint(projectPoint(middle, normal, 2 * bulge - width));
   return `M${formatPoint(start)}Q${outerControl} ${formatPoint(end)}Q${innerControl} ${formatPoint(start)}Z`;

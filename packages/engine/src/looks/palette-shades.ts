@@ -32,14 +32,14 @@ const MIN_DEEPENING_DELTA_E = 3;
 const TARGET_LIGHTNESS: Record<Feature, Record<TonalRole, readonly [number, number]>> = {
   lip: { natural: [32, 66], soft: [44, 60], rich: [38, 47], deep: [20, 30] },
   cheek: { natural: [38, 72], soft: [46, 68], rich: [44, 58], deep: [34, 46] },
-  eye: { natural: [42, 70], soft: [52, 62], rich: [40, 42], deep: [12, 20] },
+  eye: { natural: [42, 70], soft: [52, 62], rich: [30, 44], deep: [12, 20] },
 };
 
 /** On deep skin, a shade looks ashy when it is much lighter than the skin, or lighter and gray. */
 const DEEP_SKIN_LIMITS: Record<ShadeFamily, { maxLightnessGain: number; minChroma: number }> = {
   lip: { maxLightnessGain: 7, minChroma: 36 },
   cheek: { maxLightnessGain: 14, minChroma: 46 },
-  eye: { maxLightnessGain: 14, minChroma: 27 },
+  eye: { maxLightnessGain: 9, minChroma: 27 },
   accent: { maxLightnessGain: 28, minChroma: 38 },
   metal: { maxLightnessGain: 22, minChroma: 0 },
 };

@@ -50,6 +50,13 @@ function selectContour(role: ColorRole, skinHex: string): Shade {
   );
 }
 
+/** A shadow adds depth only if it is darker than the skin, which on deep skin takes the deepest swatch. */
+function selectDefiningShadow(role: ColorRole, context: ShadeContext): Shade {
+  const shade = selectPaletteShade('eye', role, context);
+  const isDarkerThanSkin = convertHexToLch(shade.hex).l < convertHexToLch(context.skinHex).l;
+  return isVividRole(role) || isDarkerThanSkin ? shade : selectPaletteShade('eye', 'deep', context);
+}
+
 function selectLiner(role: ColorRole, context: ShadeContext): Shade {
   if (isVividRole(role)) return selectPaletteShade('eye', role, context);
   if (role === 'deep') return BLACK;
@@ -93,9 +100,10 @@ export function selectShade(
       return selectLiner(role, context);
     case 'lashes':
       return selectMascara(role, context);
-    case 'lids':
     case 'crease':
     case 'lower_lash_line':
+      return selectDefiningShadow(role, context);
+    case 'lids':
       return selectPaletteShade('eye', role, context);
   }
 }

@@ -1,11 +1,8 @@
-import type { Point } from '../../schemas/primitives';
 import {
   createCrescentPath,
   createEllipse,
   createEllipsePath,
   createRange,
-  getCurveDirection,
-  getCurvePoint,
   getNoise,
   joinCurves,
   projectPoint,
@@ -14,7 +11,7 @@ import { clipNodes, fillPath, fillSoftEllipse, type SceneNode } from '../scene';
 import {
   getSectionPoint,
   getStrand,
-  listEvenPositions,
+  sampleEvenly,
   measureSection,
   type HairSection,
   type HairTones,
@@ -40,8 +37,8 @@ function createEdgeCurlsPath(section: HairSection, radius: number, seed: number)
   ];
   return edges
     .flatMap(({ curve, edgeRadius }) =>
-      listEvenPositions(curve, edgeRadius * 1.3).map((position, index) =>
-        createEllipsePath(getCurvePoint(curve, position), edgeRadius * (0.7 + 0.5 * getNoise(index, seed))),
+      sampleEvenly(curve, edgeRadius * 1.3).map(({ point }, index) =>
+        createEllipsePath(point, edgeRadius * (0.7 + 0.5 * getNoise(index, seed))),
       ),
     )
     .join('');
@@ -59,14 +56,10 @@ function createCurlsPath(
   return createRange(rowCount, 0.08, 1)
     .flatMap((across, rowIndex) => {
       const strand = getStrand(section, across);
-      return listEvenPositions(strand, curlSpacing).map((position, index) => {
+      return sampleEvenly(strand, curlSpacing).map((sample, index) => {
         const getJitter = (channel: number): number => getNoise(index + rowIndex * 53, seed + channel);
-        const center: Point = projectPoint(
-          getCurvePoint(strand, position),
-          360 * getJitter(0),
-          2.5 * getJitter(1),
-        );
-        const direction = getCurveDirection(strand, position) + maxTilt * (2 * getJitter(2) - 1);
+        const center = projectPoint(sample.point, 360 * getJitter(0), 2.5 * getJitter(1));
+        const direction = sample.direction + maxTilt * (2 * getJitter(2) - 1);
         const size = radius * (0.6 + 0.45 * getJitter(3));
         const bulge = size * (index % 2 === 0 ? 0.6 : -0.6);
         return createCrescentPath(

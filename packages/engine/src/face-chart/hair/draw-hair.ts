@@ -25,6 +25,7 @@ export interface HairNodes {
 const DEFAULT_HAIR_HEX = '#3B2B24';
 const PARTING_WIDTHS = [1.8, 0.9, 0.5, 0];
 const SEED_STEP = 31;
+const MAX_HAIR_TOP_Y = -184;
 
 const SECTION_RENDERERS: Record<
   HairDesign['texture'],
@@ -39,9 +40,12 @@ const SECTION_RENDERERS: Record<
 /** Stretches a design's curve vertically, so that its hairline and chin meet those of the face. */
 function fitCurve(curve: Curve, geometry: FaceGeometry): Point[] {
   const { hairline, chinTip } = geometry.right.anchors;
+  const { crownY, hairlineY, chinY } = DESIGN_HEAD;
   return curve.map(([x, y]) => {
-    const [designY, faceY] = y < 0 ? [DESIGN_HEAD.hairlineY, hairline[1]] : [DESIGN_HEAD.chinY, chinTip[1]];
-    return [x, y + (faceY - designY) * Math.min(y / designY, 1)];
+    if (y >= 0) return [x, y + (chinTip[1] - chinY) * Math.min(y / chinY, 1)];
+    // The offset fades out above the hairline, so that tall hair on a tall forehead stays in the view box.
+    const offsetRatio = Math.min(y / hairlineY, 1, (MAX_HAIR_TOP_Y - y) / (MAX_HAIR_TOP_Y - crownY));
+    return [x, y + (hairline[1] - hairlineY) * offsetRatio];
   });
 }
 

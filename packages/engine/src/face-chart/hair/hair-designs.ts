@@ -4,7 +4,7 @@ import { parsePoints } from '../point-list';
 import type { HairSection } from './section';
 
 /** The head on which the designs are drawn, in chart coordinates. They are stretched to fit each face. */
-export const DESIGN_HEAD = { hairlineY: -104, chinY: 147 };
+export const DESIGN_HEAD = { crownY: -140, hairlineY: -104, chinY: 147 };
 
 export interface HairDesign {
   texture: 'smooth' | 'ringlets' | 'coils' | 'braids';
@@ -77,36 +77,41 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
     texture: 'smooth',
     front: [
       ...SHORT_SIDE_SECTIONS,
-      createSection('-70,-84 -86,-102 -84,-124 -68,-144', '74,-84 84,-98 88,-112 90,-128', 0.4),
-      createSection('-56,-100 -62,-124 -54,-144 -36,-160', '54,-100 58,-120 64,-136 74,-148', 0.35),
-      createSection('-44,-134 -70,-118 -79,-92 -76,-62', '6,-142 2,-120 4,-94 12,-66', 0.26),
-      createSection('-8,-142 -12,-120 -8,-94 0,-66', '44,-134 70,-118 81,-92 80,-60', 0.26),
+      createSection(
+        '-70,-92 -50,-114 -6,-122 50,-112 94,-78',
+        '-86,-98 -64,-131 -16,-147 42,-145 88,-122',
+        0.3,
+      ),
+      createSection('-56,-120 -34,-130 0,-134 48,-140', '-66,-124 -50,-143 -22,-153 12,-158', 0.4),
+      createSection('-34,-136 -64,-120 -80,-92 -80,-56', '-10,-138 -22,-120 -28,-96 -26,-68', 0.3),
+      createSection('-10,-138 22,-122 40,-98 52,-66', '0,-143 54,-130 82,-98 90,-54', 0.3),
+      createSection('-32,-138 -42,-118 -40,-92 -26,-62', '-12,-142 22,-126 46,-100 66,-72', 0.34),
     ],
   },
   'chin-bob': {
     texture: 'smooth',
-    nape: parsePoints('90,-40 108,50 104,116 84,140'),
+    nape: parsePoints('90,-40 108,50 104,112 84,134 40,140'),
     front: [
       createSection(
         '-26,-98 -52,-80 -76,-40 -85,20 -81,86 -62,144',
         '-30,-141 -72,-126 -106,-72 -120,6 -123,80 -102,136',
-        0.04,
+        0.018,
       ),
       createSection(
         '-26,-98 18,-82 62,-46 84,14 81,86 62,144',
         '-30,-141 36,-142 96,-94 119,-4 123,78 102,136',
-        0.04,
+        0.018,
       ),
     ],
     parting: parsePoints('-26,-96 -27,-116 -30,-136'),
   },
   'long-bob': {
     texture: 'smooth',
-    nape: parsePoints('90,-40 106,60 112,150 100,196'),
+    nape: parsePoints('90,-40 106,60 112,150 96,188 50,196'),
     front: createSectionPair(
       '0,-99 34,-86 68,-48 85,10 83,80 74,148 62,208',
       '0,-140 50,-131 95,-86 114,-12 121,62 124,134 112,194',
-      0.04,
+      0.02,
     ),
     parting: CENTER_PARTING,
   },
@@ -168,7 +173,7 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
   },
   'shoulder-curls': {
     texture: 'ringlets',
-    nape: parsePoints('90,-40 120,60 124,150 100,196'),
+    nape: parsePoints('90,-40 120,60 124,150 96,190 60,204'),
     front: [
       createSection(
         '-14,-104 -48,-90 -78,-50 -91,10 -89,76 -78,134 -72,186',
@@ -199,8 +204,8 @@ export const HAIR_DESIGNS: Record<HairStyleId | 'pulled-back', HairDesign> = {
     texture: 'braids',
     nape: LONG_NAPE,
     front: createSectionPair(
-      '4,-103 38,-91 72,-52 89,8 88,80 78,150 72,215 72,285',
-      '4,-142 54,-135 99,-90 118,-12 125,68 130,145 134,212 134,280',
+      '0,-103 38,-91 72,-52 89,8 88,80 78,150 72,215 72,285',
+      '0,-140 54,-135 99,-90 118,-12 125,68 130,145 134,212 134,280',
     ),
     parting: CENTER_PARTING,
   },

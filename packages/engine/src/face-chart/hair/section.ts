@@ -2,9 +2,12 @@ import type { Point } from '../../schemas/primitives';
 import {
   createRange,
   getCurvePoint,
+  getDirection,
   getDistance,
+  getPoint,
   getPolylineLength,
   interpolatePoint,
+  sampleCurve,
   type Curve,
 } from '../curves';
 
@@ -22,6 +25,8 @@ export interface HairTones {
   dark: string;
   light: string;
 }
+
+const POLYLINE_VERTEX_COUNT = 36;
 
 /** `across` is 0 on the inner edge and 1 on the outer; `along` is 0 at the root and 1 at the tip. */
 export function getSectionPoint(section: HairSection, across: number, along: number): Point {
@@ -45,16 +50,21 @@ export function measureSection(section: HairSection): { length: number; width: n
   return { length: getPolylineLength(getStrand(section, 0.5)), width: Math.max(...widths) };
 }
 
-/** Returns the positions on `strand`, 0-1, that lie about `spacing` apart. */
-export function listEvenPositions(strand: Curve, spacing: number): number[] {
-  const sampleCount = Math.ceil((getPolylineLength(strand) / spacing) * 8);
-  const positions = [0];
-  let previousPoint = getCurvePoint(strand, 0);
-  for (const position of createRange(sampleCount)) {
-    const point = getCurvePoint(strand, position);
-    if (getDistance(previousPoint, point) < spacing) continue;
-    positions.push(position);
-    previousPoint = point;
+/** Returns points along `strand` that lie `spacing` apart, each with the strand's direction there. */
+export function sampleEvenly(strand: Curve, spacing: number): { point: Point; direction: number }[] {
+  const vertices = sampleCurve(strand, POLYLINE_VERTEX_COUNT);
+  const samples = [];
+  let offset = 0;
+  for (const [index, end] of vertices.slice(1).entries()) {
+    const start = getPoint(vertices, index);
+    const length = getDistance(start, end);
+    for (; offset < length; offset += spacing) {
+      samples.push({
+        point: interpolatePoint(start, end, offset / length),
+        direction: getDirection(start, end),
+      });
+    }
+    offset -= length;
   }
-  return positions;
+  return samples;
 }

@@ -1,9 +1,14 @@
+import type { Point } from '../../schemas/primitives';
 import {
   createEllipse,
   createPointedPath,
   createRange,
+  formatPoint,
   getCurveDirection,
+  getCurvePoint,
+  getDistance,
   getNoise,
+  interpolatePoint,
   joinCurves,
   type Curve,
 } from '../curves';
@@ -11,7 +16,9 @@ import { clipNodes, fillPath, fillSoftEllipse, strokePath, type SceneNode } from
 import { getSectionPoint, getStrand, measureSection, type HairSection, type HairTones } from './section';
 
 const STRAND_SPACING = 3.4;
-const TIP_WIDTH = 9;
+const CROSS_SECTION_SPACING = 12;
+const MIN_CROSS_SECTION_COUNT = 10;
+const TIP_WIDTH = 7.5;
 /** A section reflects the light once in this length. */
 const SHEEN_INTERVAL = 170;
 
@@ -52,14 +59,44 @@ interface StrandOptions {
   seed: number;
 }
 
-function createStrandsPath(section: HairSection, options: StrandOptions): string {
+/** A line across a section, from its inner edge to its outer edge. */
+interface CrossSection {
+  along: number;
+  inner: Point;
+  outer: Point;
+  width: number;
+}
+
+function listCrossSections(section: HairSection, length: number): CrossSection[] {
+  const count = Math.max(MIN_CROSS_SECTION_COUNT, Math.ceil(length / CROSS_SECTION_SPACING));
+  return createRange(count).map((along) => {
+    const inner = getCurvePoint(section.innerEdge, along);
+    const outer = getCurvePoint(section.outerEdge, along);
+    return { along, inner, outer, width: getDistance(inner, outer) };
+  });
+}
+
+/** A chart has hundreds of strands, so each is a polygon on shared cross sections instead of a spline. */
+function createStrandPath(crossSections: CrossSection[], across: number, strandWidth: number): string {
+  if (crossSections.length < 3) return '';
+  const formatEdge = (sign: number): string[] =>
+    crossSections.map(({ inner, outer, width }, index) => {
+      const taper = Math.sin((Math.PI * index) / (crossSections.length - 1));
+      return formatPoint(interpolatePoint(inner, outer, across + (sign * strandWidth * taper) / (2 * width)));
+    });
+  return `M${[...formatEdge(1), ...formatEdge(-1).slice(1, -1).reverse()].join('L')}Z`;
+}
+
+function createStrandsPath(crossSections: CrossSection[], options: StrandOptions): string {
   const { count, center, scatter, halfLength, maxWidth, seed } = options;
   return Array.from({ length: count }, (_, index) => {
-    const across = (index + getNoise(index, seed)) / count;
     const middle = center + scatter * (2 * getNoise(index, seed + 1) - 1);
     const reach = halfLength * (0.5 + getNoise(index, seed + 2));
-    const strand = getStrand(section, across, Math.max(middle - reach, 0), Math.min(middle + reach, 1));
-    return createPointedPath(strand, maxWidth * (0.3 + 0.7 * getNoise(index, seed + 3)));
+    return createStrandPath(
+      crossSections.filter(({ along }) => Math.abs(along - middle) <= reach),
+      (index + getNoise(index, seed)) / count,
+      maxWidth * (0.3 + 0.7 * getNoise(index, seed + 3)),
+    );
   }).join('');
 }
 
@@ -67,17 +104,18 @@ function createStrandsPath(section: HairSection, options: StrandOptions): string
 export function drawSmoothSection(section: HairSection, tones: HairTones, seed: number): SceneNode[] {
   const { length, width } = measureSection(section);
   const path = createSectionPath(section, width, seed);
+  const crossSections = listCrossSections(section, length);
   const count = Math.ceil(width / STRAND_SPACING);
   const longStrands = { count, center: 0.5, scatter: 0.4, halfLength: 0.36 };
   const sheenCount = Math.max(1, Math.round(length / SHEEN_INTERVAL));
   const sheenPositions = sheenCount === 1 ? [0.4] : createRange(sheenCount, 0.22, 0.74);
   const sheenStrandsPath = sheenPositions
     .map((center, index) =>
-      createStrandsPath(section, {
+      createStrandsPath(crossSections, {
         count,
         center,
         scatter: 12 / length,
-        halfLength: 26 / length,
+        halfLength: 32 / length,
         maxWidth: 1.2,
         seed: seed + 20 + index,
       }),
@@ -99,9 +137,9 @@ export function drawSmoothSection(section: HairSection, tones: HairTones, seed: 
     clipNodes(path, [
       ...sheenGlows,
       fillPath(createPointedPath(getStrand(section, 0), 12), tones.dark, 0.35),
-      fillPath(createStrandsPath(section, { ...longStrands, maxWidth: 2.4, seed }), tones.dark, 0.55),
+      fillPath(createStrandsPath(crossSections, { ...longStrands, maxWidth: 2.4, seed }), tones.dark, 0.55),
       fillPath(
-        createStrandsPath(section, { ...longStrands, maxWidth: 0.9, seed: seed + 10 }),
+        createStrandsPath(crossSections, { ...longStrands, maxWidth: 0.9, seed: seed + 10 }),
         tones.light,
         0.4,
       ),
