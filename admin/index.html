@@ -3,9 +3,12 @@
   <head>
     <meta charset="UTF-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Tonelle Studio</title>
+    <meta name="color-scheme" content="light dark" />
+    <meta name="robots" content="noindex" />
+    <link rel="icon" href="../assets/splash-icon.png" />
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./src/main.tsx"></script>
   </body>
 </html>

@@ -8,7 +8,7 @@ import type { Product } from '@tonelle/engine/schemas/product';
 import { stringify } from 'csv-stringify/sync';
 import { readCsvTable } from './read-csv-table';
 
-const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_ROW_COUNT = 10;
 const SAMPLE_CELL_COUNT = 3;
 const SAMPLE_CELL_LENGTH = 80;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CONTENT_KINDS, type ContentItem, type ContentKind } from '../schemas/content';
-import { contentIdSchema, createTextSchema, mediaKeySchema, timestampSchema } from '../schemas/primitives';
+import { contentIdSchema, createTextSchema, timestampSchema } from '../schemas/primitives';
 import {
   FACE_SHAPES,
   LESSON_KINDS,
@@ -19,6 +19,7 @@ export const MAX_IMAGE_MEGABYTES = 15;
 export const MAX_SELECTION_COUNT = 20_000;
 export const MAX_SEARCH_LENGTH = 100;
 export const PAGE_SIZE = 24;
+export const MAX_PAGE_SIZE = 200;
 
 export const editorSchema = z.object({ email: z.string().nullable() });
 
@@ -41,7 +42,7 @@ export type ContentFilter = z.infer<typeof contentFilterSchema>;
 
 export const listQuerySchema = contentFilterSchema.extend({
   page: z.coerce.number().int().min(1).max(100_000).default(1),
-  pageSize: z.coerce.number().int().min(1).max(200).default(PAGE_SIZE),
+  pageSize: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
   sort: z.enum(['updated', 'title']).default('updated'),
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;

@@ -1,0 +1,27 @@
+const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeStyle: 'short' });
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Returns, for example, "1 look" or "6,390 products". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatDateTime(timestamp: string): string {
+  return DATE_TIME_FORMAT.format(new Date(timestamp));
+}
+
+export function joinDetails(details: (string | null)[]): string {
+  return details.filter((detail) => detail !== null && detail !== '').join(' · ');
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export function toOptions(labels: Record<string, string>): Option<string>[] {
+  return Object.entries(labels).map(([value, label]) => ({ value, label }));
+}

@@ -1,0 +1,37 @@
+import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
+import { generateLook, type GeneratedLook } from '@tonelle/engine/looks/generate-look';
+import type { Archetype } from '@tonelle/engine/schemas/archetype';
+import type { LookTemplate } from '@tonelle/engine/schemas/look-template';
+import { SKIN_DEPTHS, type SeasonalArchetypeId, type SkinDepth } from '@tonelle/engine/schemas/vocabulary';
+
+/** The archetype that suits each reference face's coloring. */
+const REFERENCE_ARCHETYPE_IDS: Record<SkinDepth, SeasonalArchetypeId> = {
+  very_fair: 'light-summer',
+  fair: 'warm-spring',
+  light: 'cool-winter',
+  medium: 'soft-autumn',
+  tan: 'warm-autumn',
+  deep: 'deep-autumn',
+  very_deep: 'deep-winter',
+};
+
+/** Spreads items over the reference faces; an item always gets the same one. */
+export function getSampleSkinDepth(itemId: string): SkinDepth {
+  const checksum = new TextEncoder().encode(itemId).reduce((sum, byte) => sum + byte, 0);
+  return SKIN_DEPTHS[checksum % SKIN_DEPTHS.length] ?? 'medium';
+}
+
+/** Returns the reference face's own archetype if the look is shown to it, otherwise the look's first. */
+export function getSampleArchetypeId({ archetypeIds }: LookTemplate, skinDepth: SkinDepth): string {
+  const ownId = REFERENCE_ARCHETYPE_IDS[skinDepth];
+  return archetypeIds.includes(ownId) ? ownId : (archetypeIds[0] ?? ownId);
+}
+
+export function generateSampleLook(
+  look: LookTemplate,
+  skinDepth: SkinDepth,
+  archetype?: Archetype,
+): GeneratedLook {
+  const face = REFERENCE_FACES[skinDepth];
+  return generateLook(look, { ...face, skinType: 'normal', concerns: [], palette: archetype?.palette ?? [] });
+}

@@ -1,0 +1,105 @@
+import { Select, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { SWATCH_ROLE_LABELS, type NamedColor, type Swatch } from '@tonelle/engine/schemas/archetype';
+import type { ReactNode } from 'react';
+import { TitledCard } from '../../components/titled-card';
+import { ColorField } from '../../fields/color-field';
+import { ImageListField } from '../../fields/media-fields';
+import { SortableList } from '../../fields/sortable-list';
+import { TextListField } from '../../fields/text-list-field';
+import { toOptions } from '../../format';
+import { CardPreview } from './card-preview';
+import { FormLayout, type FormProps } from './form-layout';
+import classes from './forms.module.css';
+import { HairstylesField } from './hairstyles-field';
+
+const MAX_MOODBOARD_IMAGE_COUNT = 12;
+const BLANK_HAIR_COLOR: NamedColor = { name: '', hex: '#5A4030' };
+const BLANK_SWATCH: Swatch = { name: '', hex: '#B5705F', role: 'lip' };
+
+function ColorFields({
+  form,
+  path,
+  hasRole = false,
+}: FormProps<'archetypes'> & { path: string; hasRole?: boolean }): ReactNode {
+  return (
+    <SimpleGrid cols={{ base: 1, lg: hasRole ? 3 : 2 }} spacing="xs" mb={{ base: 'sm', lg: 0 }}>
+      <ColorField aria-label="Color" {...form.getInputProps(`${path}.hex`)} />
+      <TextInput aria-label="Color name" placeholder="Color name" {...form.getInputProps(`${path}.name`)} />
+      {hasRole && (
+        <Select
+          aria-label="Used for"
+          allowDeselect={false}
+          data={toOptions(SWATCH_ROLE_LABELS)}
+          {...form.getInputProps(`${path}.role`)}
+        />
+      )}
+    </SimpleGrid>
+  );
+}
+
+export function ArchetypeForm({ form }: FormProps<'archetypes'>): ReactNode {
+  const archetype = form.values;
+  const preview = (
+    <CardPreview item={archetype} overline="Your colors" text={archetype.tagline}>
+      <SimpleGrid cols={7} spacing={6} mt="sm">
+        {archetype.palette.map((swatch, index) => (
+          <div
+            key={index}
+            className={classes.swatch}
+            title={swatch.name}
+            style={{ backgroundColor: swatch.hex }}
+          />
+        ))}
+      </SimpleGrid>
+    </CardPreview>
+  );
+
+  return (
+    <FormLayout aside={preview}>
+      <TitledCard title="The archetype">
+        <TextInput label="Name" {...form.getInputProps('name')} />
+        <TextInput label="Tagline" placeholder="Optional" {...form.getInputProps('tagline')} />
+        <Textarea label="Description" placeholder="Optional" {...form.getInputProps('description')} />
+      </TitledCard>
+      <TitledCard
+        title="Palette"
+        description="At least five swatches. Looks take their lip, cheek and eye shades from here."
+      >
+        <SortableList
+          form={form}
+          path="palette"
+          entries={archetype.palette}
+          noun="swatch"
+          blankEntry={BLANK_SWATCH}
+          isCompact
+          renderEntry={(_swatch, index) => <ColorFields form={form} path={`palette.${index}`} hasRole />}
+        />
+      </TitledCard>
+      <TitledCard
+        title="Moodboard"
+        description={`Up to ${MAX_MOODBOARD_IMAGE_COUNT} images. The first is shown largest.`}
+      >
+        <ImageListField
+          label="moodboard image"
+          maxCount={MAX_MOODBOARD_IMAGE_COUNT}
+          {...form.getInputProps('moodboardKeys')}
+        />
+      </TitledCard>
+      <TitledCard title="Celebrity matches" description="Well-known people with similar coloring.">
+        <TextListField label="Names" form={form} path="celebrityMatches" />
+      </TitledCard>
+      <TitledCard title="Hair">
+        <HairstylesField label="Styles to suggest first" {...form.getInputProps('hairStyleIds')} />
+        <SortableList
+          form={form}
+          path="hairColors"
+          entries={archetype.hairColors}
+          noun="hair color"
+          blankEntry={BLANK_HAIR_COLOR}
+          isCompact
+          renderEntry={(_color, index) => <ColorFields form={form} path={`hairColors.${index}`} />}
+        />
+      </TitledCard>
+    </FormLayout>
+  );
+}

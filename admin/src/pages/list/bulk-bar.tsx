@@ -1,0 +1,87 @@
+import { ActionIcon, Button, Group, Menu, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { BulkResult, BulkUpdate } from '@tonelle/engine/admin/api';
+import type { ReactNode } from 'react';
+import { IoChevronUp, IoClose } from 'react-icons/io5';
+import { updateItems, useContentMutation } from '../../api/content';
+import { DeleteDialog } from '../../components/delete-dialog';
+import { showError, showProblem, showSuccess } from '../../components/toasts';
+import { formatCount, formatNumber } from '../../format';
+import type { Section } from '../../sections';
+import classes from './list.module.css';
+
+interface BulkBarProps {
+  section: Section;
+  ids: string[];
+  onClear: () => void;
+}
+
+/** The actions on the selected items. */
+export function BulkBar({ section, ids, onClear }: BulkBarProps): ReactNode {
+  const [isDeleting, deleteDialog] = useDisclosure();
+  const update = useContentMutation((changes: BulkUpdate['changes']) =>
+    updateItems(section.kind, { ids, changes }),
+  );
+  const pendingChanges = update.isPending ? update.variables : {};
+
+  function applyChanges(changes: BulkUpdate['changes'], pastVerb: string): void {
+    function reportResult({ changedCount, refusals }: BulkResult): void {
+      if (changedCount > 0) showSuccess(`${pastVerb} ${formatCount(changedCount, section.noun)}.`);
+      else if (refusals.length === 0) showSuccess('Nothing needed changing.');
+      for (const { count, reason } of refusals)
+        showProblem(`Skipped ${formatCount(count, section.noun)}. ${reason}.`);
+    }
+    update.mutate(changes, { onSuccess: reportResult, onError: showError });
+  }
+
+  return (
+    <Group gap="xs" role="group" aria-label="Selection" className={classes.bulkBar}>
+      <ActionIcon aria-label="Clear the selection" onClick={onClear}>
+        <IoClose size={20} />
+      </ActionIcon>
+      <Text fw={600} mr="sm">
+        {formatNumber(ids.length)} selected
+      </Text>
+      {section.kind === 'products' && (
+        <Menu position="top">
+          <Menu.Target>
+            <Button
+              variant="light"
+              loading={pendingChanges.isAntiAging !== undefined}
+              rightSection={<IoChevronUp aria-hidden />}
+            >
+              Anti-aging
+            </Button>
+          </Menu.Target>
+          <Menu.Dropdown>
+            <Menu.Item onClick={() => applyChanges({ isAntiAging: true }, 'Updated')}>
+              Yes, hide from under-18s
+            </Menu.Item>
+            <Menu.Item onClick={() => applyChanges({ isAntiAging: false }, 'Updated')}>
+              No, for all ages
+            </Menu.Item>
+          </Menu.Dropdown>
+        </Menu>
+      )}
+      <Button
+        loading={pendingChanges.published === true}
+        onClick={() => applyChanges({ published: true }, 'Published')}
+      >
+        Publish
+      </Button>
+      <Button
+        variant="light"
+        loading={pendingChanges.published === false}
+        onClick={() => applyChanges({ published: false }, 'Unpublished')}
+      >
+        Unpublish
+      </Button>
+      <Button variant="danger" onClick={deleteDialog.open}>
+        Delete
+      </Button>
+      {isDeleting && (
+        <DeleteDialog section={section} ids={ids} onClose={deleteDialog.close} onDeleted={onClear} />
+      )}
+    </Group>
+  );
+}
