@@ -4,7 +4,7 @@ import type { CaptureErrorCode, CaptureKind } from '../schemas/vocabulary';
 import { detectFaces, type FaceDetection } from './detect-faces';
 import { measureBrightness, measureCoverage, measureSharpness } from './image-statistics';
 import type { ModelRunner } from './model-runner';
-import { findPaperPatch, getSaturation, type PaperSearch } from './paper-patch';
+import { findPaper, getSaturation, type PaperSearch } from './paper-patch';
 import { getBounds, intersectRectangles, scaleRectangle, type Rectangle } from './rectangle';
 import type { RgbaImage } from './rgba-image';
 
@@ -20,8 +20,6 @@ const MIN_FACE_WIDTH_FRACTION = 0.35;
 /** A face narrower than this fraction of the member's belongs to someone in the background. */
 const MIN_SECOND_FACE_WIDTH_RATIO = 0.55;
 const FACE_CENTER_SCALE = 0.8;
-/** Grows a detector box, which runs from brows to chin, to cover the forehead and neck. */
-const HEAD_SCALE = 1.3;
 /** Phone selfies measure 0.08-0.28, studio portraits 0.23 and up, and most of them under 0.06 once visibly blurred. */
 const MIN_SHARPNESS = 0.06;
 const MIN_COLOR_SATURATION = 0.06;
@@ -63,11 +61,6 @@ export function getSkinGuideArea({ width, height }: ImageSize): Rectangle {
     width: SKIN_GUIDE_AREA.width * width,
     height: SKIN_GUIDE_AREA.height * height,
   };
-}
-
-/** Finds the paper of a white-balance capture, which is never part of the member's head. */
-export function findPaper(image: RgbaImage, face: FaceDetection | null): PaperSearch {
-  return findPaperPatch(image, face ? [scaleRectangle(face.box, HEAD_SCALE)] : []);
 }
 
 function checkLight(kind: CaptureKind, image: RgbaImage): CaptureErrorCode | null {
@@ -113,6 +106,7 @@ export async function checkCapture(
   const faces = runner ? await detectFaces(image, runner) : null;
   const face = faces?.[0] ?? null;
   if (lightErrorCode) return { errorCode: lightErrorCode, face };
-  if (kind === 'white_balance') return { errorCode: PAPER_ERROR_CODES[findPaper(image, face).status], face };
+  if (kind === 'white_balance')
+    return { errorCode: PAPER_ERROR_CODES[findPaper(image, face?.box ?? null).status], face };
   return { errorCode: faces ? checkFaces(image, faces) : checkBlur(image, getSkinGuideArea(image)), face };
 }

@@ -2,15 +2,22 @@ import type { Rgb } from '../color/color';
 import { getBounds, type Rectangle } from './rectangle';
 import { CHANNEL_COUNT, getLuma, getPixel, resampleImage, type RgbaImage } from './rgba-image';
 
-const GRID_SIZE = { width: 48, height: 48 };
+const FRAME_GRID_SIZE = { width: 48, height: 48 };
+const AREA_GRID_SIZE = { width: 24, height: 24 };
 const SHARPNESS_PATCH_SIZE_PX = 96;
 
 /** Returns the mean luma of the whole frame, 0-255. */
 export function measureBrightness(image: RgbaImage): number {
-  const { data } = resampleImage(image, getBounds(image), GRID_SIZE);
+  const { data } = resampleImage(image, getBounds(image), FRAME_GRID_SIZE);
   let sum = 0;
   for (let offset = 0; offset < data.length; offset += CHANNEL_COUNT) sum += getLuma(data, offset);
   return sum / (data.length / CHANNEL_COUNT);
+}
+
+/** Returns the colors at an even grid of points in `area`. */
+export function sampleArea(image: RgbaImage, area: Rectangle): Rgb[] {
+  const { width, height, data } = resampleImage(image, area, AREA_GRID_SIZE);
+  return Array.from({ length: width * height }, (_, index) => getPixel(data, index * CHANNEL_COUNT));
 }
 
 /** Returns the fraction, 0-1, of the pixels in `area` that satisfy `predicate`. */
@@ -19,12 +26,8 @@ export function measureCoverage(
   area: Rectangle,
   predicate: (color: Rgb) => boolean,
 ): number {
-  const { data } = resampleImage(image, area, GRID_SIZE);
-  let matchCount = 0;
-  for (let offset = 0; offset < data.length; offset += CHANNEL_COUNT) {
-    if (predicate(getPixel(data, offset))) matchCount += 1;
-  }
-  return matchCount / (data.length / CHANNEL_COUNT);
+  const colors = sampleArea(image, area);
+  return colors.filter(predicate).length / colors.length;
 }
 
 /** Returns the Laplacian's variance over the luma's variance in `area`, which exposure does not change. */

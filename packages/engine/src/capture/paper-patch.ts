@@ -1,7 +1,9 @@
 import type { Rgb } from '../color/color';
-import { getArea, getBounds, intersectRectangles, type Rectangle } from './rectangle';
+import { getArea, getBounds, intersectRectangles, scaleRectangle, type Rectangle } from './rectangle';
 import { CHANNEL_COUNT, getLuma, getPixel, resampleImage, type RgbaImage } from './rgba-image';
 
+/** Grows a face box to cover the forehead and neck. */
+const HEAD_SCALE = 1.3;
 const GRID_SIZE_PX = 56;
 /** A patch covers 2% of the frame. */
 const PATCH_SIZE_PX = 8;
@@ -26,7 +28,11 @@ interface Patch {
   isClipped: boolean;
 }
 
-export type PaperSearch = { status: 'found'; color: Rgb } | { status: 'clipped' | 'dim' | 'missing' };
+export interface PaperSearch {
+  status: 'found' | 'clipped' | 'dim' | 'missing';
+  /** The light, even, unclipped patches, brightest first. With `found`, the first is the paper. */
+  colors: Rgb[];
+}
 
 export function getSaturation(color: Rgb): number {
   const maxValue = Math.max(...color);
@@ -84,20 +90,24 @@ function listPatches(image: RgbaImage): Patch[] {
   return patches;
 }
 
-/** Finds the brightest large, even, unclipped patch of `image` that lies outside `excludedAreas`. */
-export function findPaperPatch(image: RgbaImage, excludedAreas: Rectangle[]): PaperSearch {
-  const patches = listPatches(image).filter(({ area }) =>
-    excludedAreas.every((excluded) => getArea(intersectRectangles(area, excluded)) === 0),
+/** Finds the brightest large, even, unclipped patch of `image` that is not part of the member's head. */
+export function findPaper(image: RgbaImage, faceBox: Rectangle | null): PaperSearch {
+  const head = faceBox && scaleRectangle(faceBox, HEAD_SCALE);
+  const patches = listPatches(image).filter(
+    ({ area }) => !head || getArea(intersectRectangles(area, head)) === 0,
   );
-  const [brightest] = patches
+  const candidates = patches
     .filter(
       ({ isEven, isClipped, color }) => isEven && !isClipped && getSaturation(color) <= MAX_PAPER_SATURATION,
     )
     .sort((first, second) => second.luma - first.luma);
-  const hasClippedPaper =
+  const colors = candidates.filter(({ luma }) => luma >= MIN_PAPER_LUMA).map(({ color }) => color);
+  const [brightest] = candidates;
+  const hasClippedArea =
     patches.filter(({ isClipped }) => isClipped).length > CLIPPED_PAPER_FRACTION * patches.length;
 
-  if (hasClippedPaper && (brightest?.luma ?? 0) < MIN_PAPER_LUMA_WHEN_CLIPPED) return { status: 'clipped' };
-  if (!brightest) return { status: 'missing' };
-  return brightest.luma < MIN_PAPER_LUMA ? { status: 'dim' } : { status: 'found', color: brightest.color };
+  if (hasClippedArea && (brightest?.luma ?? 0) < MIN_PAPER_LUMA_WHEN_CLIPPED)
+    return { status: 'clipped', colors };
+  if (!brightest) return { status: 'missing', colors };
+  return { status: colors.length > 0 ? 'found' : 'dim', colors };
 }

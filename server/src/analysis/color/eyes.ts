@@ -1,6 +1,6 @@
 import type { FacePhoto } from '../face-photo';
 import { getLuminance } from '../image/srgb';
-import { averageColors, sampleRegion, selectQuantileRange, type LinearRgb } from './sampling';
+import { measureRegionColor, type LinearRgb } from './sampling';
 
 const EYE_OPENINGS = [
   [33, 246, 161, 160, 159, 158, 157, 173, 155, 154, 153, 145, 144, 163, 7],
@@ -17,8 +17,6 @@ interface Sclera {
 
 /** Measures the whites of the eyes, which show the light on the face whatever the skin's depth. */
 export function measureSclera(face: FacePhoto): Sclera {
-  const color = averageColors(
-    EYE_OPENINGS.flatMap((opening) => selectQuantileRange(sampleRegion(face, opening), SCLERA_QUANTILES)),
-  );
+  const color = measureRegionColor(face, EYE_OPENINGS, SCLERA_QUANTILES);
   return { color, luminance: getLuminance(...color) };
 }

@@ -2,7 +2,7 @@ import { CHANNEL_COUNT, type RgbaImage } from '@tonelle/engine/capture/rgba-imag
 import { convertRgbToLab, type Lab, type Rgb } from '@tonelle/engine/color/color';
 import type { FacePhoto } from '../face-photo';
 import { listPolygonPixels } from '../image/polygon';
-import { encodeSrgb, getLuminance, SRGB_TO_LINEAR } from '../image/srgb';
+import { decodeSrgb, encodeSrgb, getLuminance, SRGB_TO_LINEAR } from '../image/srgb';
 import { getPolygon } from '../landmarks/landmark';
 
 const MAX_SAMPLE_COUNT = 1000;
@@ -50,10 +50,21 @@ export function selectQuantileRange(
     .map(({ color }) => color);
 }
 
-export function convertLinearToRgb([red, green, blue]: LinearRgb): Rgb {
-  return [encodeSrgb(red), encodeSrgb(green), encodeSrgb(blue)];
+/** Returns the mean color of the pixels between two luminance quantiles of each of `regions`. */
+export function measureRegionColor(
+  face: FacePhoto,
+  regions: readonly (readonly number[])[],
+  quantiles: readonly [number, number],
+): LinearRgb {
+  return averageColors(
+    regions.flatMap((region) => selectQuantileRange(sampleRegion(face, region), quantiles)),
+  );
 }
 
-export function convertLinearToLab(color: LinearRgb): Lab {
-  return convertRgbToLab(convertLinearToRgb(color));
+export function convertRgbToLinear([red, green, blue]: Rgb): LinearRgb {
+  return [decodeSrgb(red), decodeSrgb(green), decodeSrgb(blue)];
+}
+
+export function convertLinearToLab([red, green, blue]: LinearRgb): Lab {
+  return convertRgbToLab([encodeSrgb(red), encodeSrgb(green), encodeSrgb(blue)]);
 }

@@ -9,14 +9,16 @@ import { scaleRectangle, type Rectangle } from '@tonelle/engine/capture/rectangl
 import { resampleImage, type RgbaImage } from '@tonelle/engine/capture/rgba-image';
 import type { Point } from '@tonelle/engine/schemas/primitives';
 import { LANDMARK_COUNT } from '@tonelle/engine/schemas/scan';
-import { extent } from 'simple-statistics';
-import type { ReducedImage } from '../image/reduce';
-import { getPoint, OUTER_EYE_CORNERS, type Landmark } from './landmark';
+import { extent, mean } from 'simple-statistics';
+import { reduceImage, type ReducedImage } from '../image/reduce';
+import { getLandmark, getPoint, OUTER_EYE_CORNERS, type Landmark } from './landmark';
 
 const INPUT_SIZE_PX = 192;
 /** The model was trained on crops with a margin of 25% on each side of the face. */
 const CROP_SCALE = 1.5;
 const MIN_PRESENCE = 0.5;
+const REFINEMENT_SCALES = [0.94, 1, 1.06];
+const REFINEMENT_ANGLES_RADIANS = [-0.06, 0, 0.06];
 
 /** A square, rotated about its center so that the eyes are level. */
 interface Crop {
@@ -26,6 +28,10 @@ interface Crop {
 
 function getAngle([startX, startY]: Point, [endX, endY]: Point): number {
   return Math.atan2(endY - startY, endX - startX);
+}
+
+function scaleLandmarks(landmarks: Landmark[], factor: number): Landmark[] {
+  return landmarks.map(({ x, y, z }) => ({ x: x * factor, y: y * factor, z: z * factor }));
 }
 
 function getLandmarkCrop(landmarks: Landmark[]): Crop {
@@ -81,6 +87,31 @@ export async function locateLandmarks(
   });
   // The detector's box shifts with roll and scale; a second crop, taken from the landmarks, does not.
   const landmarks = estimate && (await runMesh(mesh, image, getLandmarkCrop(estimate)));
-  const { scale } = image;
-  return landmarks?.map(({ x, y, z }) => ({ x: x * scale, y: y * scale, z: z * scale })) ?? null;
+  return landmarks && scaleLandmarks(landmarks, image.scale);
+}
+
+/** Averages the mesh over slightly different crops, which steadies the ratios that decide face shape. */
+export async function refineLandmarks(
+  mesh: ModelRunner,
+  image: RgbaImage,
+  landmarks: Landmark[],
+): Promise<Landmark[]> {
+  const reducedImage = reduceImage(image);
+  const crop = getLandmarkCrop(scaleLandmarks(landmarks, 1 / reducedImage.scale));
+  const estimates: Landmark[][] = [];
+  for (const scale of REFINEMENT_SCALES) {
+    for (const angleOffset of REFINEMENT_ANGLES_RADIANS) {
+      const area = scaleRectangle(crop.area, scale);
+      const estimate = await runMesh(mesh, reducedImage, {
+        area,
+        angleRadians: crop.angleRadians + angleOffset,
+      });
+      estimates.push(estimate ? scaleLandmarks(estimate, reducedImage.scale) : landmarks);
+    }
+  }
+  return landmarks.map((_, index) => {
+    const averageAxis = (axis: keyof Landmark): number =>
+      mean(estimates.map((estimate) => getLandmark(estimate, index)[axis]));
+    return { x: averageAxis('x'), y: averageAxis('y'), z: averageAxis('z') };
+  });
 }

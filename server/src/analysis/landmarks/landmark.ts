@@ -1,4 +1,6 @@
+import type { Rectangle } from '@tonelle/engine/capture/rectangle';
 import type { Point } from '@tonelle/engine/schemas/primitives';
+import { extent } from 'simple-statistics';
 
 /** A face mesh point in image pixels. `z` has the same unit and grows away from the camera. */
 export interface Landmark {
@@ -23,6 +25,12 @@ export function getPoint(landmarks: readonly Landmark[], index: number): Point {
 
 export function getPolygon(landmarks: readonly Landmark[], indices: readonly number[]): Point[] {
   return indices.map((index) => getPoint(landmarks, index));
+}
+
+export function getLandmarkBounds(landmarks: readonly Landmark[]): Rectangle {
+  const [left, right] = extent(landmarks.map(({ x }) => x));
+  const [top, bottom] = extent(landmarks.map(({ y }) => y));
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** Returns the distance between two landmarks in the image plane. */

@@ -1,0 +1,92 @@
+import { convertLabToHex } from '@tonelle/engine/color/color';
+import type { Coloring, ScanAnswers, ScanResult } from '@tonelle/engine/schemas/scan';
+import { checkFaceLight, checkPose } from '../check-face';
+import { measureColoring, type MeasuredColoring } from '../color/coloring';
+import { estimateIlluminant, measurePaper } from '../color/illuminant';
+import type { FacePhoto, PhotoReading } from '../face-photo';
+import { refineLandmarks } from '../landmarks/face-mesh';
+import { measureProportions } from '../landmarks/proportions';
+import type { Models } from '../models/models';
+import { assessSkin } from '../skin/assess-skin';
+import { blendCloseUpHue, measureCloseUpHueOffset, type CloseUp } from './close-ups';
+import { computeConfidence } from './confidence';
+import { computeColorFeatures, type ScanFeatures } from './features';
+import { assignLabels } from './labels';
+
+interface ScanCaptures {
+  shapeFace: FacePhoto;
+  skinFace: FacePhoto;
+  whiteBalance: PhotoReading | null;
+  closeUps: CloseUp[];
+  /** Null when a photo is analyzed without a member to ask. */
+  answers: ScanAnswers | null;
+}
+
+export interface MeasuredScan {
+  confidence: number;
+  result: ScanResult;
+  features: ScanFeatures;
+}
+
+function roundTo(value: number, digitCount: number): number {
+  return Number(value.toFixed(digitCount));
+}
+
+/** Returns the face in the paper's own frame if it is usable, since only it shares the paper's white balance. */
+function findAnchorFace(whiteBalance: PhotoReading | null): FacePhoto | null {
+  const face = whiteBalance?.face;
+  return face && !checkFaceLight(face) && !checkPose(face) ? face : null;
+}
+
+function formatColoring({ skin, hair, iris, lip }: MeasuredColoring, answers: ScanAnswers | null): Coloring {
+  const isHairHidden = answers?.hair === 'covered' || answers?.hair === 'absent';
+  return {
+    skinHex: convertLabToHex(skin),
+    hairHex: hair && !isHairHidden ? convertLabToHex(hair) : null,
+    eyeHex: convertLabToHex(iris),
+    lipHex: convertLabToHex(lip),
+  };
+}
+
+/** Computes every field of a scan from photos that have been read. It does not refuse any. */
+export async function measureScan(models: Models, captures: ScanCaptures): Promise<MeasuredScan> {
+  const { shapeFace, skinFace, whiteBalance, closeUps, answers } = captures;
+  const landmarks = await refineLandmarks(models.mesh, shapeFace.image, shapeFace.landmarks);
+  const proportions = measureProportions(landmarks);
+
+  const paperColor = whiteBalance?.image ? measurePaper(whiteBalance.image, whiteBalance.face) : null;
+  const anchorFace = findAnchorFace(whiteBalance);
+  const colorFace = anchorFace ?? { image: shapeFace.image, landmarks };
+  const illuminant = estimateIlluminant(
+    colorFace,
+    paperColor && { color: paperColor, isSameFrame: anchorFace !== null },
+  );
+  const faceColoring = await measureColoring(models.segmenter, colorFace, illuminant);
+  const closeUpHueOffsetDegrees = measureCloseUpHueOffset(closeUps, illuminant.cast, faceColoring.skin);
+  const coloring = { ...faceColoring, skin: blendCloseUpHue(faceColoring.skin, closeUpHueOffsetDegrees) };
+
+  const features = {
+    ...proportions,
+    ...computeColorFeatures(coloring, !answers || answers.hair === 'natural'),
+  };
+  const confidence = computeConfidence({
+    shapeFace,
+    skinFace,
+    colorFace,
+    paperColor,
+    closeUpHueOffsetDegrees,
+  });
+  const result: ScanResult = {
+    ...assignLabels(features),
+    ...assessSkin(skinFace, answers),
+    faceRatios: {
+      length: roundTo(proportions.length, 3),
+      forehead: roundTo(proportions.forehead, 3),
+      jaw: roundTo(proportions.jaw, 3),
+    },
+    coloring: formatColoring(coloring, answers),
+    landmarks: landmarks.map(({ x, y }) => [roundTo(x, 1), roundTo(y, 1)]),
+    photoSize: { width: shapeFace.image.width, height: shapeFace.image.height },
+  };
+  return { confidence: roundTo(confidence, 2), result, features };
+}
