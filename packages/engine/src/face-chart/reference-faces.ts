@@ -6,8 +6,8 @@ import meshes from './reference-meshes.json';
 /**
  * One illustrative face per skin depth, for drawings that show no member.
  *
- * The meshes are the landmarks of averaged faces, none of them a real person: DeBruine 2016, Young
- * adult composite faces, doi:10.6084/m9.figshare.4055130, CC BY 4.0. The colorings are invented.
+ * The meshes are the landmarks of averaged faces, none of them a real person: DeBruine 2016,
+ * doi:10.6084/m9.figshare.4055130, CC BY 4.0. The colorings are invented.
  */
 export const REFERENCE_FACES: Record<SkinDepth, ChartFace> = {
   very_fair: {

@@ -1,12 +1,12 @@
 import { computeHexDeltaE, convertHexToLab, convertLabToHex, mixColors } from '../color/color';
 import type { FaceTones } from '../face-chart/tones';
-import type { LookStep } from '../schemas/look-template';
+import type { ColorRole, LookStep } from '../schemas/look-template';
 
 /** The share of the skin's CIELAB a* and b* that shows through a layer of pigment. */
 const SKIN_TINT = { a: 0.5, b: 0.26 };
-/** Cheek color, and a lip color meant to look natural, are blended out to these CIEDE2000 differences. */
+/** Cheek color, and the two quiet lip roles, are blended out to these CIEDE2000 differences. */
 const MAX_BLUSH_DELTA_E = 17;
-const MAX_NATURAL_LIP_DELTA_E = 7;
+const MAX_LIP_DELTA_E: Partial<Record<ColorRole, number>> = { natural: 7, soft: 10 };
 
 function tintBySkin(shadeHex: string, skinHex: string, strength: number): string {
   const shade = convertHexToLab(shadeHex);
@@ -37,9 +37,11 @@ export function getWornColor({ zone, colorRole }: LookStep, shadeHex: string, to
     case 'blush':
       return limitDifference(tintBySkin(shadeHex, tones.skin, 1), tones.skin, MAX_BLUSH_DELTA_E);
     case 'lips':
-      return colorRole === 'natural'
-        ? limitDifference(shadeHex, tones.lip, MAX_NATURAL_LIP_DELTA_E)
-        : tintBySkin(shadeHex, tones.skin, 0.4);
+      return limitDifference(
+        tintBySkin(shadeHex, tones.skin, 0.4),
+        tones.lip,
+        MAX_LIP_DELTA_E[colorRole] ?? Infinity,
+      );
     default:
       return shadeHex;
   }
