@@ -1,7 +1,7 @@
 import { Box, Center, Flex } from '@mantine/core';
 import { createFaceChart } from '@tonelle/engine/face-chart/face-chart';
 import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
-import type { Swatch } from '@tonelle/engine/schemas/archetype';
+import type { Archetype } from '@tonelle/engine/schemas/archetype';
 import type { ContentItem } from '@tonelle/engine/schemas/content';
 import type { LookTemplate } from '@tonelle/engine/schemas/look-template';
 import type { Product } from '@tonelle/engine/schemas/product';
@@ -42,13 +42,21 @@ function LookArt({ look }: { look: LookTemplate }): ReactNode {
   return <SceneImage {...chart} alt="" />;
 }
 
-function PaletteArt({ palette }: { palette: Swatch[] }): ReactNode {
+function ArchetypeArt({ archetype }: { archetype: Archetype }): ReactNode {
+  const [coverKey] = archetype.moodboardKeys;
   return (
-    <Flex h="100%" bg="var(--input)">
-      {palette.map((swatch, index) => (
-        <Box key={index} flex={1} style={{ backgroundColor: swatch.hex }} />
-      ))}
-    </Flex>
+    <>
+      {coverKey !== undefined && (
+        <Box h="84%">
+          <MediaImage mediaKey={coverKey} alt="" />
+        </Box>
+      )}
+      <Flex h={coverKey === undefined ? '100%' : '16%'} bg="var(--input)">
+        {archetype.palette.map((swatch, index) => (
+          <Box key={index} flex={1} style={{ backgroundColor: swatch.hex }} />
+        ))}
+      </Flex>
+    </>
   );
 }
 
@@ -61,7 +69,7 @@ function ProductArt({ product }: { product: Product }): ReactNode {
 
 /** A decorative picture of `item` that fills its parent. */
 export function ContentArt({ item }: { item: ContentItem }): ReactNode {
-  if ('palette' in item) return <PaletteArt palette={item.palette} />;
+  if ('palette' in item) return <ArchetypeArt archetype={item} />;
   if ('faceShapes' in item) return <LookArt look={item} />;
   if ('brand' in item) return <ProductArt product={item} />;
   if ('coverKey' in item) {

@@ -85,12 +85,18 @@ function ImageFrame({ mediaKey, name, onRemove, onMoveEarlier }: ImageFrameProps
   );
 }
 
-/** `label` is a lowercase noun, such as "cover image". */
 export function ImageField({ label, value = null, onChange }: FieldProps<string | null>): ReactNode {
-  return value === null ? (
-    <Uploader mediaType="image" label={`Add a ${label}`} onUploaded={onChange} />
-  ) : (
-    <ImageFrame mediaKey={value} name={label} onRemove={() => onChange(null)} />
+  const name = label.toLowerCase();
+  return (
+    <Input.Wrapper label={label} labelElement="div">
+      {value === null ? (
+        <Uploader mediaType="image" label={`Add a ${name}`} onUploaded={onChange} />
+      ) : (
+        <Box maw={280}>
+          <ImageFrame mediaKey={value} name={name} onRemove={() => onChange(null)} />
+        </Box>
+      )}
+    </Input.Wrapper>
   );
 }
 

@@ -60,7 +60,7 @@ export function LessonForm({ form }: FormProps<'lessons'>): ReactNode {
             {...form.getInputProps('durationMin')}
           />
         </SimpleGrid>
-        <ImageField label="cover image" {...form.getInputProps('coverKey')} />
+        <ImageField label="Cover image" {...form.getInputProps('coverKey')} />
       </TitledCard>
       <LessonSteps form={form} player={player} />
       <TitledCard title="Products" description="Members can open these from the lesson. Drafts stay hidden.">

@@ -65,7 +65,7 @@ function StepFields({
       </SimpleGrid>
       <Textarea label="Instructions" {...form.getInputProps(`${path}.text`)} />
       {hasImageField ? (
-        <ImageField label="step photo" {...form.getInputProps(`${path}.imageKey`)} />
+        <ImageField label="Photo" {...form.getInputProps(`${path}.imageKey`)} />
       ) : (
         <Button
           variant="subtle"

@@ -33,12 +33,13 @@ export function ProductForm({ form }: FormProps<'products'>): ReactNode {
         <TextListField label="Key ingredients" form={form} path="keyIngredients" />
         <ColorField
           label="Shade color"
+          placeholder="Optional"
           description="For makeup and clothing. Members are matched by it."
           value={product.shadeHex ?? ''}
           error={form.errors.shadeHex}
           onChange={(hex) => form.setFieldValue('shadeHex', hex === '' ? null : hex)}
         />
-        <ImageField label="product photo" {...form.getInputProps('imageKey')} />
+        <ImageField label="Photo" {...form.getInputProps('imageKey')} />
       </TitledCard>
       <TitledCard title="Where to buy it">
         <TextInput label="Link" type="url" placeholder="https://" {...form.getInputProps('linkUrl')} />

@@ -62,7 +62,7 @@
 }
 
 .tiles[data-kind='archetypes'] {
-  --art-ratio: 2;
+  --art-ratio: 3 / 2;
 
   grid-template-columns: repeat(auto-fill, minmax(250px, 1fr));
 }

@@ -1,17 +1,19 @@
-import { Button, Group, Paper, SimpleGrid, Skeleton, Stack, Text, Title } from '@mantine/core';
+import { Box, Button, Group, Paper, SimpleGrid, Skeleton, Stack, Text, Title } from '@mantine/core';
 import type { Overview } from '@tonelle/engine/admin/api';
 import type { ReactNode } from 'react';
 import { IoAdd, IoCloudUploadOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useOverview } from '../../api/content';
-import { IconTile } from '../../components/icon-tile';
+
 import { Overline } from '../../components/overline';
 import { DocumentTitle } from '../../components/page-header';
 import { LoadError } from '../../components/state-message';
-import { formatCount, formatNumber } from '../../format';
+import { formatCount, formatNumber, joinDetails } from '../../format';
 import { getSection, SECTIONS, type Section } from '../../sections';
 import { GapsCard, RecentEditsCard } from './activity-cards';
 import classes from './overview.module.css';
+
+const WIDE_CARD_PICTURE_COUNT = 5;
 
 const SHORTCUTS = [
   { path: '/lessons/new', label: 'New lesson', icon: IoAdd },
@@ -19,20 +21,33 @@ const SHORTCUTS = [
   { path: '/products/import', label: 'Import products', icon: IoCloudUploadOutline },
 ];
 
-function SectionCount({ section, counts }: { section: Section; counts: Overview['counts'] }): ReactNode {
+function SectionCard({ section, counts }: { section: Section; counts: Overview['counts'] }): ReactNode {
   const { publishedCount = 0, draftCount = 0 } = counts.find((count) => getSection(count) === section) ?? {};
+  const isWide = section === SECTIONS.looks;
+  const newest = useContentPage(section.kind, {
+    lessonKind: section.lessonKind,
+    pageSize: isWide ? WIDE_CARD_PICTURE_COUNT : 1,
+  });
   return (
-    <Paper component={Link} to={section.path} className={classes.count}>
-      <IconTile icon={section.icon} />
-      <Title order={2} size="h3" mt="sm">
-        {section.title}
-      </Title>
-      <Text size="sm" fw={600}>
-        {formatNumber(publishedCount)} published
-      </Text>
-      <Text size="sm" c="dimmed">
-        {draftCount === 0 ? 'No drafts' : formatCount(draftCount, 'draft')}
-      </Text>
+    <Paper component={Link} to={section.path} className={classes.section} mod={{ wide: isWide }}>
+      <div className={classes.pictures}>
+        {newest.data?.records.map(({ item }) => (
+          <div key={item.id}>
+            <ContentArt item={item} />
+          </div>
+        ))}
+      </div>
+      <Box px="md" py="sm">
+        <Title order={2} size="h3">
+          {section.title}
+        </Title>
+        <Text size="sm" c="dimmed">
+          {joinDetails([
+            `${formatNumber(publishedCount)} published`,
+            draftCount === 0 ? null : formatCount(draftCount, 'draft'),
+          ])}
+        </Text>
+      </Box>
     </Paper>
   );
 }
@@ -67,12 +82,12 @@ export function OverviewPage(): ReactNode {
         <LoadError query={overview} />
       ) : (
         <>
-          <div className={classes.counts}>
+          <div className={classes.sections}>
             {Object.values(SECTIONS).map((section) =>
               data ? (
-                <SectionCount key={section.path} section={section} counts={data.counts} />
+                <SectionCard key={section.path} section={section} counts={data.counts} />
               ) : (
-                <Skeleton key={section.path} h={150} />
+                <Skeleton key={section.path} h={190} />
               ),
             )}
           </div>

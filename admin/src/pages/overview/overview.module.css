@@ -19,20 +19,41 @@
   background: rgb(0 0 0 / 12%);
 }
 
-.counts {
+.sections {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(134px, 1fr));
-  gap: 12px;
+  grid-template-columns: repeat(4, minmax(0, 1fr));
+  grid-auto-flow: dense;
+  gap: 16px;
 }
 
-.count {
-  padding: 16px;
+.section {
+  overflow: hidden;
   color: inherit;
-  transition: translate 150ms;
 }
 
-.count:hover {
-  translate: 0 -2px;
+.section:hover {
+  box-shadow: 0 0 0 2px var(--accent);
+}
+
+.section[data-wide] {
+  grid-column: span 2;
+}
+
+.pictures {
+  display: flex;
+  height: 120px;
+  background: var(--input);
+}
+
+.pictures > * {
+  flex: 1;
+  min-width: 0;
+}
+
+@media (width < 48em) {
+  .sections {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
 }
 
 .activity {

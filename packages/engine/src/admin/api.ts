@@ -18,7 +18,7 @@ export const MAX_VIDEO_MEGABYTES = 500;
 export const MAX_IMAGE_MEGABYTES = 15;
 export const MAX_SELECTION_COUNT = 20_000;
 export const MAX_SEARCH_LENGTH = 100;
-export const PAGE_SIZE = 24;
+const PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 200;
 
 export const editorSchema = z.object({ email: z.string().nullable() });
