@@ -10,7 +10,7 @@ export function createQueryClient(): QueryClient {
     if (hasStatus(error, 401, 403)) void queryClient.invalidateQueries(EDITOR_QUERY);
   }
 
-  const queryClient: QueryClient = new QueryClient({
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => {
         if (query.queryKey[0] !== EDITOR_QUERY.queryKey[0]) recheckSession(error);

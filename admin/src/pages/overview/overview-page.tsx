@@ -3,7 +3,8 @@ import type { Overview } from '@tonelle/engine/admin/api';
 import type { ReactNode } from 'react';
 import { IoAdd, IoCloudUploadOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { useOverview } from '../../api/content';
+import { useContentPage, useOverview } from '../../api/content';
+import { ContentArt } from '../../components/content-art';
 
 import { Overline } from '../../components/overline';
 import { DocumentTitle } from '../../components/page-header';
