@@ -34,7 +34,11 @@ module.exports = {
     forbidImport('app-imports-engine', '^(app|src)/', '^(server|admin|content)/'),
     forbidImport('routes-render-screens', '^app/', '^src/(?!screens/)'),
     forbidImport('screens-reach-data-through-state', '^src/screens/', '^app/|^src/(services|platform)/'),
-    forbidImport('components-without-data', '^src/components/', '^src/(screens|state|services|platform)/'),
+    forbidImport(
+      'components-without-data',
+      '^src/components/',
+      '^src/(screens|state|services)/|^src/platform/(?!controls)',
+    ),
     forbidImport('state-below-screens', '^src/state/', '^src/(screens|components)/'),
     forbidImport('services-below-state', '^src/services/', '^src/(screens|components|state)/'),
     forbidImport('platform-below-services', '^src/platform/', '^src/(screens|components|state|services)/'),
@@ -42,7 +46,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(admin|dev/mobile)/(dist|\\.expo)/' },
+    exclude: { path: '^(admin|dev/mobile)/(dist|public|\\.expo)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },

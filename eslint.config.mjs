@@ -4,10 +4,18 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'ios/', 'android/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    'ios/',
+    'android/',
+    'test-results/',
+    'dev/mobile/public/',
+  ]),
   js.configs.recommended,
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strictTypeChecked],
     languageOptions: {
       parserOptions: {

@@ -1,7 +1,7 @@
 import type { SkinDepth } from '../schemas/vocabulary';
 import type { ChartFace } from './face-chart';
 import { parsePoints } from './point-list';
-import meshes from './reference-meshes.json';
+import meshes from './reference-meshes.json' with { type: 'json' };
 
 /**
  * One illustrative face per skin depth, for drawings that show no member.

@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import { registerApp } from '../../src/register-app';
+import { browserControls } from './browser/controls';
+import { createBrowserAdapters } from './browser/create-browser-adapters';
+
+registerApp(createBrowserAdapters(), browserControls);

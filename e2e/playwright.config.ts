@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE_VIEWPORT } from './support/screen-inspection';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: PHONE_VIEWPORT,
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'screenshots/**' },
+    {
+      name: 'screens',
+      testMatch: 'screenshots/*.spec.ts',
+      timeout: 600_000,
+      use: { deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 2 : 1 },
+    },
+  ],
+});

@@ -1,0 +1,42 @@
+import { expect, test } from '../support/fixtures';
+import { completeOnboarding } from '../support/onboarding-steps';
+import { expectHeading, pressButton } from '../support/scan-steps';
+import { inspectScreen } from '../support/screen-inspection';
+
+test('welcome and sign-in', async ({ page, phone }) => {
+  await phone.open();
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await inspectScreen(page, 'welcome');
+
+  await pressButton(page, 'Continue with email');
+  await page.getByLabel('Email address').fill('member@');
+  await pressButton(page, 'Send code');
+  await inspectScreen(page, 'sign-in-email-error');
+
+  await page.getByLabel('Email address').fill('member@example.com');
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill('482');
+  await inspectScreen(page, 'sign-in-code');
+});
+
+test('onboarding', async ({ page, phone }) => {
+  await phone.open();
+  await phone.signIn('member@example.com');
+
+  await completeOnboarding(page, (name) => inspectScreen(page, `onboarding-${name}`));
+});
+
+test('first sync without a connection', async ({ page, phone }) => {
+  await phone.goOffline();
+  await phone.openAsMember();
+  await expectHeading(page, "We can't reach Tonelle");
+
+  await inspectScreen(page, 'first-sync-offline');
+});
+
+test('unknown link', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/no/such/page');
+  await expectHeading(page, "This page isn't here");
+
+  await inspectScreen(page, 'not-found');
+});

@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function expectHeading(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+async function answerQuestions(page: Page, answers: string[]): Promise<void> {
+  for (const name of answers) await page.getByRole('radio', { name }).click();
+  await pressButton(page, 'Continue');
+}
+
+/** Goes from the scan's introduction to its review. `onStep` runs when each step appears. */
+export async function captureScan(
+  page: Page,
+  providePhoto: () => Promise<void>,
+  onStep?: (name: string) => Promise<void>,
+): Promise<void> {
+  const steps = [
+    { name: 'shape', heading: 'Look straight ahead', complete: providePhoto },
+    {
+      name: 'color-guide',
+      heading: 'Now, your colors',
+      complete: () => answerQuestions(page, ['Natural color']),
+    },
+    { name: 'paper', heading: 'Paper under your chin', complete: providePhoto },
+    { name: 'cheek', heading: 'Now your cheek', complete: providePhoto },
+    { name: 'jaw', heading: 'Along your jaw', complete: providePhoto },
+    { name: 'wrist', heading: 'Your inner wrist', complete: providePhoto },
+    {
+      name: 'skin-questions',
+      heading: 'How your skin feels',
+      complete: () => answerQuestions(page, ['Comfortable', 'On forehead and nose', 'Rarely']),
+    },
+    { name: 'skin', heading: 'One for your skin', complete: providePhoto },
+  ];
+  await pressButton(page, 'Begin');
+  for (const { name, heading, complete } of steps) {
+    await expectHeading(page, heading);
+    await onStep?.(name);
+    await complete();
+  }
+  await expectHeading(page, 'All six, ready');
+}

@@ -1,0 +1,18 @@
+import { describe, expect, it } from 'vitest';
+import { convertUnitsInText } from './units';
+
+describe('convertUnitsInText', () => {
+  it.each([
+    ['Use 1.25 ml.', 'Use 1/4 tsp.'],
+    ['Hold it 45 cm away', 'Hold it 18 in away'],
+    ['Draw 3–6 mm past the corner', 'Draw 1/8–1/4 in past the corner'],
+    ['Stop 4 cm short', 'Stop 1 1/2 in short'],
+    ['SPF 50 for 2 minutes', 'SPF 50 for 2 minutes'],
+  ])('converts "%s" to imperial units', (text, expectedText) => {
+    expect(convertUnitsInText(text, 'imperial')).toBe(expectedText);
+  });
+
+  it('leaves the text unchanged for metric units', () => {
+    expect(convertUnitsInText('Use 1.25 ml.', 'metric')).toBe('Use 1.25 ml.');
+  });
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { Button } from './button';
+import { Text } from './text';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Portal>
+      <Dialog
+        visible={isVisible}
+        dismissable={!isLoading}
+        dismissableBackButton={!isLoading}
+        onDismiss={onCancel}
+        style={styles.dialog}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          bounces={false}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="secondaryText">{message}</Text>
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="text" disabled={isLoading} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', borderRadius: RADIUS.xxl },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.xxl, paddingBottom: SPACE.lg },
+  actions: { gap: SPACE.xs, marginTop: SPACE.md },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { PressableCard } from './card';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+
+const THUMBNAIL_SIZE = 64;
+
+interface MediaCardProps {
+  /** Fills a rounded square. */
+  thumbnail: ReactNode;
+  overline?: string;
+  title: string;
+  titleVariant?: 'subheading' | 'label';
+  detail?: string;
+  trailingIcon?: IconName;
+  role?: 'button' | 'link';
+  onPress: () => void;
+}
+
+/** A row with a thumbnail that opens a lesson, a product or another screen. */
+export function MediaCard({
+  thumbnail,
+  overline,
+  title,
+  titleVariant = 'subheading',
+  detail,
+  trailingIcon = 'chevron-forward',
+  role,
+  onPress,
+}: MediaCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <PressableCard
+      label={[title, overline, detail].filter(Boolean).join(', ')}
+      role={role}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.thumbnail}>{thumbnail}</View>
+      <View style={styles.text}>
+        {overline ? (
+          <Text variant="overline" color="brand">
+            {overline}
+          </Text>
+        ) : null}
+        <Text variant={titleVariant}>{title}</Text>
+        {detail ? (
+          <Text variant="small" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name={trailingIcon} size={18} color="secondaryText" />
+    </PressableCard>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: 10, paddingRight: 14 },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.md,
+    overflow: 'hidden',
+    backgroundColor: palette.input,
+  },
+  text: { flex: 1 },
+}));

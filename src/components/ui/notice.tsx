@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { usePalette } from './theme';
+import { getToneTint, type Tone } from './tones';
+import { Touchable } from './touchable';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message on a tinted background. */
+export function Notice({
+  message,
+  title,
+  tone = 'brand',
+  icon = 'information-circle-outline',
+  action,
+}: NoticeProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        { backgroundColor: getToneTint(palette, tone) },
+        action && styles.noticeWithAction,
+      ]}
+    >
+      <Icon name={icon} color={tone} />
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="smallLabel" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small">{message}</Text>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="smallLabel" color={tone}>
+              {action.label}
+            </Text>
+            <Icon name="chevron-forward" size={14} color={tone} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: RADIUS.md },
+  noticeWithAction: { paddingBottom: 2 },
+  body: { flex: 1 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+});

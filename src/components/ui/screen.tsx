@@ -1,0 +1,120 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { createThemedStyles, useIsDark, usePalette } from './theme';
+
+interface ScreenProps {
+  /** Stays above the content while that scrolls. */
+  header?: ReactNode;
+  /** Scrolls with the content, edge to edge. */
+  hero?: ReactNode;
+  /** Fills the area behind the status bar; with a hero, the color of its top edge. */
+  statusBar?: { backgroundColor: string; style: 'light' | 'dark' };
+  /** Drawn behind everything, edge to edge. */
+  backdrop?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` scroll themselves or fill the screen. They then get no padding. */
+  isScrollable?: boolean;
+  /** True on a tab, whose bar covers the bottom inset. */
+  isTab?: boolean;
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  scrollRef?: Ref<ScrollView>;
+  /** A new value remounts the content, scrolled to the top. */
+  scrollKey?: string | number;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Owns the safe areas, the status bar, keyboard avoidance and scrolling of a screen. */
+export function Screen({
+  header,
+  hero,
+  statusBar,
+  backdrop,
+  footer,
+  isScrollable = true,
+  isTab = false,
+  refresh,
+  scrollRef,
+  scrollKey,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isDark = useIsDark();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const hasFooter = Boolean(footer);
+
+  return (
+    <View style={styles.page}>
+      {isFocused && <StatusBar style={statusBar?.style ?? (isDark ? 'light' : 'dark')} />}
+      {backdrop}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={hasFooter ? -bottomInset : 0}
+        style={styles.fill}
+      >
+        <View style={{ height: insets.top, backgroundColor: statusBar?.backgroundColor }} />
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            key={scrollKey}
+            ref={scrollRef}
+            style={styles.fill}
+            contentContainerStyle={[styles.scrollContent, !hasFooter && { paddingBottom: bottomInset }]}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            refreshControl={
+              refresh && (
+                <RefreshControl
+                  refreshing={refresh.isRefreshing}
+                  onRefresh={refresh.onRefresh}
+                  tintColor={palette.brand}
+                  colors={[palette.brand]}
+                />
+              )
+            }
+          >
+            {hero}
+            <View style={[styles.content, contentStyle]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, !hasFooter && { marginBottom: bottomInset }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {hasFooter && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.md,
+    paddingHorizontal: SCREEN_INSET,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xxl,
+  },
+  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.md },
+}));

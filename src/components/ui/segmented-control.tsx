@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+import type { SingleChoiceProps } from './chip';
+import { Icon } from './icon';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value extends string> extends SingleChoiceProps<Value> {
+  /** Divides the parent's width between the segments; otherwise each is as wide as its label. */
+  isStretched?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isStretched = false,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'secondaryText';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, isStretched && styles.stretched]}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.icon && <Icon name={option.icon} size={15} color={color} />}
+              <Text
+                variant={isSelected ? 'smallLabel' : 'small'}
+                color={color}
+                maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  control: { flexDirection: 'row', paddingHorizontal: 3 },
+  track: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
+    borderRadius: RADIUS.md,
+    backgroundColor: palette.input,
+  },
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingVertical: 6 },
+  stretched: { flexGrow: 1 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md - 2,
+    borderRadius: RADIUS.sm + 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { backgroundColor: palette.card, borderColor: palette.border },
+}));

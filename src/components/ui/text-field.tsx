@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { Text } from './text';
+import { createThemedStyles, useIsDark, usePalette } from './theme';
+
+interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'theme'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isDark = useIsDark();
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Text variant="smallLabel">{label}</Text>}
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={Boolean(error)}
+        outlineColor={palette.border}
+        outlineStyle={styles.outline}
+        placeholderTextColor={palette.secondaryText}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        style={[styles.input, style]}
+        {...inputProps}
+      />
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="small" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" color="secondaryText">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      maxLength={MAX_QUERY_LENGTH}
+      right={
+        value === '' ? null : (
+          <TextInput.Icon
+            icon="close-circle"
+            size={20}
+            accessibilityLabel="Clear search"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  field: { gap: SPACE.sm - 2 },
+  input: { fontSize: 16, backgroundColor: palette.input },
+  outline: { borderRadius: RADIUS.md },
+}));

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { FONTS, TEXT_STYLES, type TextVariant } from '../../constants/typography';
+import { usePalette } from './theme';
+
+export type TextColor =
+  'text' | 'secondaryText' | 'brand' | 'onBrand' | 'onHeader' | 'success' | 'warning' | 'danger';
+
+/** Titles are large already; at full scale one word would be wider than a small phone. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  title: 1.3,
+  heading: 1.5,
+  subheading: 1.6,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+/** The one stressed word of a serif title. It inherits size and color from the enclosing `Text`. */
+export function Emphasis({ children }: { children: ReactNode }): ReactNode {
+  return <NativeText style={{ fontFamily: FONTS.serifItalic }}>{children}</NativeText>;
+}

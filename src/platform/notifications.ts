@@ -1,0 +1,5 @@
+import type { Permission } from './permission';
+
+export interface Notifications {
+  permission: Permission;
+}

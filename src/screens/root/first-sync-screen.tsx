@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/ui/empty-state';
+import { Screen } from '../../components/ui/screen';
+import { SkeletonList } from '../../components/ui/skeleton';
+import { useRefresh, useSyncOutcome } from '../../state/sync';
+
+/** Shown after sign-in until the first pull tells whether the member already has a profile. */
+export function FirstSyncScreen(): ReactNode {
+  const outcome = useSyncOutcome();
+  const { isRefreshing, onRefresh } = useRefresh();
+  return (
+    <Screen>
+      {outcome === 'offline' || outcome === 'failed' ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="We can't reach Tonelle"
+          message="This phone needs a connection once to fetch your profile. After that it works offline."
+          action={{ label: 'Try again', onPress: onRefresh, isLoading: isRefreshing }}
+        />
+      ) : (
+        <SkeletonList label="Loading your profile" heights={[150, 50, 92, 220]} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, createJsonResponse } from '../../../dev/memory/memory-api';
+import { advanceTime, launchApp, renderApp } from '../../testing/render-app';
+import { createTestDevice, TEST_SESSION, type TestDevice } from '../../testing/test-device';
+
+async function signInWithGoogle({ api }: TestDevice) {
+  api.setHandler('POST /auth/social', () => createJsonResponse(TEST_SESSION));
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await advanceTime(100);
+}
+
+function createSignedOutDevice(options?: Parameters<typeof createTestDevice>[0]) {
+  const device = createTestDevice(options);
+  device.adapters.socialSignIn = {
+    providers: ['google'],
+    requestIdentity: (provider) => Promise.resolve({ provider, identityToken: 'token', nonce: 'nonce' }),
+  };
+  return device;
+}
+
+describe('RouteGuard', () => {
+  it('sends a signed-out visitor to the welcome screen', async () => {
+    const app = await launchApp(createSignedOutDevice(), '/tracker');
+
+    expect(app.getPathname()).toBe('/welcome');
+  });
+
+  it('opens a deep link after sign-in', async () => {
+    const device = createSignedOutDevice();
+    const app = await launchApp(device, '/scan');
+
+    await signInWithGoogle(device);
+
+    expect(app.getPathname()).toBe('/scan');
+  });
+
+  it('opens a deep link of a signed-in member directly', async () => {
+    const app = await renderApp(createTestDevice(), '/scan');
+
+    expect(app.getPathname()).toBe('/scan');
+  });
+
+  it('opens Today when a returning member signs in', async () => {
+    const device = createSignedOutDevice();
+    const app = await launchApp(device);
+
+    await signInWithGoogle(device);
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('opens onboarding when a member without a profile signs in', async () => {
+    const device = createSignedOutDevice({ profile: null });
+    const app = await launchApp(device);
+
+    await signInWithGoogle(device);
+
+    expect(app.getPathname()).toBe('/onboarding');
+  });
+
+  it('offers a retry, not onboarding, when the first pull fails', async () => {
+    const device = createSignedOutDevice();
+    device.api.setHandler('GET /sync/pull', () => createErrorResponse(503, 'database_unavailable'));
+    await launchApp(device);
+
+    await signInWithGoogle(device);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('returns to the welcome screen when the account was deleted on another device', async () => {
+    const device = createTestDevice();
+    const app = await renderApp(device, '/scan');
+    device.api.setHandler('GET /sync/pull', () => createErrorResponse(401, 'account_deleted'));
+
+    device.adapters.connectivityChanges.emit();
+    await advanceTime(100);
+
+    expect(app.getPathname()).toBe('/welcome');
+  });
+
+  it('shows the not-found screen for an unknown link', async () => {
+    await renderApp(createTestDevice(), '/no/such/page');
+
+    expect(screen.getByRole('button', { name: 'Go to Today' })).toBeOnTheScreen();
+  });
+});

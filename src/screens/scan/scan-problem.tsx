@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/ui/empty-state';
+import { navigateBack, NavigationHeader } from '../../components/ui/headers';
+import { Screen } from '../../components/ui/screen';
+import { useScanActions, useScanDraft } from '../../state/scan';
+import { getErrorGuidance } from '../capture/capture-text';
+
+/** The upload or the analysis request did not get through; the photos are kept. */
+export function ScanInterrupted(): ReactNode {
+  const actions = useScanActions();
+  return (
+    <Screen header={<NavigationHeader title="Scan paused" leading="close" />}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="We couldn't send your scan"
+        message="Your photos are safe on this phone. We'll finish as soon as we can reach Tonelle, or you can retry now."
+        action={{ label: 'Retry', icon: 'refresh', onPress: () => void actions.submit() }}
+        secondaryAction={{ label: 'Finish later', onPress: navigateBack }}
+      />
+    </Screen>
+  );
+}
+
+export function ScanFailed(): ReactNode {
+  const actions = useScanActions();
+  const errorCode = useScanDraft().errorCode ?? 'analysis_error';
+  const retake = { label: 'Retake', onPress: () => void actions.discardPhotos() };
+  const isServerFault = errorCode === 'analysis_error';
+  return (
+    <Screen header={<NavigationHeader title="Scan failed" leading="close" />}>
+      <EmptyState
+        icon={isServerFault ? 'alert-circle-outline' : 'partly-sunny-outline'}
+        {...getErrorGuidance('face_shape', errorCode)}
+        action={isServerFault ? { label: 'Try again', onPress: () => void actions.submit() } : retake}
+        secondaryAction={
+          isServerFault ? retake : { label: 'Review my photos', onPress: () => void actions.reopen() }
+        }
+      />
+    </Screen>
+  );
+}

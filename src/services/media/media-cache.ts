@@ -1,0 +1,57 @@
+import type { FileStore } from '../../platform/storage';
+
+function getPath(key: string): string {
+  return `media/${key}`;
+}
+
+/** Images on this phone, stored by media key because signed URLs expire. */
+export class MediaCache {
+  private readonly lastUris = new Map<string, string>();
+  private readonly activeLoads = new Map<string, Promise<string | null>>();
+
+  constructor(
+    private readonly cache: FileStore,
+    /** Resolves a media key to an expiring URL for streaming or downloading, or to null when offline. */
+    readonly getSignedUrl: (key: string) => Promise<string | null>,
+  ) {}
+
+  /** Returns the URI from an earlier `loadUri`, so that a remounted image draws on its first frame. */
+  peekUri(key: string): string | null {
+    return this.lastUris.get(key) ?? null;
+  }
+
+  /** Resolves with a local URI, downloading the file if needed, or with null when that fails. */
+  loadUri(key: string): Promise<string | null> {
+    const load =
+      this.activeLoads.get(key) ??
+      this.findOrDownload(key)
+        .catch(() => null)
+        .finally(() => this.activeLoads.delete(key));
+    this.activeLoads.set(key, load);
+    return load;
+  }
+
+  /** Stores a photo that this phone uploaded, so that it is never downloaded. */
+  add(key: string, sourceUri: string): Promise<void> {
+    return this.cache.copyFrom(sourceUri, getPath(key));
+  }
+
+  remove(key: string): Promise<void> {
+    this.lastUris.delete(key);
+    return this.cache.remove(getPath(key));
+  }
+
+  private async findOrDownload(key: string): Promise<string | null> {
+    const path = getPath(key);
+    let file = await this.cache.find(path);
+    if (file === null) {
+      this.lastUris.delete(key);
+      const url = await this.getSignedUrl(key);
+      if (url === null) return null;
+      await this.cache.download(url, path);
+      file = await this.cache.find(path);
+    }
+    if (file !== null) this.lastUris.set(key, file.uri);
+    return file?.uri ?? null;
+  }
+}

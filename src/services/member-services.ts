@@ -1,0 +1,30 @@
+import { loadCheckQueue, type CheckQueue } from './checks/check-queue';
+import { loadDownloadManager, type DownloadManager } from './downloads/download-manager';
+import { loadMemberCore, type MemberContext, type MemberCore } from './member-core';
+import { loadPicksCache, type PicksCache } from './picks/picks-cache';
+import { startRoutineGeneration } from './routine/routine-generation';
+import { ScanWorkflow } from './scan/scan-workflow';
+import { loadUvService, type UvService } from './uv/uv-service';
+
+export interface MemberServices extends MemberCore {
+  checkQueue: CheckQueue;
+  downloads: DownloadManager;
+  picks: PicksCache;
+  scan: ScanWorkflow;
+  uv: UvService;
+}
+
+/** Loads a member's services from local storage, and starts synchronizing without waiting for it. */
+export async function startMemberServices(context: MemberContext): Promise<MemberServices> {
+  const core = await loadMemberCore(context);
+  const [checkQueue, downloads, picks, scan, uv] = await Promise.all([
+    loadCheckQueue(core),
+    loadDownloadManager(core),
+    loadPicksCache(core),
+    ScanWorkflow.load(core),
+    loadUvService(core),
+  ]);
+  startRoutineGeneration(core);
+  void core.sync.run();
+  return { ...core, checkQueue, downloads, picks, scan, uv };
+}

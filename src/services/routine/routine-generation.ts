@@ -1,0 +1,5 @@
+import type { MemberCore } from '../member-core';
+
+export function startRoutineGeneration(core: MemberCore): void {
+  void core;
+}

@@ -1,0 +1,118 @@
+import { sessionSchema, type Session } from '@tonelle/engine/schemas/api';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Adapters } from '../platform/adapters';
+import { ApiClient, type ApiFailure } from './api/api-client';
+import { startMemberServices, type MemberServices } from './member-services';
+import { ACCOUNT_KEY, getTokenKey } from './storage/device-keys';
+import { loadPersistedValue, type PersistedValue } from './storage/persisted-value';
+
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+const accountSchema = sessionSchema.omit({ token: true });
+export type Account = z.infer<typeof accountSchema>;
+
+interface SessionState {
+  member: MemberServices | null;
+  /** The server refused the token. Local data stays readable and the queue is held until the next sign-in. */
+  isExpired: boolean;
+}
+
+/**
+ * Tracks who is signed in. The account in the key-value store is authoritative: on iOS the token
+ * outlives a reinstall, and reading it can fail while the phone is locked.
+ */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({ member: null, isExpired: false }));
+  private stopController = new AbortController();
+
+  private constructor(
+    private readonly adapters: Adapters,
+    readonly account: PersistedValue<Account | null>,
+    private readonly reportProblem: (message: string) => void,
+  ) {}
+
+  /** Restores the stored session without using the network. */
+  static async load(adapters: Adapters, reportProblem: (message: string) => void): Promise<SessionManager> {
+    const account = await loadPersistedValue(
+      adapters.keyValueStore,
+      ACCOUNT_KEY,
+      accountSchema.nullable(),
+      null,
+    );
+    const manager = new SessionManager(adapters, account, reportProblem);
+    const userId = account.get()?.userId;
+    if (userId !== undefined) await manager.startMember(userId);
+    return manager;
+  }
+
+  /** Another account's data stays on the phone, with its queue, until that member signs in again. */
+  async signIn({ token, ...account }: Session): Promise<void> {
+    await this.adapters.secretStore.set(getTokenKey(account.userId), token);
+    await this.account.set(account);
+    const { member } = this.store.getState();
+    if (member?.userId === account.userId) {
+      this.store.setState({ isExpired: false });
+      void member.sync.run();
+    } else {
+      await this.startMember(account.userId);
+    }
+  }
+
+  /** Revokes the session if the API is reachable, and erases the member's data, unsent changes included. */
+  async signOut(): Promise<void> {
+    await this.store
+      .getState()
+      .member?.api.request('DELETE', '/auth/session', () => null, { timeoutMs: SIGN_OUT_TIMEOUT_MS });
+    await this.eraseMember();
+  }
+
+  /** Deletes the account on the server and then on this phone. Resolves with null on success. */
+  async deleteAccount(): Promise<ApiFailure | null> {
+    const result = await this.store.getState().member?.api.request('DELETE', '/me', () => null);
+    if (result?.ok === false) return result.failure;
+    await this.eraseMember();
+    return null;
+  }
+
+  /** Ends the member's timers and subscriptions, and leaves storage as it is. */
+  stop(): void {
+    this.stopController.abort();
+  }
+
+  private async startMember(userId: string): Promise<void> {
+    const { adapters, reportProblem } = this;
+    this.stop();
+    this.stopController = new AbortController();
+    const stopSignal = this.stopController.signal;
+    const getToken = (): Promise<string | null> => adapters.secretStore.get(getTokenKey(userId));
+
+    const handleUnauthorized = async (code: string, rejectedToken: string | null): Promise<void> => {
+      const currentToken = await getToken().catch(() => rejectedToken);
+      if (stopSignal.aborted || rejectedToken !== currentToken) return;
+      if (code === 'account_deleted') {
+        await this.eraseMember();
+        reportProblem('This account was deleted, so its data was removed from this phone.');
+      } else {
+        this.store.setState({ isExpired: true });
+      }
+    };
+    const api = new ApiClient(adapters, {
+      getToken,
+      onUnauthorized: (code, token) => void handleUnauthorized(code, token),
+    });
+    const member = await startMemberServices({ userId, adapters, api, stopSignal, reportProblem });
+    this.store.setState({ member, isExpired: false });
+  }
+
+  /** The account is forgotten last, so an interrupted erase leaves no data without an owner. */
+  private async eraseMember(): Promise<void> {
+    const { member } = this.store.getState();
+    if (member === null) return;
+    this.stop();
+    await member.storage.erase();
+    await this.adapters.secretStore.remove(getTokenKey(member.userId));
+    await this.account.set(null);
+    this.store.setState({ member: null, isExpired: false });
+  }
+}

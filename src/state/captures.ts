@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import type { Photo, PhotoTools } from '../platform/photo-tools';
+import type { CaptureStore } from '../services/capture/capture-store';
+import { useMemberServices } from './contexts';
+
+export type { Photo };
+
+interface CaptureTools extends Pick<PhotoTools, 'pickFromGallery' | 'openPhoto' | 'deleteTemporaryFile'> {
+  addCapture: CaptureStore['add'];
+}
+
+/** Also starts loading the face detector, so that it is ready before the first shutter press. */
+export function useCaptureTools(): CaptureTools {
+  const { adapters, captures } = useMemberServices();
+  useEffect(() => void captures.loadDetector(), [captures]);
+  return { ...adapters.photoTools, addCapture: (kind, source, crop) => captures.add(kind, source, crop) };
+}
+
+/** Returns the local URI of a capture that is still stored on this phone. */
+export function useCaptureUri(captureId: string | null): string | null {
+  const { captures } = useMemberServices();
+  const [result, setResult] = useState<{ captureId: string; uri: string | null } | null>(null);
+  useEffect(() => {
+    if (captureId !== null) void captures.getUri(captureId).then((uri) => setResult({ captureId, uri }));
+  }, [captures, captureId]);
+  return result?.captureId === captureId ? result.uri : null;
+}
