@@ -1,23 +1,23 @@
-import { renderIcons, renderScreenArt } from './app-art/render-app-art';
-import { renderMoodboards } from './moodboards/render-moodboards';
-import { renderProductTiles } from './product-tiles/render-product-tiles';
+import path from 'node:path';
+import { listAppArt } from './app-art/app-art-files';
+import { listMoodboardTiles } from './moodboards/moodboard-files';
+import { listProductTiles } from './product-tiles/product-tile-files';
+import { writeImage } from './write-image';
 
-const RENDERERS = new Map([
-  ['icons', renderIcons],
-  ['screens', renderScreenArt],
-  ['moodboards', renderMoodboards],
-  ['products', renderProductTiles],
-]);
+const pathFilters = process.argv.slice(2);
+const artFiles = [...listAppArt(), ...listMoodboardTiles(), ...listProductTiles()]
+  .map((file) => ({ ...file, relativePath: path.relative(process.cwd(), file.filePath) }))
+  .filter(
+    ({ relativePath }) =>
+      pathFilters.length === 0 || pathFilters.some((filter) => relativePath.includes(filter)),
+  );
 
-const requestedNames = process.argv.slice(2);
-const unknownName = requestedNames.find((name) => !RENDERERS.has(name));
-if (unknownName !== undefined) {
-  console.error(`Unknown art group "${unknownName}"; expected one of: ${[...RENDERERS.keys()].join(', ')}`);
+if (artFiles.length === 0) {
+  console.error(`No art file has a path that contains any of: ${pathFilters.join(', ')}`);
   process.exit(2);
 }
 
-for (const [name, render] of RENDERERS) {
-  if (requestedNames.length > 0 && !requestedNames.includes(name)) continue;
-  console.log(`Rendering ${name}`);
-  await render();
+for (const { filePath, relativePath, renderImage } of artFiles) {
+  await writeImage(await renderImage(), filePath);
+  console.log(relativePath);
 }
