@@ -88,6 +88,7 @@ export function createDemoHistory(dayCount: number, today = toLocalDate(new Date
         .flatMap((ageDays) => createCompletions(steps, addCalendarDays(today, -ageDays))),
       ...(dayCount > SWITCH_AGE_DAYS ? createMoisturizerSwitch(steps, today) : []),
       ...createLessonProgress(today),
+      { collection: 'favoriteLooks', id: 'candlelight', data: { isFavorite: true } },
     ],
   };
 }

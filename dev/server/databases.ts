@@ -4,16 +4,24 @@ import pg from 'pg';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/tonelle_dev';
 
+const DATABASE_URL_FORM = 'postgres://USER:PASSWORD@HOST:PORT/DATABASE';
 const CONNECTION_TIMEOUT_MS = 20_000;
 
+function parseDatabaseUrl(databaseUrl: string): URL {
+  if (!/^postgres(ql)?:\/\/[^/]*\/[^?]/.test(databaseUrl) || !URL.canParse(databaseUrl)) {
+    throw new TypeError(`DATABASE_URL must have the form ${DATABASE_URL_FORM}`);
+  }
+  return new URL(databaseUrl);
+}
+
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
-  const url = new URL(databaseUrl);
+  const url = parseDatabaseUrl(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
 export function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
 }
 
 /** Runs `statement` in the `postgres` database of the server that `databaseUrl` names. */
@@ -22,7 +30,13 @@ export async function runMaintenanceQuery(databaseUrl: string, statement: string
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((error: unknown) => {
+    const reason = error instanceof pg.DatabaseError ? error.message : 'no server answers';
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${reason}); start it, or set DATABASE_URL to ${DATABASE_URL_FORM}`,
+      { cause: error },
+    );
+  });
   try {
     return await client.query(statement);
   } finally {

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:net';
+import type { Server } from 'node:net';
 
 /** Listens on a free loopback port and returns it. */
 export async function listenOnLoopback(server: Server): Promise<number> {
@@ -8,11 +8,4 @@ export async function listenOnLoopback(server: Server): Promise<number> {
   const address = server.address();
   assert(address !== null && typeof address === 'object', 'A listening TCP server has a port');
   return address.port;
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer();
-  const port = await listenOnLoopback(server);
-  await once(server.close(), 'close');
-  return port;
 }

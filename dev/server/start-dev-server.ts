@@ -3,7 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { STARTER_CONTENT } from '@tonelle/content/starter-content';
 import type { ContentBundle } from '@tonelle/engine/schemas/content';
+import { createAnalyzerPool } from '@tonelle/server/analysis/analyzer-pool';
 import { createJwtIdentityVerifier } from '@tonelle/server/auth/jwt-identity-verifier';
+import { getDefaultWorkerCount } from '@tonelle/server/config';
 import { loadStarterContent } from '@tonelle/server/content/load-starter-content';
 import { createServer } from '@tonelle/server/create-server';
 import { openDatabase } from '@tonelle/server/database/database';
@@ -16,7 +18,6 @@ import { DirectoryMediaStore } from '@tonelle/server/media/directory-media-store
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import type { FastifyInstance } from 'fastify';
 import { createDatabaseIfMissing, createThrowawayDatabaseUrl, dropDatabase } from './databases';
-import { FakeAnalyzer } from './fake-analyzer';
 import { startLocalIdentityIssuer, type LocalIdentityIssuer } from './local-identity-issuer';
 import { addPreviewSupport } from './preview-support';
 import { RAISED_RATE_LIMITS } from './raised-rate-limits';
@@ -76,7 +77,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     secret: 'a-secret-key-for-development-only',
     trustedProxies: [],
     ...options,
-    analyzer: options.analyzer ?? new FakeAnalyzer(),
+    analyzer: options.analyzer ?? createAnalyzerPool({ workerCount: getDefaultWorkerCount() }),
     database: openDatabase(databaseUrl, logger),
     rateLimits: { ...RAISED_RATE_LIMITS, ...options.rateLimits },
     clock,

@@ -9,5 +9,5 @@ $$;
 --> statement-breakpoint
 -- BEFORE makes every writer lock the revision row ahead of its content rows, in one order.
 CREATE TRIGGER "content_items_increment_revision"
-BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON "content_items"
+BEFORE INSERT OR UPDATE OF "data" OR DELETE OR TRUNCATE ON "content_items"
 FOR EACH STATEMENT EXECUTE FUNCTION "increment_content_revision"();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CheckRequest } from '@tonelle/engine/schemas/api';
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
-import { min } from 'date-fns/min';
+import { clamp } from 'date-fns/clamp';
 import type { ScoredCheck } from '../analysis/analyzer';
 import { lockUser } from '../auth/users';
 import type { Queryable } from '../database/database';
@@ -61,10 +61,12 @@ function storeScoredRequest(
     let baselineId = baseline?.id ?? null;
     if (definesBaseline) {
       baselineId ??= randomUUID();
+      // A phone with a wrong clock must not postpone the baseline.
+      const startTime = clamp(capturedAt, { start: 0, end: clock.now() });
       const measured = { analyzerVersion, measurements: analysis.measurements };
       await transaction
         .insert(baselines)
-        .values({ ...measured, id: baselineId, userId, capturedAt: min([capturedAt, clock.now()]) })
+        .values({ ...measured, id: baselineId, userId, capturedAt: startTime })
         .onConflictDoUpdate({ target: baselines.id, set: measured });
     }
 

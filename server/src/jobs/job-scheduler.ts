@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import { deleteExpiredCredentials } from '../auth/expired-credentials';
 import { rescoreOutdatedChecks } from '../checks/rescore-checks';
+import { runWithStartupLock } from '../database/startup-lock';
 import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploads } from '../media/abandoned-uploads';
 import { purgeDeletedMedia } from '../media/media-deletions';
@@ -8,6 +9,7 @@ import { failStuckScans } from '../scans/scan-records';
 
 const EVERY_MINUTE = '* * * * *';
 const EVERY_HOUR = '0 * * * *';
+const MAX_CONNECTION_COUNT = 2;
 const STOP_TIMEOUT_MS = 5000;
 
 /** Each job finds its work in the database, so a failed or interrupted run is made up by the next. */
@@ -26,18 +28,33 @@ interface JobScheduler {
 /** Runs every job now and then on its schedule, in one process at a time. */
 export async function startJobScheduler(dependencies: ServerDependencies): Promise<JobScheduler> {
   const { database, logger } = dependencies;
-  const boss = new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } });
-  boss.on('error', (error) => logger.error({ err: error }, 'Job scheduler failed'));
-  await boss.start();
+  function logError(error: unknown): void {
+    logger.error({ err: error }, 'Background work failed');
+  }
 
-  for (const { name, cron, run } of JOBS) {
+  const boss = new PgBoss({
+    connectionString: database.$client.options.connectionString,
+    max: MAX_CONNECTION_COUNT,
+  });
+  boss.on('error', logError);
+  // pg-boss 10 does not await the query that completes a job, so a lost connection would end the process.
+  process.on('unhandledRejection', logError);
+
+  await runWithStartupLock(database, async () => {
+    await boss.start();
     // The stately policy allows one queued and one active run.
-    await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+    for (const { name } of JOBS) await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+  });
+  for (const { name, cron, run } of JOBS) {
     await boss.schedule(name, cron);
     await boss.send(name, {});
-    await boss.work(name, () =>
-      run(dependencies).catch((error: unknown) => logger.error({ err: error }, `Job ${name} failed`)),
-    );
+    await boss.work(name, () => run(dependencies).catch(logError));
   }
-  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+
+  return {
+    stop: async () => {
+      await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      process.off('unhandledRejection', logError);
+    },
+  };
 }

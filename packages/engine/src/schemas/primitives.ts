@@ -30,7 +30,7 @@ export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Use a color
 /** A 24-hour wall-clock time, formatted as `HH:mm`. */
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime().max('YYYY-MM-DDTHH:mm:ss.nnnnnnnnnZ'.length);
 
 export const webUrlSchema = createTextSchema(2000).pipe(
   z.url({ protocol: /^https?$/, error: 'Use a link that starts with http:// or https://' }),

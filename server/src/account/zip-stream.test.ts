@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { expect, it } from 'vitest';
+import { createZipStream } from './zip-stream';
+
+it('stops opening entries when its reader goes away', async () => {
+  function* iterateEndlessEntries() {
+    for (let index = 0; ; index += 1) {
+      yield { name: `${index}.jpg`, source: Readable.from(Buffer.alloc(100_000)), isCompressed: true };
+    }
+  }
+  const entries = Readable.from(iterateEndlessEntries());
+  const zipStream = createZipStream(entries);
+  await once(zipStream, 'readable');
+
+  zipStream.destroy();
+
+  await expect.poll(() => entries.destroyed, { timeout: 30_000 }).toBe(true);
+});

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { parseConfig } from './config';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/tonelle',
+  SECRET_KEY: 'x'.repeat(32),
+  SMTP_URL: 'smtp://localhost:25',
+  MAIL_FROM: 'Tonelle <hello@example.com>',
+  MEDIA_DIRECTORY: 'media',
+};
+
+it.each(Object.keys(REQUIRED_VARIABLES))('refuses an empty %s', (name) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: ' ' })).toThrow(`${name} is required`);
+});
+
+it.each([
+  ['DATABASE_URL', 'localhost:5432', 'must start with postgres://'],
+  ['SECRET_KEY', 'short', 'must have at least 32 characters'],
+  ['SMTP_URL', 'mail.example.com', 'must be an smtp:// or smtps:// URL'],
+  ['MAIL_FROM', 'Tonelle', 'must hold an email address'],
+  ['PORT', '70000', 'must be an integer from 0 to 65535'],
+  ['TRUSTED_PROXIES', 'true', 'must list IP addresses or CIDR ranges'],
+  ['ANALYSIS_WORKER_COUNT', '0', 'must be an integer from 1 to 64'],
+])('refuses %s=%s', (name, value, expectedProblem) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} ${expectedProblem}`);
+});
+
+it('splits a list at commas and spaces', () => {
+  const config = parseConfig({ ...REQUIRED_VARIABLES, TRUSTED_PROXIES: ' 127.0.0.1, 10.0.0.0/8,' });
+
+  expect(config.TRUSTED_PROXIES).toEqual(['127.0.0.1', '10.0.0.0/8']);
+});

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { sql } from 'drizzle-orm';
+import { describe, expect, vi } from 'vitest';
+import { getDatabaseName, runMaintenanceQuery } from '../../../dev/server/databases';
+import { startSmtpInbox } from '../../../dev/server/smtp-inbox';
+import { createSmtpMailer } from '../mail/mailer';
+import { findPhotoBytes } from '../media/photos';
+import { readError } from '../testing/api-client';
+import { it } from '../testing/server-test';
+import { createStepMutation } from '../testing/test-members';
+import type { TestServer } from '../testing/test-server';
+
+const POLL_OPTIONS = { timeout: 30_000 };
+
+async function runDuringDatabaseOutage(server: TestServer, sendRequest: () => Promise<Response>) {
+  const { databaseUrl } = server;
+  const name = getDatabaseName(databaseUrl);
+  await runMaintenanceQuery(databaseUrl, `alter database ${name} allow_connections false`);
+  await runMaintenanceQuery(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+  );
+  return sendRequest().finally(() =>
+    runMaintenanceQuery(databaseUrl, `alter database ${name} allow_connections true`),
+  );
+}
+
+/** Replaces the media directory with a regular file, which refuses writes even to the root user. */
+async function runDuringStorageOutage({ mediaDirectory }: TestServer, sendRequest: () => Promise<Response>) {
+  await rm(mediaDirectory, { recursive: true });
+  await writeFile(mediaDirectory, '');
+  const response = await sendRequest();
+  await rm(mediaDirectory);
+  await mkdir(mediaDirectory);
+  return response;
+}
+
+describe('the database', () => {
+  it.for(['/health', '/sync/pull'])(
+    'makes %s answer 503 while it is down',
+    async (path, { server, member }) => {
+      const response = await runDuringDatabaseOutage(server, () => member.get(path));
+
+      expect(await readError(response)).toBe('503 database_unavailable');
+    },
+  );
+
+  it('serves acknowledged writes once it is back', async ({ server, member }) => {
+    await member.pushMutations(createStepMutation(randomUUID()));
+
+    await runDuringDatabaseOutage(server, () => member.get('/health'));
+
+    await expect.poll(() => member.pullData('routineSteps'), POLL_OPTIONS).toHaveLength(1);
+  });
+
+  it('rolls back a push whose connection drops before the commit', async ({ server, member }) => {
+    // A future edit time makes the push write to clamped_mutations last, where it waits for this lock.
+    const mutations = [createStepMutation(randomUUID(), {}, Number.MAX_SAFE_INTEGER)];
+    const terminateWaitingConnections = async () => {
+      const { rowCount } = await server.database.execute(
+        sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      );
+      return rowCount;
+    };
+
+    const response = await server.database.transaction(async (transaction) => {
+      await transaction.execute(sql`lock table clamped_mutations in exclusive mode`);
+      const pendingResponse = member.post('/sync/push', { mutations });
+      await expect.poll(terminateWaitingConnections, POLL_OPTIONS).toBe(1);
+      return pendingResponse;
+    });
+
+    expect(await readError(response)).toBe('503 database_unavailable');
+    expect(await member.pullData('routineSteps')).toEqual([]);
+  });
+});
+
+describe('media storage', () => {
+  it('makes an upload answer 503 while it refuses writes', async ({ server, member }) => {
+    const response = await runDuringStorageOutage(server, () => member.postPhoto());
+
+    expect(await readError(response)).toBe('503 storage_unavailable');
+  });
+
+  it('stores a repeated upload once it is back', async ({ server, member }) => {
+    const id = randomUUID();
+    await runDuringStorageOutage(server, () => member.postPhoto({ id }));
+
+    const key = await member.uploadPhoto({ id });
+
+    expect(await findPhotoBytes(server, member.userId, key)).not.toBeNull();
+  });
+});
+
+it('answers a code request with 503 while the mail server is down', async ({ server, guest }) => {
+  const stoppedInbox = await startSmtpInbox();
+  await stoppedInbox.stop();
+  vi.spyOn(server.mailer, 'sendMail').mockImplementation(
+    createSmtpMailer(stoppedInbox.url, 'hello@example.com').sendMail,
+  );
+
+  const response = await guest.post('/auth/code', { email: 'member@example.com' });
+
+  expect(await readError(response)).toBe('503 mail_unavailable');
+});

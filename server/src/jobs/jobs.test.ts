@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createTestLesson } from '@tonelle/engine/learn/testing/lesson-fixtures';
+import { describe, expect } from 'vitest';
+import { deleteExpiredCredentials } from '../auth/expired-credentials';
+import { contentItems, rateLimitCounters, sessions, signInCodes } from '../database/schema';
+import { deleteAbandonedUploads } from '../media/abandoned-uploads';
+import { storeEditorUpload } from '../media/editor-uploads';
+import { purgeDeletedMedia } from '../media/media-deletions';
+import { it } from '../testing/server-test';
+import type { TestServer } from '../testing/test-server';
+import { startJobScheduler } from './job-scheduler';
+
+async function survivesCleanup(server: TestServer, key: string, elapsedHours: number) {
+  server.clock.advanceTime({ hours: elapsedHours });
+  await deleteAbandonedUploads(server);
+  await purgeDeletedMedia(server);
+  return (await server.mediaStore.findFile(key)) !== null;
+}
+
+describe('abandoned uploads', () => {
+  it.for([
+    { hours: 22, isKept: true },
+    { hours: 26, isKept: false },
+  ])('keeps an unused photo after $hours hours: $isKept', async ({ hours, isKept }, { server, member }) => {
+    expect(await survivesCleanup(server, await member.uploadPhoto(), hours)).toBe(isKept);
+  });
+
+  it('keeps the photo of a check', async ({ server, member }) => {
+    const { photoKey } = await member.takeCheck();
+
+    expect(await survivesCleanup(server, photoKey, 1000)).toBe(true);
+  });
+
+  it.for([
+    { confidence: 0.9, isKept: true },
+    { confidence: 0.4, isKept: false },
+  ])(
+    'keeps the photos of a scan of confidence $confidence: $isKept',
+    async ({ confidence, isKept }, { server, member }) => {
+      server.analyzer.confidence = confidence;
+      const scan = await member.analyzeScan(`2025-03-01_${randomUUID()}`, await member.prepareScan());
+
+      expect(await survivesCleanup(server, scan.photoKeys.face_shape, 1000)).toBe(isKept);
+    },
+  );
+
+  it.for([
+    { hours: 160, isKept: true },
+    { hours: 170, isKept: false },
+  ])("keeps an editor's unused upload after $hours hours: $isKept", async ({ hours, isKept }, { server }) => {
+    const key = await storeEditorUpload(server, 'mp4', Buffer.from('video'));
+
+    expect(await survivesCleanup(server, key, hours)).toBe(isKept);
+  });
+
+  it("keeps an editor's upload that a draft names", async ({ server }) => {
+    const videoKey = await storeEditorUpload(server, 'mp4', Buffer.from('video'));
+    const data = createTestLesson({ videoKey, published: false });
+    await server.database.insert(contentItems).values({ kind: 'lessons', id: data.id, data });
+
+    expect(await survivesCleanup(server, videoKey, 1000)).toBe(true);
+  });
+
+  it('removes the partial file of a killed process', async ({ server }) => {
+    const partialDirectory = path.join(server.mediaDirectory, '.partial');
+    await mkdir(partialDirectory, { recursive: true });
+    await writeFile(path.join(partialDirectory, randomUUID()), 'half a photo');
+    server.clock.advanceTime({ days: 2 });
+
+    await deleteAbandonedUploads(server);
+
+    expect(await readdir(partialDirectory)).toEqual([]);
+  });
+});
+
+describe('expired credentials', () => {
+  it('deletes expired codes, sessions and counters', async ({ server, member }) => {
+    await member.post('/auth/code', { email: member.email });
+    server.clock.advanceTime({ days: 91 });
+
+    await deleteExpiredCredentials(server);
+
+    const rowCounts = await Promise.all(
+      [signInCodes, sessions, rateLimitCounters].map((table) => server.database.$count(table)),
+    );
+    expect(rowCounts).toEqual([0, 0, 0]);
+  });
+
+  it('keeps a valid session', async ({ server, member }) => {
+    await deleteExpiredCredentials(server);
+
+    expect((await member.get('/sync/pull')).status).toBe(200);
+  });
+});
+
+it('runs the purge when the scheduler starts', async ({ server, member, onTestFinished }) => {
+  const key = await member.uploadPhoto();
+  await member.delete('/me');
+
+  const scheduler = await startJobScheduler(server);
+  onTestFinished(scheduler.stop);
+
+  await expect.poll(() => server.mediaStore.findFile(key), { timeout: 30_000 }).toBeNull();
+});

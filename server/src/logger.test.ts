@@ -1,0 +1,73 @@
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { users } from './database/schema';
+import { createLogger } from './logger';
+import { createTestMember, type TestMember } from './testing/test-members';
+import { createTestServer, type TestServer } from './testing/test-server';
+
+const logLines: string[] = [];
+let server: TestServer;
+let member: TestMember;
+
+beforeAll(async () => {
+  server = await createTestServer({
+    logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+  });
+  member = await createTestMember(server);
+});
+afterAll(() => server.stop());
+
+async function captureLog(operation: () => Promise<unknown>) {
+  logLines.length = 0;
+  await operation();
+  return logLines.join('');
+}
+
+it('logs a request without its token or coordinates', async () => {
+  const log = await captureLog(() => member.get('/uv?lat=-33.9&lon=-70.6'));
+
+  expect(log).toContain('"route":"/uv"');
+  expect(log).not.toMatch(new RegExp(`${member.token}|-33\\.9|-70\\.6`));
+});
+
+it('logs a media request without its signature', async () => {
+  const url = await member.signUrl(await member.uploadPhoto());
+
+  const log = await captureLog(() => member.get(url ?? ''));
+
+  expect(log).toContain('"route":"/media/*"');
+  expect(log).not.toContain('signature');
+});
+
+it('logs a sign-in without its address or code', async () => {
+  const log = await captureLog(() => member.post('/auth/verify', { email: member.email, code: '135 790' }));
+
+  expect(log).toContain('"route":"/auth/verify"');
+  expect(log).not.toMatch(/@example\.com|"135 ?790"/);
+});
+
+it('logs an unknown path without its query', async () => {
+  const log = await captureLog(() => member.get('/unknown?lat=-33.9'));
+
+  expect(log).toContain('incoming request');
+  expect(log).not.toContain('-33.9');
+});
+
+it('logs a mail error without the recipient', async () => {
+  vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error(`550 <${member.email}> unknown`));
+
+  const log = await captureLog(() => member.post('/auth/code', { email: member.email }));
+
+  expect(log).toContain('550 <[email]> unknown');
+  expect(log).not.toContain(member.email);
+});
+
+it('logs a failed query without its parameters or row values', async () => {
+  const duplicateInsert = server.database.insert(users).values({ id: member.userId });
+
+  const log = await captureLog(() =>
+    duplicateInsert.catch((error: unknown) => server.logger.error({ err: error }, 'Query failed')),
+  );
+
+  expect(log).toContain('duplicate key value');
+  expect(log).not.toContain(member.userId);
+});
