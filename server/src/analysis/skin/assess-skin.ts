@@ -1,20 +1,26 @@
 import type { ScanAnswers, ScanResult } from '@tonelle/engine/schemas/scan';
 import type { SkinRegion } from '@tonelle/engine/schemas/skin-check';
-import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import { sum } from 'simple-statistics';
 import { measureSclera } from '../color/eyes';
 import type { FacePhoto } from '../face-photo';
 import { gradeConcerns } from './concerns';
 import { measureBlotchiness, measureExcessRedness, measureUnderEyeDarkness } from './discoloration';
-import { extractPatch } from './patch';
+import { extractPatch, getMeasuredFraction } from './patch';
 import { LOWER_FACE_OUTLINES } from './regions';
 import { computeStandardScore, measureLogFeatures } from './scores';
-import { averageZones, classifySkinType, estimateOiliness } from './skin-type';
-import { countRedSpots, removePigmentSpots } from './spots';
+import { averageZones, classifySkinType, estimateOiliness, type Oiliness } from './skin-type';
+import { countRedSpots, excludePigmentSpots } from './spots';
 import { findVisibleSkin, mapRegions } from './visible-skin';
 
 /** The median of the London Set, on which the tone slopes were fitted. */
 const CALIBRATION_SCLERA_LUMINANCE = 0.32;
+/** Skin between dense freckles or beside a frame still reads rough, so such a patch raises no concern. */
+const MIN_CLEAR_FRACTION = 0.8;
+/** `sheenSd` is the between-person SD of the zone's share of the hydration standard score. */
+const ZONES: Record<keyof Oiliness, { regions: readonly SkinRegion[]; sheenSd: number }> = {
+  tZone: { regions: ['forehead', 'nose'], sheenSd: 1.2 },
+  cheeks: { regions: ['cheeks'], sheenSd: 0.5 },
+};
 
 /** Reads the skin type and concerns from a scan's photo, and from `answers` when there are any. */
 export function assessSkin(
@@ -22,21 +28,24 @@ export function assessSkin(
   answers: ScanAnswers | null,
 ): Pick<ScanResult, 'skinType' | 'concerns'> {
   const { allPatches, patches, levels } = findVisibleSkin(face);
-  const unspotted = mapRegions((region) => removePigmentSpots(patches[region]));
+  const clearPatches = mapRegions((region) =>
+    patches[region]
+      .map(excludePigmentSpots)
+      .filter((patch) => getMeasuredFraction(patch) >= MIN_CLEAR_FRACTION),
+  );
   const sclera = measureSclera(face);
   // A scan has no baseline, so the whites of the eyes separate the skin's depth from the exposure.
-  const tone = levels.logLuminance - Math.log(sclera.luminance / CALIBRATION_SCLERA_LUMINANCE);
+  const tone = (Math.exp(levels.logLuminance) * CALIBRATION_SCLERA_LUMINANCE) / sclera.luminance;
 
-  const measureZoneSheen = (zone: readonly SkinRegion[]): number => {
-    const zonePatches = mapRegions((region) => (zone.includes(region) ? unspotted[region] : []));
-    return computeStandardScore('hydration', measureLogFeatures(zonePatches), tone);
+  const measureZoneSheen = (zone: keyof Oiliness): number => {
+    const { regions, sheenSd } = ZONES[zone];
+    const zonePatches = mapRegions((region) => (regions.includes(region) ? clearPatches[region] : []));
+    return computeStandardScore('hydration', measureLogFeatures(zonePatches), tone) / sheenSd;
   };
-  const sheen = { tZone: measureZoneSheen(['forehead', 'nose']), cheeks: measureZoneSheen(['cheeks']) };
+  const sheen = { tZone: measureZoneSheen('tZone'), cheeks: measureZoneSheen('cheeks') };
   const oiliness = estimateOiliness(sheen, answers);
 
-  const features = measureLogFeatures(unspotted);
-  const measureDeficit = (metric: Metric, mainRegion: SkinRegion): number =>
-    unspotted[mainRegion].length === 0 ? 0 : -computeStandardScore(metric, features, tone);
+  const features = measureLogFeatures(clearPatches);
   // An inflamed spot can be dark enough to be masked as an occluder, and countRedSpots ignores hair itself.
   const lowerFace = LOWER_FACE_OUTLINES.map((outline) => extractPatch(face, outline));
   const spotPatches = [...allPatches.forehead, ...allPatches.cheeks, ...lowerFace];
@@ -46,11 +55,11 @@ export function assessSkin(
     redness: measureExcessRedness(patches, sclera.color),
     dryness: -averageZones(oiliness),
     shine: oiliness.tZone,
-    visible_pores: measureDeficit('pores', 'nose'),
-    uneven_texture: measureDeficit('texture', 'cheeks'),
-    uneven_tone: measureBlotchiness(unspotted),
-    dark_circles: measureUnderEyeDarkness(patches),
-    fine_lines: measureDeficit('aging', 'underEyes'),
+    visible_pores: -computeStandardScore('pores', features, tone),
+    uneven_texture: -computeStandardScore('texture', features, tone),
+    uneven_tone: measureBlotchiness(clearPatches),
+    dark_circles: measureUnderEyeDarkness(clearPatches),
+    fine_lines: -computeStandardScore('aging', features, tone),
   });
   return { skinType: classifySkinType(oiliness, concerns, answers), concerns };
 }

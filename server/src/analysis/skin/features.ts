@@ -7,6 +7,9 @@ const ROUGHNESS_BAND_MM = [0.7, 1.4] as const;
 const ALONG_LINE_SIGMA_MM = 1.5;
 const ACROSS_LINE_SIGMA_MM = 0.1;
 const HIGHLIGHT_QUANTILE = 0.95;
+const MATTE_QUANTILE = 0.25;
+/** JPEG keeps less of a highlight's color than of its luminance. */
+const SHEEN_COLOR_WEIGHT = 0.5;
 /** Keeps the logarithm of the sheen steady on fully matte skin. */
 const SHEEN_OFFSET = 0.15;
 
@@ -14,9 +17,10 @@ const SHEEN_OFFSET = 0.15;
 export function measureSheen({ shading, blueness, pixelIndices }: Patch): number {
   const measureHighlight = (plane: Plane): number => {
     const values = selectValues(plane, pixelIndices);
-    return estimateQuantile(values, HIGHLIGHT_QUANTILE) - estimateQuantile(values, 0.5);
+    return estimateQuantile(values, HIGHLIGHT_QUANTILE) - estimateQuantile(values, MATTE_QUANTILE);
   };
-  return SHEEN_OFFSET + measureHighlight(shading) + measureHighlight(blurPlane(blueness, SHADING_SIGMA_MM));
+  const colorHighlight = measureHighlight(blurPlane(blueness, SHADING_SIGMA_MM));
+  return SHEEN_OFFSET + measureHighlight(shading) + SHEEN_COLOR_WEIGHT * colorHighlight;
 }
 
 export function measureRoughness({ logLuminance, pixelIndices }: Patch): number {

@@ -42,6 +42,8 @@ export interface Patch extends LogPlanes {
   detail: Plane;
   /** The outline, in pixels of the photo. */
   polygon: Point[];
+  /** The number of pixels inside the outline, excluded ones too. */
+  outlinePixelCount: number;
   /** The pixels of the planes that are measured. */
   pixelIndices: number[];
 }
@@ -99,7 +101,12 @@ export function extractPatch({ image, landmarks }: FacePhoto, outlineIndices: Ou
   const planes = convertToLogPlanes(pixels);
   const shading = blurPlane(planes.logLuminance, SHADING_SIGMA_MM);
   const detail = subtractPlanes(blurPlane(planes.logLuminance, DETAIL_SIGMA_MM), shading);
-  return { ...planes, shading, detail, polygon, pixelIndices: listPolygonPixels(outline, pixels) };
+  const pixelIndices = listPolygonPixels(outline, pixels);
+  return { ...planes, shading, detail, polygon, pixelIndices, outlinePixelCount: pixelIndices.length };
+}
+
+export function getMeasuredFraction({ pixelIndices, outlinePixelCount }: Patch): number {
+  return pixelIndices.length / Math.max(outlinePixelCount, 1);
 }
 
 /** Returns the median of one plane, averaged over one or more `patches`. */

@@ -5,7 +5,7 @@ import type { BaselineMeasurements, ScoredCheck } from '../analyzer';
 import type { FacePhoto } from '../face-photo';
 import { getPoint } from '../landmarks/landmark';
 import { judgeConditions, measureConditions, photoConditionsSchema, type QualityResult } from './conditions';
-import { computeStandardScore, convertToScore, measureLogFeatures } from './scores';
+import { computeStandardChange, computeStandardScore, convertToScore, measureLogFeatures } from './scores';
 import { findVisibleSkin, mapRegions, type RegionPatches } from './visible-skin';
 
 const LEFT_EYE_CORNERS = [33, 133] as const;
@@ -45,9 +45,12 @@ export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null
   const baselineConditions = baseline ? photoConditionsSchema.parse(baseline) : conditions;
   const result = judgeConditions(conditions, baselineConditions);
   // The tone comes from the baseline, so that a day's exposure does not move the scores.
+  const tone = Math.exp(baselineConditions.cheekLuminance);
+  const baselineFeatures = baseline ?? features;
   const computeScore = (metric: Metric): number =>
     convertToScore(
-      computeStandardScore(metric, features, baselineConditions.cheekLuminance, baseline ?? features),
+      computeStandardScore(metric, baselineFeatures, tone) +
+        computeStandardChange(metric, features, baselineFeatures),
     );
 
   return {

@@ -19,10 +19,9 @@ interface MetricModel {
   betweenPersonSd: number;
 }
 
-/** A tone is the log luminance of the cheeks. */
-const REFERENCE_TONE = -1.2;
-const MIN_CALIBRATED_TONE = -2.7;
-const MAX_CALIBRATED_TONE = -0.65;
+/** A tone is the linear luminance of the cheeks, 0-1. */
+const REFERENCE_TONE = 0.33;
+const MAX_CALIBRATED_TONE = 0.52;
 
 /** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. The weights are chosen. */
 const METRIC_MODELS: Record<Metric, MetricModel> = {
@@ -30,26 +29,26 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
     measureFeature: measureSheen,
     direction: 1,
     regions: {
-      cheeks: { weight: 0.3, typicalValue: -0.82 },
-      forehead: { weight: 0.3, typicalValue: -0.68 },
-      nose: { weight: 0.4, typicalValue: -0.45 },
+      cheeks: { weight: 0.2, typicalValue: -0.59 },
+      forehead: { weight: 0.35, typicalValue: -0.59 },
+      nose: { weight: 0.45, typicalValue: -0.3 },
     },
-    toneSlope: -0.46,
-    betweenPersonSd: 0.145,
+    toneSlope: -1.8,
+    betweenPersonSd: 0.125,
   },
   texture: {
     measureFeature: measureRoughness,
     direction: -1,
     regions: { cheeks: { weight: 1, typicalValue: -4.48 } },
-    toneSlope: -0.47,
-    betweenPersonSd: 0.201,
+    toneSlope: -2.07,
+    betweenPersonSd: 0.188,
   },
   pores: {
     measureFeature: measurePores,
     direction: -1,
     regions: { nose: { weight: 0.65, typicalValue: -4.23 }, cheeks: { weight: 0.35, typicalValue: -4.46 } },
-    toneSlope: -0.36,
-    betweenPersonSd: 0.17,
+    toneSlope: -1.56,
+    betweenPersonSd: 0.161,
   },
   aging: {
     measureFeature: measureHorizontalLines,
@@ -58,8 +57,8 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
       underEyes: { weight: 0.75, typicalValue: -4.8 },
       forehead: { weight: 0.25, typicalValue: -5.07 },
     },
-    toneSlope: -0.54,
-    betweenPersonSd: 0.191,
+    toneSlope: -2.31,
+    betweenPersonSd: 0.183,
   },
 };
 
@@ -80,38 +79,36 @@ export function measureLogFeatures(patches: RegionPatches): LogFeatures {
   return features;
 }
 
-/** Returns the weighted mean of `features - reference` over the regions that both have, or 0 without any. */
-function averageDifference(
-  metric: Metric,
-  features: LogFeatures,
-  reference: LogFeatures | 'typical',
-): number {
-  let weightedSum = 0;
-  let totalWeight = 0;
-  for (const [region, { weight, typicalValue }] of Object.entries(METRIC_MODELS[metric].regions)) {
+/** Returns the standard deviations by which `features` are better than typical skin of `tone`. */
+export function computeStandardScore(metric: Metric, features: LogFeatures, tone: number): number {
+  const { direction, regions, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
+  const toneOffset = toneSlope * (Math.min(tone, MAX_CALIBRATED_TONE) - REFERENCE_TONE);
+  let deviation = 0;
+  for (const [region, { weight, typicalValue }] of Object.entries(regions)) {
     const value = features[`${metric}.${region}`];
-    const referenceValue = reference === 'typical' ? typicalValue : reference[`${metric}.${region}`];
-    if (value === undefined || referenceValue === undefined) continue;
-    weightedSum += weight * (value - referenceValue);
-    totalWeight += weight;
+    // A covered region counts as typical.
+    if (value !== undefined) deviation += weight * (value - typicalValue - toneOffset);
   }
-  return totalWeight === 0 ? 0 : weightedSum / totalWeight;
+  return (direction * deviation) / betweenPersonSd;
 }
 
 /**
- * Returns the standard deviations by which `features` are better than typical skin of `tone`. It adds the
- * change since `baseline` to the baseline's level, so a fringe in only one of two photos is not a change.
+ * Returns the standard deviations by which `features` are better than `baseline`. It reads the regions that
+ * both have, so a fringe in only one of the two photos is not a change.
  */
-export function computeStandardScore(
-  metric: Metric,
-  features: LogFeatures,
-  tone: number,
-  baseline = features,
-): number {
-  const { direction, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
-  const calibratedTone = Math.min(Math.max(tone, MIN_CALIBRATED_TONE), MAX_CALIBRATED_TONE);
-  const baselineLevel = averageDifference(metric, baseline, 'typical') - toneSlope * (calibratedTone - REFERENCE_TONE);
-  return (direction * (baselineLevel + averageDifference(metric, features, baseline))) / betweenPersonSd;
+export function computeStandardChange(metric: Metric, features: LogFeatures, baseline: LogFeatures): number {
+  const { direction, regions, betweenPersonSd } = METRIC_MODELS[metric];
+  let change = 0;
+  let totalWeight = 0;
+  for (const [region, { weight }] of Object.entries(regions)) {
+    const value = features[`${metric}.${region}`];
+    const baselineValue = baseline[`${metric}.${region}`];
+    if (value === undefined || baselineValue === undefined) continue;
+    change += weight * (value - baselineValue);
+    totalWeight += weight;
+  }
+  if (totalWeight === 0) throw new RangeError(`features and baseline share no region for ${metric}`);
+  return (direction * change) / totalWeight / betweenPersonSd;
 }
 
 /** Converts a standard score to an integer, 0-100. */

@@ -8,8 +8,7 @@ const MIN_REDNESS_PER_LUMINANCE = 0.5;
 
 const PIGMENT_SPOT_BAND_MM = [0.6, 2] as const;
 const MIN_PIGMENT_SPOT_CONTRAST = 0.05;
-const PIGMENT_SPOT_MARGIN_MM = 2.3;
-const MIN_UNSPOTTED_FRACTION = 0.7;
+const PIGMENT_SPOT_MARGIN_MM = 2.7;
 
 /** Color noise grows as pixels darken. The contrasts above hold at this log luminance. */
 const REFERENCE_LOG_LUMINANCE = -1;
@@ -36,16 +35,12 @@ export function countRedSpots(patch: Patch): number {
   }).length;
 }
 
-/** Removes freckles and moles, which are both darker and browner than the skin, and densely freckled patches. */
-export function removePigmentSpots(patches: readonly Patch[]): Patch[] {
-  return patches.flatMap((patch) => {
-    const blueness = filterBand(patch.blueness, PIGMENT_SPOT_BAND_MM).values;
-    const luminance = filterBand(patch.logLuminance, PIGMENT_SPOT_BAND_MM).values;
-    const unspottedPatch = excludePixels(patch, PIGMENT_SPOT_MARGIN_MM, (index) => {
-      const contrast = -Math.max(blueness[index] ?? 0, luminance[index] ?? 0);
-      return contrast > MIN_PIGMENT_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0);
-    });
-    const unspottedFraction = unspottedPatch.pixelIndices.length / patch.pixelIndices.length;
-    return unspottedFraction >= MIN_UNSPOTTED_FRACTION ? [unspottedPatch] : [];
+/** Excludes freckles and moles, which are both darker and browner than the skin around them. */
+export function excludePigmentSpots(patch: Patch): Patch {
+  const blueness = filterBand(patch.blueness, PIGMENT_SPOT_BAND_MM).values;
+  const luminance = filterBand(patch.logLuminance, PIGMENT_SPOT_BAND_MM).values;
+  return excludePixels(patch, PIGMENT_SPOT_MARGIN_MM, (index) => {
+    const contrast = -Math.max(blueness[index] ?? 0, luminance[index] ?? 0);
+    return contrast > MIN_PIGMENT_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0);
   });
 }

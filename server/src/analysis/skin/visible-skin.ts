@@ -2,7 +2,7 @@ import type { SkinRegion } from '@tonelle/engine/schemas/skin-check';
 import { mean, median } from 'simple-statistics';
 import type { FacePhoto } from '../face-photo';
 import { measureVerticalLines } from './features';
-import { excludePixels, extractPatch, measureLevel, type Patch } from './patch';
+import { excludePixels, extractPatch, getMeasuredFraction, measureLevel, type Patch } from './patch';
 import { REGION_OUTLINES } from './regions';
 
 /** Limits on a pixel's difference from the face's own skin, in natural logarithms of linear light. */
@@ -10,8 +10,8 @@ const MAX_DARKENING = 1.2;
 const MAX_BLUENESS_DIFFERENCE = 1;
 /** The edge of a frame or a lock of hair exceeds this; the deepest wrinkle does not. */
 const MAX_DETAIL = 0.22;
-const OCCLUDER_MARGIN_MM = 1.7;
-const MIN_VISIBLE_FRACTION = 0.35;
+const OCCLUDER_MARGIN_MM = 2.7;
+const MIN_VISIBLE_FRACTION = 0.3;
 /** A fringe also casts shadows between its locks, so little of it is tolerated. */
 const MIN_VISIBLE_FOREHEAD_FRACTION = 0.8;
 /** A fair fringe has the color of skin, but far more vertical lines than the cheeks and nose have. */
@@ -19,12 +19,12 @@ const MAX_STRAND_RATIO = 2;
 
 export type RegionPatches = Record<SkinRegion, Patch[]>;
 
-export interface SkinLevels {
+interface SkinLevels {
   logLuminance: number;
   blueness: number;
 }
 
-export interface VisibleSkin {
+interface VisibleSkin {
   /** Every patch, covered or not. */
   allPatches: RegionPatches;
   /** Without hair, frames and fabric. A patch that is mostly covered is absent. */
@@ -41,25 +41,16 @@ export function mapRegions<Value>(getValue: (region: SkinRegion) => Value): Reco
   };
 }
 
-/** Removes the pixels that are not skin, and the patches of which less than `minVisibleFraction` remains. */
-export function removeOccluders(
-  patches: readonly Patch[],
-  levels: SkinLevels,
-  minVisibleFraction = MIN_VISIBLE_FRACTION,
-): Patch[] {
-  return patches.flatMap((patch) => {
-    const visiblePatch = excludePixels(
-      patch,
-      OCCLUDER_MARGIN_MM,
-      (index) =>
-        (patch.shading.values[index] ?? 0) < levels.logLuminance - MAX_DARKENING ||
-        Math.abs(patch.detail.values[index] ?? 0) > MAX_DETAIL ||
-        (patch.blueness.values[index] ?? 0) > levels.blueness + MAX_BLUENESS_DIFFERENCE,
-    );
-    return visiblePatch.pixelIndices.length > minVisibleFraction * patch.pixelIndices.length
-      ? [visiblePatch]
-      : [];
-  });
+/** Excludes the pixels that are too dark, too sharp or too blue to be this face's skin. */
+function excludeOccluders(patch: Patch, levels: SkinLevels): Patch {
+  return excludePixels(
+    patch,
+    OCCLUDER_MARGIN_MM,
+    (index) =>
+      (patch.shading.values[index] ?? 0) < levels.logLuminance - MAX_DARKENING ||
+      Math.abs(patch.detail.values[index] ?? 0) > MAX_DETAIL ||
+      (patch.blueness.values[index] ?? 0) > levels.blueness + MAX_BLUENESS_DIFFERENCE,
+  );
 }
 
 export function findVisibleSkin(face: FacePhoto): VisibleSkin {
@@ -73,12 +64,15 @@ export function findVisibleSkin(face: FacePhoto): VisibleSkin {
   };
 
   const maxStrandAmplitude = MAX_STRAND_RATIO * mean(midFace.map(measureVerticalLines));
-  const patches = mapRegions((region) =>
+  const isVisible = (region: SkinRegion, patch: Patch): boolean =>
     region === 'forehead'
-      ? removeOccluders(allPatches.forehead, levels, MIN_VISIBLE_FOREHEAD_FRACTION).filter(
-          (patch) => measureVerticalLines(patch) <= maxStrandAmplitude,
-        )
-      : removeOccluders(allPatches[region], levels),
+      ? getMeasuredFraction(patch) >= MIN_VISIBLE_FOREHEAD_FRACTION &&
+        measureVerticalLines(patch) <= maxStrandAmplitude
+      : getMeasuredFraction(patch) >= MIN_VISIBLE_FRACTION;
+  const patches = mapRegions((region) =>
+    allPatches[region]
+      .map((patch) => excludeOccluders(patch, levels))
+      .filter((patch) => isVisible(region, patch)),
   );
   return { allPatches, patches, levels };
 }
