@@ -1,7 +1,8 @@
+import { createEllipse } from '@tonelle/engine/face-chart/curves';
 import { createFaceChart, type ChartFace } from '@tonelle/engine/face-chart/face-chart';
 import { normalizeLandmarks } from '@tonelle/engine/face-chart/geometry';
 import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
-import { fillPath, type ViewBox } from '@tonelle/engine/face-chart/scene';
+import { fillPath, fillSoftEllipse, type ViewBox } from '@tonelle/engine/face-chart/scene';
 import { renderSceneToSvg } from '@tonelle/engine/face-chart/svg-string';
 import type { ImageSize, Point } from '@tonelle/engine/schemas/primitives';
 import type { Coloring } from '@tonelle/engine/schemas/scan';
@@ -36,6 +37,12 @@ const BACKDROP_HEX = '#DEDEDE';
 const PAPER_HEX = '#F0F0F0';
 const PAPER_PATH = 'M-150,175H150V330H-150Z';
 const JPEG_QUALITY = 92;
+/** The hydration score measures specular sheen, which the chart's matte skin lacks. */
+const SHEEN_NODES = [
+  createEllipse([0, -58], 34, 24),
+  createEllipse([-48, 32], 22, 14),
+  createEllipse([48, 32], 22, 14),
+].map((ellipse) => fillSoftEllipse(ellipse, '#FFFFFF', 0.1));
 
 const FACE_FRAME: ViewBox = { x: -168, y: -190, width: 336, height: 448 };
 const FRAMES: Record<CaptureKind, ViewBox> = {
@@ -69,7 +76,7 @@ export async function renderPortrait(options: PortraitOptions = {}): Promise<Por
     { eyes: 'open', hasExactColoring: true },
   );
   const paperNodes = kind === 'white_balance' ? [fillPath(PAPER_PATH, PAPER_HEX)] : [];
-  const svg = renderSceneToSvg({ viewBox, nodes: [...nodes, ...paperNodes] }, size);
+  const svg = renderSceneToSvg({ viewBox, nodes: [...nodes, ...SHEEN_NODES, ...paperNodes] }, size);
   const pixels = new Uint8ClampedArray(
     await sharp(Buffer.from(svg)).flatten({ background: BACKDROP_HEX }).raw().toBuffer(),
   );

@@ -6,8 +6,8 @@ const CHANNEL_COUNT = 3;
 const TILE_SIZE_PX = 128;
 /** Box blur sizes and the standard deviation that each octave adds, as a fraction of a pixel's value. */
 const OCTAVES = [
-  { sizePx: 2, amplitude: 0.011 },
-  { sizePx: 4, amplitude: 0.008 },
+  { sizePx: 2, amplitude: 0.015 },
+  { sizePx: 4, amplitude: 0.013 },
 ];
 const UNIFORM_STANDARD_DEVIATION = Math.sqrt(1 / 12);
 

@@ -77,9 +77,10 @@ export function getMemberFace({ landmarks, coloring, faceShape, eyeShape, scan }
 export function createBareChart(face: ChartFace, options: BareChartOptions = {}): BareChart {
   const { eyes: eyeState = 'closed', hasExactColoring = false } = options;
   const geometry = createChartGeometry(face.landmarks);
-  const tones = createFaceTones(hasExactColoring ? face.coloring : stylizeColoring(face.coloring));
+  const coloring = hasExactColoring ? face.coloring : stylizeColoring(face.coloring);
+  const tones = createFaceTones(coloring);
   const eye = createEyeGeometry(geometry.right, eyeState);
-  const hair = drawHair(geometry, face.hairStyle, face.coloring.hairHex, tones);
+  const hair = drawHair(geometry, face.hairStyle, coloring.hairHex, tones);
   return {
     geometry,
     eyeState,

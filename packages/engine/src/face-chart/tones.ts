@@ -27,6 +27,13 @@ export function adjustColor(hex: string, lightnessDelta: number, chromaScale = 1
   return convertLchToHex({ l: clampValue(l + lightnessDelta, 3, 98), c: c * chromaScale, h });
 }
 
+/** Sheen makes dark hair measure as gray. Hair that is really gray is lighter, and stays as it is. */
+function stylizeHair(hairHex: string): string {
+  const { l, c } = convertHexToLch(hairHex);
+  const isDarkAndGray = l < 38 && c < 8;
+  return isDarkAndGray ? convertLchToHex({ l: l * 0.8, c: c + l * 0.2, h: 50 }) : hairHex;
+}
+
 /**
  * Measured skin is darker and grayer than it is perceived, and looks muddy as a flat fill on a light
  * page. This raises its lightness and chroma, and keeps the order of depths and hues.
@@ -34,11 +41,12 @@ export function adjustColor(hex: string, lightnessDelta: number, chromaScale = 1
 export function stylizeColoring(coloring: Coloring): Coloring {
   const skin = convertHexToLch(coloring.skinHex);
   const lip = convertHexToLch(coloring.lipHex);
-  const lightness = clampValue(Math.min(skin.l * 1.1 + 4, skin.l * 0.5 + 49), 28, 92);
-  const minChroma = 29 - Math.abs(lightness - 56) ** 2 / 72;
+  const lightness = clampValue(Math.min(skin.l * 1.14 + 3, skin.l * 0.5 + 49), 28, 92);
+  const minChroma = 26 - (lightness - 52) ** 2 / 100;
   const signedLipHue = lip.h > 180 ? lip.h - 360 : lip.h;
   return {
     ...coloring,
+    hairHex: coloring.hairHex && stylizeHair(coloring.hairHex),
     skinHex: convertLchToHex({
       l: lightness,
       c: clampValue(skin.c, minChroma, 36),
@@ -46,7 +54,7 @@ export function stylizeColoring(coloring: Coloring): Coloring {
     }),
     lipHex: convertLchToHex({
       l: clampValue(lightness + lip.l - skin.l, lightness * 0.74, lightness * 0.88),
-      c: clampValue(lip.c, Math.min(minChroma + 12, 14 + lightness * 0.28), 38),
+      c: clampValue(lip.c, Math.min(minChroma + 13, 14 + lightness * 0.28), 38),
       h: clampValue(signedLipHue, 30, 42),
     }),
   };

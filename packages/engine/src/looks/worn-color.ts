@@ -1,4 +1,11 @@
-import { computeHexDeltaE, convertHexToLab, convertLabToHex, mixColors } from '../color/color';
+import {
+  computeHexDeltaE,
+  convertHexToLab,
+  convertHexToLch,
+  convertLabToHex,
+  convertLchToHex,
+  mixColors,
+} from '../color/color';
 import type { FaceTones } from '../face-chart/tones';
 import type { ColorRole, LookStep } from '../schemas/look-template';
 
@@ -7,6 +14,8 @@ const SKIN_TINT = { a: 0.5, b: 0.26 };
 /** Cheek color, and the two quiet lip roles, are blended out to these CIEDE2000 differences. */
 const MAX_BLUSH_DELTA_E = 17;
 const MAX_LIP_DELTA_E: Partial<Record<ColorRole, number>> = { natural: 7, soft: 10 };
+const MAX_SHADOW_CHROMA = 42;
+const MAX_SHADOW_LIGHTNESS_GAIN = 14;
 
 function tintBySkin(shadeHex: string, skinHex: string, strength: number): string {
   const shade = convertHexToLab(shadeHex);
@@ -16,6 +25,13 @@ function tintBySkin(shadeHex: string, skinHex: string, strength: number): string
     a: shade.a + skin.a * SKIN_TINT.a * strength,
     b: shade.b + skin.b * SKIN_TINT.b * strength,
   });
+}
+
+/** Keeps a gold from turning yellow and a silver from turning chalky. */
+function softenShadow(hex: string, skinHex: string): string {
+  const { l, c, h } = convertHexToLch(hex);
+  const maxLightness = convertHexToLch(skinHex).l + MAX_SHADOW_LIGHTNESS_GAIN;
+  return convertLchToHex({ l: Math.min(l, maxLightness), c: Math.min(c, MAX_SHADOW_CHROMA), h });
 }
 
 function limitDifference(shadeHex: string, baseHex: string, maxDeltaE: number): string {
@@ -29,11 +45,9 @@ export function getWornColor({ zone, colorRole }: LookStep, shadeHex: string, to
     case 'lids':
     case 'crease':
     case 'lower_lash_line':
-      return tintBySkin(
-        shadeHex,
-        tones.skin,
-        colorRole === 'accent' || colorRole === 'second_accent' ? 0.2 : 1,
-      );
+      return colorRole === 'accent' || colorRole === 'second_accent'
+        ? tintBySkin(shadeHex, tones.skin, 0.2)
+        : softenShadow(tintBySkin(shadeHex, tones.skin, 1), tones.skin);
     case 'blush':
       return limitDifference(tintBySkin(shadeHex, tones.skin, 1), tones.skin, MAX_BLUSH_DELTA_E);
     case 'lips':

@@ -17,6 +17,7 @@ const BLEND_SCALE_X = 1.6;
 const BLEND_SCALE_Y = 2.1;
 /** Both halves paint an area that is closer than this to the midline. */
 const MIDLINE_TOLERANCE = 10;
+const LOWER_FACE_MIN_Y = 80;
 const DOTS_PER_UNIT_LENGTH = 0.8;
 const GOLDEN_ANGLE_DEGREES = 137.5;
 
@@ -31,14 +32,19 @@ function createDotsPath({ center, radiusX, radiusY, rotation }: Ellipse, maxRadi
   }).join('');
 }
 
+function getOpacityScale({ center: [x, y] }: Ellipse, layer: MakeupLayer): number {
+  if (Math.abs(x) < MIDLINE_TOLERANCE) return layer.zone === 'highlight' ? 0.24 : 0.42;
+  // Highlighter at full strength on the jaw reads as a spot.
+  return layer.zone === 'highlight' && y > LOWER_FACE_MIN_Y ? 0.45 : 1;
+}
+
 function paintArea(area: Ellipse, layer: MakeupLayer, opacity: number): SceneNode[] {
   if (layer.technique === 'freckled') {
-    return [fillPath(createDotsPath(area, 1.05), adjustColor(layer.hex, -6), Math.min(opacity * 1.4, 1))];
+    return [fillPath(createDotsPath(area, 1.05), adjustColor(layer.hex, -6), Math.min(opacity * 1.2, 1))];
   }
   const { center, radiusX, radiusY, rotation } = area;
   const blendedArea = createEllipse(center, radiusX * BLEND_SCALE_X, radiusY * BLEND_SCALE_Y, rotation);
-  const isOnMidline = Math.abs(center[0]) < MIDLINE_TOLERANCE;
-  const nodes = [fillSoftEllipse(blendedArea, layer.hex, isOnMidline ? opacity * 0.42 : opacity)];
+  const nodes = [fillSoftEllipse(blendedArea, layer.hex, opacity * getOpacityScale(area, layer))];
   if (layer.technique === 'dotted') {
     nodes.push(fillPath(createDotsPath(area, 1.2), adjustColor(layer.hex, 12), Math.min(opacity * 2, 1)));
   }

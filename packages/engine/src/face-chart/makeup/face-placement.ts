@@ -15,7 +15,7 @@ const AREAS = {
   underEye: { anchor: 'underEye', center: [-1, 3], radiusX: 21, radiusY: 7, rotation: 4 },
   blushSwept: { anchor: 'cheekApple', center: [6, -2], radiusX: 26, radiusY: 15, rotation: -28 },
   blushLifted: { anchor: 'cheekApple', center: [10, -5], radiusX: 27, radiusY: 12, rotation: -46 },
-  blushRound: { anchor: 'cheekApple', center: [0, 1], radiusX: 20, radiusY: 18, rotation: -15 },
+  blushRound: { anchor: 'cheekApple', center: [0, 1], radiusX: 23, radiusY: 19, rotation: -15 },
   blushLow: { anchor: 'cheekApple', center: [5, 7], radiusX: 24, radiusY: 14, rotation: -18 },
   blushLevel: { anchor: 'cheekApple', center: [3, 0], radiusX: 27, radiusY: 13, rotation: -3 },
   blushInner: { anchor: 'cheekApple', center: [-3, 0], radiusX: 21, radiusY: 14, rotation: -8 },
@@ -33,12 +33,12 @@ const AREAS = {
   jawline: { anchor: 'jawAngle', center: [-7, -3], radiusX: 37, radiusY: 9, rotation: -53 },
   chinTip: { anchor: 'chinTip', center: [0, -7], radiusX: 22, radiusY: 6, rotation: 0 },
   cheekbone: { anchor: 'cheekbone', center: [-4, 1], radiusX: 18, radiusY: 6, rotation: -27 },
-  innerCheek: { anchor: 'underEye', center: [2, 10], radiusX: 16, radiusY: 7, rotation: -10 },
+  innerCheek: { anchor: 'underEye', center: [7, 10], radiusX: 21, radiusY: 7, rotation: -12 },
   noseBridge: { anchor: 'noseBridge', center: [0, 17], radiusX: 19, radiusY: 3.5, rotation: 90 },
-  foreheadCenter: { anchor: 'forehead', center: [0, 6], radiusX: 17, radiusY: 12, rotation: -90 },
+  foreheadCenter: { anchor: 'forehead', center: [0, 6], radiusX: 19, radiusY: 15, rotation: -90 },
   foreheadWide: { anchor: 'forehead', center: [0, 4], radiusX: 38, radiusY: 10, rotation: 0 },
   chin: { anchor: 'chin', center: [0, -4], radiusX: 10, radiusY: 7, rotation: 0 },
-  jawSide: { anchor: 'jawMiddle', center: [-8, -9], radiusX: 17, radiusY: 5, rotation: -38 },
+  jawSide: { anchor: 'jawMiddle', center: [-7, -11], radiusX: 21, radiusY: 6, rotation: -38 },
 } satisfies Record<string, Area>;
 
 type AreaName = keyof typeof AREAS;
