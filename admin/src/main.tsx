@@ -25,7 +25,7 @@ createRoot(rootElement).render(
   <StrictMode>
     <MantineProvider theme={THEME} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
       <QueryClientProvider client={createQueryClient()}>
-        <Notifications position="bottom-right" limit={3} />
+        <Notifications position="bottom-right" />
         <SessionGate>
           <RouterProvider router={createRouter()} />
         </SessionGate>

@@ -1,7 +1,7 @@
 import { createBrowserRouter, redirectDocument, type DataRouter } from 'react-router';
 import { signOut } from './api/session';
 import { CoveragePage } from './pages/coverage/coverage-page';
-import { EditPage, NewItemPage } from './pages/edit/edit-page';
+import { EditPage, resolveItemId } from './pages/edit/edit-page';
 import { ImportPage } from './pages/import/import-page';
 import { ListPage } from './pages/list/list-page';
 import { OverviewPage } from './pages/overview/overview-page';
@@ -18,8 +18,12 @@ async function signOutAndReload(): Promise<Response> {
 export function createRouter(): DataRouter {
   const sectionRoutes = Object.values(SECTIONS).flatMap((section) => [
     { path: section.path, element: <ListPage key={section.path} section={section} /> },
-    { path: `${section.path}/new`, element: <NewItemPage section={section} /> },
-    { path: `${section.path}/:id`, element: <EditPage key={section.path} section={section} /> },
+
+    {
+      path: `${section.path}/:id`,
+      loader: resolveItemId,
+      element: <EditPage key={section.path} section={section} />,
+    },
   ]);
   const pageRoutes = [
     { index: true, element: <OverviewPage /> },
@@ -30,7 +34,12 @@ export function createRouter(): DataRouter {
     { path: '*', element: <NotFoundPage /> },
   ];
   return createBrowserRouter(
-    [{ element: <Shell />, children: [{ errorElement: <CrashPage />, children: pageRoutes }] }],
+    [
+      {
+        element: <Shell />,
+        children: [{ errorElement: <CrashPage />, hydrateFallbackElement: <></>, children: pageRoutes }],
+      },
+    ],
     { basename: '/admin' },
   );
 }

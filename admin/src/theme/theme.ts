@@ -90,7 +90,7 @@ export const THEME = createTheme({
   variantColorResolver: ({ variant }) => VARIANT_COLORS[variant] ?? FILLED_COLORS,
   components: {
     ActionIcon: { defaultProps: { size: 44, radius: 'xl', variant: 'subtle' } },
-    Button: { defaultProps: { radius: 'lg' }, classNames: { root: classes.button } },
+    Button: { defaultProps: { radius: 'lg', variant: 'filled' }, classNames: { root: classes.button } },
     Checkbox: {
       defaultProps: { radius: 'xs', color: 'var(--brand)', iconColor: 'var(--on-brand)' },
       classNames: { input: classes.checkbox },

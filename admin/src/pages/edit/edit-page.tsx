@@ -1,8 +1,8 @@
 import { Skeleton, Stack } from '@mantine/core';
 import { BLANK_ITEMS } from '@tonelle/engine/admin/blank-items';
 import type { ContentItem } from '@tonelle/engine/schemas/content';
-import type { ReactNode } from 'react';
-import { useLocation, useParams } from 'react-router';
+import { useState, type ReactNode } from 'react';
+import { useLoaderData, useLocation, useParams, type LoaderFunctionArgs } from 'react-router';
 import { z } from 'zod';
 import { useRecord } from '../../api/content';
 import { hasStatus } from '../../api/request';
@@ -12,6 +12,7 @@ import { FormLayout } from '../forms/form-layout';
 import { NotFoundPage } from '../shell/error-pages';
 import { ItemEditor } from './item-editor';
 
+const NEW_ITEM_SEGMENT = 'new';
 const ID_BYTE_COUNT = 16;
 
 /** A link to a new item may carry initial field values. */
@@ -23,21 +24,29 @@ function createContentId(): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-export function NewItemPage({ section }: { section: Section }): ReactNode {
-  const location = useLocation();
-  const preset = presetStateSchema.safeParse(location.state).data?.preset;
+/** The route's loader. A new item gets its id before it is saved. */
+export function resolveItemId({ params: { id = NEW_ITEM_SEGMENT } }: LoaderFunctionArgs): string {
+  return id === NEW_ITEM_SEGMENT ? createContentId() : id;
+}
+
+interface ItemProps {
+  section: Section;
+  id: string;
+}
+
+function NewItem({ section, id }: ItemProps): ReactNode {
+  const preset = presetStateSchema.safeParse(useLocation().state).data?.preset;
   const blankItem: ContentItem = section.lessonKind
     ? { ...BLANK_ITEMS.lessons, kind: section.lessonKind }
     : BLANK_ITEMS[section.kind];
-  const item = { ...blankItem, ...preset, id: createContentId(), published: false };
-  return <ItemEditor key={location.key} section={section} initialBase={{ item, version: null }} />;
+  const item = { ...blankItem, ...preset, id, published: false };
+  return <ItemEditor section={section} initialBase={{ item, version: null }} />;
 }
 
-export function EditPage({ section }: { section: Section }): ReactNode {
-  const { id = '' } = useParams();
+function StoredItem({ section, id }: ItemProps): ReactNode {
   const record = useRecord(section.kind, id);
 
-  if (record.data) return <ItemEditor key={id} section={section} initialBase={record.data} />;
+  if (record.data) return <ItemEditor section={section} initialBase={record.data} />;
   if (hasStatus(record.error, 400, 404)) return <NotFoundPage />;
   if (record.isError) return <LoadError query={record} />;
   return (
@@ -49,4 +58,15 @@ export function EditPage({ section }: { section: Section }): ReactNode {
       </FormLayout>
     </Stack>
   );
+}
+
+function Item(props: ItemProps): ReactNode {
+  // The first save changes the address to the item's own, which must not remount the form.
+  const [wasOpenedAsNew] = useState(useParams().id === NEW_ITEM_SEGMENT);
+  return wasOpenedAsNew ? <NewItem {...props} /> : <StoredItem {...props} />;
+}
+
+export function EditPage({ section }: { section: Section }): ReactNode {
+  const id = useLoaderData<typeof resolveItemId>();
+  return <Item key={id} section={section} id={id} />;
 }

@@ -26,10 +26,14 @@ export function BulkBar({ section, ids, onClear }: BulkBarProps): ReactNode {
 
   function applyChanges(changes: BulkUpdate['changes'], pastVerb: string): void {
     function reportResult({ changedCount, refusals }: BulkResult): void {
-      if (changedCount > 0) showSuccess(`${pastVerb} ${formatCount(changedCount, section.noun)}.`);
-      else if (refusals.length === 0) showSuccess('Nothing needed changing.');
-      for (const { count, reason } of refusals)
-        showProblem(`Skipped ${formatCount(count, section.noun)}. ${reason}.`);
+      const changeSentences =
+        changedCount > 0 ? [`${pastVerb} ${formatCount(changedCount, section.noun)}.`] : [];
+      const refusalSentences = refusals.map(
+        ({ count, reason }) => `Skipped ${formatCount(count, section.noun)}. ${reason}.`,
+      );
+      const message = [...changeSentences, ...refusalSentences].join(' ');
+      if (refusals.length > 0) showProblem(message);
+      else showSuccess(message || 'Nothing needed changing.');
     }
     update.mutate(changes, { onSuccess: reportResult, onError: showError });
   }
