@@ -14,7 +14,7 @@ describe('shades', () => {
   it('takes the darkest lip swatch for the deep role', () => {
     const { step } = generateSingleStep({ zone: 'lips', colorRole: 'deep' });
 
-    expect(step?.shade).toEqual({ name: 'Rosewood', hex: '#7F403A', source: 'palette' });
+    expect(step?.shade).toEqual({ name: 'Rosewood', hex: '#7F3038', source: 'palette' });
   });
 
   it.each([
@@ -28,6 +28,17 @@ describe('shades', () => {
     );
 
     expect(step?.shade.name).toBe(expectedName);
+  });
+
+  it('skips a swatch that matches the skin', () => {
+    const palette = [
+      { role: 'cheek', name: 'Skin', hex: '#D6A88A' },
+      { role: 'cheek', name: 'Rose', hex: '#B5505F' },
+    ] as const;
+
+    expect(generateSingleStep({ zone: 'blush', colorRole: 'natural' }, { palette }).step?.shade.name).toBe(
+      'Rose',
+    );
   });
 
   it('deepens a pastel blush for very deep skin', () => {

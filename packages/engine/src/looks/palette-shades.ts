@@ -27,6 +27,8 @@ export const MAX_DEEP_SKIN_LIGHTNESS = 56;
 const MIN_VISIBLE_DELTA_E = 9;
 /** A smaller change than this keeps the swatch's own name and color. */
 const MIN_DEEPENING_DELTA_E = 3;
+/** In lightness units. An unaltered swatch is preferred, since a product matches it exactly. */
+const DEEPENED_SHADE_PENALTY = 6;
 
 /** The lightness to aim for on very deep and on very fair skin. */
 const TARGET_LIGHTNESS: Record<Feature, Record<TonalRole, readonly [number, number]>> = {
@@ -115,8 +117,10 @@ function selectTonalShade(feature: Feature, role: TonalRole, context: ShadeConte
   const fairness =
     (skinLightness - VERY_DEEP_SKIN_LIGHTNESS) / (VERY_FAIR_SKIN_LIGHTNESS - VERY_DEEP_SKIN_LIGHTNESS);
   const target = deepSkinTarget + (fairSkinTarget - deepSkinTarget) * fairness;
-  const shade = findLowestCost(listShades(feature, context), ({ hex }) =>
-    Math.abs(convertHexToLch(hex).l - target),
+  const shade = findLowestCost(
+    listShades(feature, context),
+    ({ hex, source }) =>
+      Math.abs(convertHexToLch(hex).l - target) + (source === 'deepened' ? DEEPENED_SHADE_PENALTY : 0),
   );
   // A light palette's darkest shadow can be lighter than deep skin.
   return feature === 'eye' && role === 'deep' ? darkenShade(shade, skinLightness * 0.5) : shade;

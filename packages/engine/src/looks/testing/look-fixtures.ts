@@ -6,7 +6,7 @@ import type { Wearer } from '../wearer';
 const TEST_PALETTE: Swatch[] = [
   { role: 'lip', name: 'Shell', hex: '#D9A09A' },
   { role: 'lip', name: 'Clay', hex: '#B5705F' },
-  { role: 'lip', name: 'Rosewood', hex: '#7F403A' },
+  { role: 'lip', name: 'Rosewood', hex: '#7F3038' },
   { role: 'cheek', name: 'Petal', hex: '#F2B8C0' },
   { role: 'eye', name: 'Taupe', hex: '#93725A' },
   { role: 'accent', name: 'Teal', hex: '#2F7C7E' },
