@@ -2,7 +2,9 @@ import { exec } from 'node:child_process';
 import os from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { baselines } from '@tonelle/server/database/schema';
 import { startJobScheduler } from '@tonelle/server/jobs/job-scheduler';
+import { UNMEASURED_BASELINE_VERSION } from './demo/demo-captures';
 import { seedTestLogins, TEST_LOGINS } from './demo/test-logins';
 import { parseDevFlags, USAGE, type DevFlags } from './dev-flags';
 import { startMetroServers } from './metro-servers';
@@ -61,6 +63,8 @@ async function runUntilStopped(flags: DevFlags): Promise<void> {
     onMail: ({ recipient, subject }) => console.log(`Mail to ${recipient}: ${subject}`),
   });
   await seedTestLogins(server);
+  // The previous run may have used the other analyzer, whose measurements this one cannot read.
+  await server.database.update(baselines).set({ analyzerVersion: UNMEASURED_BASELINE_VERSION });
   const jobScheduler = await startJobScheduler(server);
   console.log('Building the admin page...');
   await promisify(exec)('npm run build');

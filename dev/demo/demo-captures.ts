@@ -17,7 +17,7 @@ import {
 import { DEMO_SCAN_ANSWERS, getDemoTimestamp, type DemoRecord } from './demo-records';
 
 /** No analyzer has this version, so whichever one runs measures the baseline from its photo. */
-const UNMEASURED_BASELINE_VERSION = 0;
+export const UNMEASURED_BASELINE_VERSION = 0;
 
 export interface DemoScan {
   ageDays: number;
@@ -44,29 +44,25 @@ export async function seedCaptures(
 
   const portrait = await renderPortrait({ skinDepth });
   const photoKey = createPhotoKey();
-  await database
-    .insert(photos)
-    .values({
-      key: photoKey,
-      userId,
-      uploadId: randomUUID(),
-      isStored: true,
-      referenceCount,
-      uploadedAt: clock.now(),
-    });
+  await database.insert(photos).values({
+    key: photoKey,
+    userId,
+    uploadId: randomUUID(),
+    isStored: true,
+    referenceCount,
+    uploadedAt: clock.now(),
+  });
   await mediaStore.writeFile(photoKey, portrait.jpeg);
 
   const baselineId = randomUUID();
   if (checks.length > 0) {
-    await database
-      .insert(baselines)
-      .values({
-        id: baselineId,
-        userId,
-        capturedAt: new Date(0),
-        analyzerVersion: UNMEASURED_BASELINE_VERSION,
-        measurements: {},
-      });
+    await database.insert(baselines).values({
+      id: baselineId,
+      userId,
+      capturedAt: new Date(0),
+      analyzerVersion: UNMEASURED_BASELINE_VERSION,
+      measurements: {},
+    });
   }
 
   const photoKeys = scanPhotoKeysSchema.parse(

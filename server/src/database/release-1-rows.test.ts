@@ -9,7 +9,7 @@ import {
   createThrowawayDatabaseUrl,
   dropDatabase,
 } from '../../../dev/server/databases';
-import journal from '../../migrations/meta/_journal.json';
+import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
 import { createLogger } from '../logger';
 import { ApiClient, readBody } from '../testing/api-client';
 import { createTestServer, type TestServer } from '../testing/test-server';

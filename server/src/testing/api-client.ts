@@ -74,6 +74,13 @@ export class ApiClient {
     return readBody(await this.get(`/sync/pull?cursor=${cursor}`), pullResponseSchema);
   }
 
+  async pullAllPages(cursor = 0): Promise<PullResponse> {
+    const page = await this.pullPage(cursor);
+    if (!page.hasMore) return page;
+    const rest = await this.pullAllPages(page.cursor);
+    return { ...rest, records: [...page.records, ...rest.records] };
+  }
+
   /** Returns the data of one collection's records in the first page, null for a tombstone. */
   async pullData(collection: string, cursor = 0): Promise<RecordVersion['data'][]> {
     const { records } = await this.pullPage(cursor);

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 const ENTRY_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
 
-export interface ApiProcessSettings {
+interface ApiProcessSettings {
   databaseUrl: string;
   mediaDirectory: string;
   inbox: { url: string };
@@ -30,6 +30,7 @@ export async function startApiProcess(settings: ApiProcessSettings, workerCount 
       SECRET_KEY: 'a-secret-key-for-test-processes-only',
       MAIL_FROM: 'hello@example.com',
       ANALYSIS_WORKER_COUNT: String(workerCount),
+      TRUSTED_PROXIES: '127.0.0.1',
       HOST: '127.0.0.1',
       PORT: '0',
       LOG_LEVEL: 'info',

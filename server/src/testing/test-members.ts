@@ -43,6 +43,10 @@ export function createStepMutation(
   return createMutation('routineSteps', id, createRoutineStep(fields), editedAt);
 }
 
+export function createTickMutation(): Mutation {
+  return createMutation('routineCompletions', `2025-03-01_${randomUUID()}`, { done: true });
+}
+
 export function createProfileMutation(fields: Partial<Profile>, editedAt?: number): Mutation {
   return createMutation('profile', SINGLETON_ID, { ...DEMO_PROFILE, ...fields }, editedAt);
 }
