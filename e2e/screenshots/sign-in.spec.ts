@@ -29,14 +29,14 @@ test('onboarding', async ({ page, phone }) => {
 test('first sync without a connection', async ({ page, phone }) => {
   await phone.goOffline();
   await phone.openAsMember();
-  await expectHeading(page, "We can't reach Tonelle");
+  await expectHeading(page, 'We can’t reach Tonelle');
 
   await inspectScreen(page, 'first-sync-offline');
 });
 
 test('unknown link', async ({ page, phone }) => {
   await phone.openAsMember({}, '/no/such/page');
-  await expectHeading(page, "This page isn't here");
+  await expectHeading(page, 'This page isn’t here');
 
   await inspectScreen(page, 'not-found');
 });

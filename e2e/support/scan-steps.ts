@@ -45,3 +45,13 @@ export async function captureScan(
   }
   await expectHeading(page, 'All six, ready');
 }
+
+/** Returns a list that receives the URL of each photo upload from now on. */
+export function recordUploads(page: Page): string[] {
+  const uploadUrls: string[] = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && new URL(request.url()).pathname === '/media')
+      uploadUrls.push(request.url());
+  });
+  return uploadUrls;
+}

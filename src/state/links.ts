@@ -4,6 +4,6 @@ import { useMemberServices } from './contexts';
 export function useOpenLink(): (url: string) => void {
   const { adapters, reportProblem } = useMemberServices();
   return (url) => {
-    adapters.openLink(url).catch(() => reportProblem("We couldn't open that link."));
+    adapters.openLink(url).catch(() => reportProblem('We couldn’t open that link.'));
   };
 }

@@ -2,15 +2,15 @@ import { sessionSchema, type SocialProvider } from '@tonelle/engine/schemas/api'
 import { ApiClient, type ApiFailure } from '../services/api/api-client';
 import { useAdapters, useAppServices } from './contexts';
 
-const SIGN_IN_FAILED_MESSAGE = "We couldn't sign you in. Please try again.";
+const SIGN_IN_FAILED_MESSAGE = 'We couldn’t sign you in. Please try again.';
 
 const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
-  invalid_code: "That code isn't right. Check the latest email and try again.",
+  invalid_code: 'That code isn’t right. Check the latest email and try again.',
   expired_code: 'That code has expired. Send a new one and try again.',
 };
 
 function describeFailure(failure: ApiFailure): string {
-  if (failure.kind === 'unreachable') return "We can't reach Tonelle. Check your connection and try again.";
+  if (failure.kind === 'unreachable') return 'We can’t reach Tonelle. Check your connection and try again.';
   if (failure.kind !== 'retryable') return MESSAGES_BY_CODE[failure.code] ?? SIGN_IN_FAILED_MESSAGE;
   if (failure.status !== 429) return 'Something went wrong on our side. Please try again in a moment.';
   const waitMinutes = Math.ceil(failure.retryAfterMs / 60_000);

@@ -20,7 +20,7 @@ export function CameraUnavailable({
     <ScrollView contentContainerStyle={styles.content}>
       <Icon name="camera-outline" size={36} color="brand" />
       <Text variant="subheading" align="center">
-        {hasFailed ? "The camera didn't start" : 'The camera is off'}
+        {hasFailed ? 'The camera didn’t start' : 'The camera is off'}
       </Text>
       <Text variant="small" color="secondaryText" align="center">
         You can also choose a photo from your gallery, below.

@@ -71,14 +71,14 @@ export const CAPTURE_INSTRUCTIONS: Record<CaptureKind, CaptureInstructions> = {
 };
 
 const ERROR_GUIDANCE: Record<CaptureErrorCode, Guidance> = {
-  unreadable_image: { title: "We can't open that photo", message: 'Take a new one, or choose another.' },
+  unreadable_image: { title: 'We can’t open that photo', message: 'Take a new one, or choose another.' },
   image_too_large: {
     title: 'That photo is too large',
     message: 'Take a new one, or choose a smaller photo.',
   },
-  low_light: { title: "It's too dark", message: 'Face a window or turn on a lamp, then try again.' },
-  overexposed: { title: "It's too bright", message: 'Step out of direct light, then try again.' },
-  no_face: { title: "We can't see your face", message: 'Bring your whole face into the oval.' },
+  low_light: { title: 'It’s too dark', message: 'Face a window or turn on a lamp, then try again.' },
+  overexposed: { title: 'It’s too bright', message: 'Step out of direct light, then try again.' },
+  no_face: { title: 'We can’t see your face', message: 'Bring your whole face into the oval.' },
   multiple_faces: { title: 'Just you, please', message: 'We see more than one face in this photo.' },
   face_too_small: {
     title: 'Come a little closer',
@@ -89,23 +89,23 @@ const ERROR_GUIDANCE: Record<CaptureErrorCode, Guidance> = {
   not_neutral: { title: 'Relax your face', message: 'Lips closed, eyes open, and save the smile for after.' },
   grayscale_image: { title: 'We need color', message: 'Turn off any filter, or choose a color photo.' },
   low_confidence: {
-    title: "We couldn't get a clear reading",
+    title: 'We couldn’t get a clear reading',
     message:
       'The light may have changed between photos. Retake them in one spot, with daylight or a lamp but not both.',
   },
   analysis_error: {
-    title: "We couldn't finish",
+    title: 'We couldn’t finish',
     message: 'Something went wrong on our side, not with your photos. Please try again.',
   },
 };
 
 const NO_SKIN_GUIDANCE = {
-  no_face: { title: "We can't see skin", message: 'Fill the square with bare skin, in color.' },
+  no_face: { title: 'We can’t see skin', message: 'Fill the square with bare skin, in color.' },
 };
 
 const KIND_ERROR_GUIDANCE: Partial<Record<CaptureKind, Partial<Record<CaptureErrorCode, Guidance>>>> = {
   white_balance: {
-    no_face: { title: "We can't see the paper", message: 'Hold a plain white sheet flat, inside the frame.' },
+    no_face: { title: 'We can’t see the paper', message: 'Hold a plain white sheet flat, inside the frame.' },
     overexposed: { title: 'The paper is glaring', message: 'Tilt it a little away from the light.' },
   },
   cheek: NO_SKIN_GUIDANCE,

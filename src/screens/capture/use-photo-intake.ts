@@ -40,7 +40,7 @@ export function usePhotoIntake(
     setIsChecking(true);
     void check()
       .catch(() =>
-        showErrorToast("We couldn't take that photo. Check that your phone has free space, and try again."),
+        showErrorToast('We couldn’t take that photo. Check that your phone has free space, and try again.'),
       )
       .finally(() => setIsChecking(false));
   }

@@ -13,7 +13,7 @@ export function FirstSyncScreen(): ReactNode {
       {outcome === 'offline' || outcome === 'failed' ? (
         <EmptyState
           icon="cloud-offline-outline"
-          title="We can't reach Tonelle"
+          title="We can’t reach Tonelle"
           message="This phone needs a connection once to fetch your profile. After that it works offline."
           action={{ label: 'Try again', onPress: onRefresh, isLoading: isRefreshing }}
         />

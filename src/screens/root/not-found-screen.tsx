@@ -8,7 +8,7 @@ export function NotFoundScreen(): ReactNode {
     <Screen>
       <EmptyState
         art="color"
-        title="This page isn't here"
+        title="This page isn’t here"
         message="The link may be old, or it may be mistyped."
         action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
       />

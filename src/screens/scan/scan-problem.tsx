@@ -12,8 +12,8 @@ export function ScanInterrupted(): ReactNode {
     <Screen header={<NavigationHeader title="Scan paused" leading="close" />}>
       <EmptyState
         icon="cloud-offline-outline"
-        title="We couldn't send your scan"
-        message="Your photos are safe on this phone. We'll finish as soon as we can reach Tonelle, or you can retry now."
+        title="We couldn’t send your scan"
+        message="Your photos are safe on this phone. We’ll finish as soon as we can reach Tonelle, or you can retry now."
         action={{ label: 'Retry', icon: 'refresh', onPress: () => void actions.submit() }}
         secondaryAction={{ label: 'Finish later', onPress: navigateBack }}
       />

@@ -19,7 +19,7 @@ export function ContentFallback({
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={`We couldn't load ${subject}`}
+      title={`We couldn’t load ${subject}`}
       message="Check your connection and try again. Once loaded, this works offline too."
       action={{ label: 'Try again', onPress: onRefresh, isLoading: isRefreshing }}
     />

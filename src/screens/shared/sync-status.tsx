@@ -19,7 +19,7 @@ export function SyncStatus(): ReactNode {
       <Notice
         tone="warning"
         icon="lock-closed-outline"
-        title="You've been signed out"
+        title="You’ve been signed out"
         message="Your changes are safe on this phone, and will sync when you sign in again."
         action={{ label: 'Sign in again', onPress: () => router.push('/welcome') }}
       />

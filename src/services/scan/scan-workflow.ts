@@ -163,7 +163,7 @@ export class ScanWorkflow {
       .set({ ...this.draft.get(), ...changes })
       .catch(() =>
         this.core.reportProblem(
-          "This phone couldn't store your scan. Keep Tonelle open until it is finished.",
+          'This phone couldn’t store your scan. Keep Tonelle open until it is finished.',
         ),
       );
   }

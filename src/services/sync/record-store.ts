@@ -171,7 +171,7 @@ export class RecordStore {
     this.publishViews([key]);
     // The edit stays queued in memory after a failed write, so it can still reach the server.
     await write.catch(() =>
-      reportProblem("This phone couldn't store your change. Stay online until it has synced."),
+      reportProblem('This phone couldn’t store your change. Stay online until it has synced.'),
     );
     this.edits.emit();
   }

@@ -21,5 +21,5 @@ const CHANGE_LABELS: Record<CollectionName, string> = {
 /** Returns the toast text that names an edit which the server refused. */
 export function getRefusalMessage({ collection, data }: Validated<Mutation>): string {
   const title = typeof data?.title === 'string' ? ` “${data.title}”` : '';
-  return `We couldn't save ${CHANGE_LABELS[collection]}${title}.`;
+  return `We couldn’t save ${CHANGE_LABELS[collection]}${title}.`;
 }

@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { renderPortrait } from '../dev/portraits/render-portrait';
+import { expect, test } from './support/fixtures';
+import { completeOnboarding } from './support/onboarding-steps';
+import { captureScan, expectHeading, pressButton, recordUploads } from './support/scan-steps';
+
+function getTraitButton(page: Page, trait: string) {
+  return page.getByRole('button', { name: new RegExp(`^${trait}, \\w+`) }).first();
+}
+
+test.describe('with the production analyzer', () => {
+  test.use({ hasRealAnalyzer: true, timezoneId: 'UTC' });
+
+  test('acceptance 2: a scan in good light gives a profile and a rescan date six weeks ahead', async ({
+    page,
+    phone,
+    server,
+    setCameraImage,
+  }) => {
+    const scanTime = new Date('2027-06-11T12:00:00Z');
+    server.clock.setTime(scanTime);
+    await page.clock.install({ time: scanTime });
+    await setCameraImage();
+    await phone.open();
+    await phone.signIn('member@example.com');
+    await completeOnboarding(page);
+
+    await captureScan(page, () => phone.takePhoto());
+    await pressButton(page, 'Analyze my scan');
+
+    await expect(page.getByRole('heading', { name: /^\w+\s(Spring|Summer|Autumn|Winter)$/ })).toBeVisible();
+    await expect(getTraitButton(page, 'Face shape')).toBeVisible();
+    await expect(getTraitButton(page, 'Undertone')).toBeVisible();
+    await expect(page.getByRole('list', { name: 'Your palette' }).getByRole('listitem').nth(4)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Next scan, July 23' })).toBeVisible();
+  });
+
+  test('a distant gallery photo passes once it is cropped', async ({ page, phone }) => {
+    const { jpeg } = await renderPortrait();
+    await phone.openAsMember({}, '/scan');
+    await pressButton(page, 'Begin');
+    await phone.choosePhoto(
+      await sharp(jpeg)
+        .extend({ left: 450, right: 450, background: '#DEDEDE' })
+        .jpeg({ quality: 95 })
+        .toBuffer(),
+    );
+
+    await pressButton(page, 'Use this crop');
+
+    await expectHeading(page, 'Now, your colors');
+  });
+});
+
+test('acceptance 3: a capture in a dark room shows the low-light message and uploads nothing', async ({
+  page,
+  phone,
+  setCameraImage,
+}) => {
+  const uploadUrls = recordUploads(page);
+  await setCameraImage((await renderPortrait({ brightness: 0.15 })).jpeg);
+  await phone.openAsMember({}, '/scan');
+  await pressButton(page, 'Begin');
+
+  await phone.takePhoto();
+
+  await expectHeading(page, 'It’s too dark');
+  expect(uploadUrls).toEqual([]);
+});
+
+test('acceptance 4: a confidence of 0.4 fails the scan and offers a retake', async ({
+  page,
+  phone,
+  fakeAnalyzer,
+  setCameraImage,
+}) => {
+  fakeAnalyzer.confidence = 0.4;
+  await setCameraImage();
+  await phone.openAsMember({}, '/scan');
+  await captureScan(page, () => phone.takePhoto());
+
+  await pressButton(page, 'Analyze my scan');
+
+  await expectHeading(page, 'Scan failed');
+  await pressButton(page, 'Retake');
+  await expectHeading(page, 'Look straight ahead');
+});
+
+test('a smile is reported after the first photo', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
+  fakeAnalyzer.captureErrorCode = 'not_neutral';
+  await setCameraImage();
+  await phone.openAsMember({}, '/scan');
+  await pressButton(page, 'Begin');
+
+  await phone.takePhoto();
+
+  await expectHeading(page, 'Relax your face');
+});
+
+test('a scan continues where it stopped after a restart', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/scan');
+  await pressButton(page, 'Begin');
+  await phone.choosePhoto((await renderPortrait()).jpeg);
+  await expectHeading(page, 'Now, your colors');
+
+  await page.reload();
+  await pressButton(page, 'Continue your scan');
+
+  await expectHeading(page, 'Now, your colors');
+});
+
+test('retaking one photo from the review uploads only that one', async ({ page, phone, setCameraImage }) => {
+  await setCameraImage();
+  await phone.openAsMember({}, '/scan');
+  await captureScan(page, () => phone.takePhoto());
+  const uploadUrls = recordUploads(page);
+
+  await pressButton(page, 'Retake jaw photo');
+  await phone.takePhoto();
+
+  await expectHeading(page, 'All six, ready');
+  await expect.poll(() => uploadUrls).toEqual([expect.stringContaining('kind=jaw')]);
+});

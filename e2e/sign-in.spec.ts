@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+import { createDemoMember } from '../dev/demo/demo-member';
+import { expect, test } from './support/fixtures';
+import { expectHeading, pressButton } from './support/scan-steps';
+
+const EMAIL = 'member@example.com';
+
+async function requestCode(page: Page, email = EMAIL) {
+  await pressButton(page, 'Continue with email');
+  await page.getByLabel('Email address').fill(email);
+  await pressButton(page, 'Send code');
+}
+
+test('an untidy address and a code pasted with a space sign in', async ({ page, phone, server }) => {
+  await phone.open();
+  await requestCode(page, '  Member@Example.COM ');
+  const code = await server.inbox.waitForCode(EMAIL);
+
+  await page.getByLabel('Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await expectHeading(page, 'A little about you');
+});
+
+test('a wrong code shows a message', async ({ page, phone, server }) => {
+  await phone.open();
+  await requestCode(page);
+  const code = await server.inbox.waitForCode(EMAIL);
+
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+
+  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
+});
+
+test('a code expires after ten minutes', async ({ page, phone, server }) => {
+  await phone.open();
+  await requestCode(page);
+  const code = await server.inbox.waitForCode(EMAIL);
+  await expectHeading(page, 'Enter your code');
+  server.clock.advanceTime({ minutes: 10 });
+
+  await page.getByLabel('Six-digit code').fill(code);
+
+  await expect(page.getByRole('alert')).toContainText('That code has expired');
+});
+
+test('a resent code signs in', async ({ page, phone, server }) => {
+  await page.clock.install();
+  await phone.open();
+  await requestCode(page);
+  await server.inbox.waitForCode(EMAIL);
+  await expectHeading(page, 'Enter your code');
+  await page.clock.fastForward(31_000);
+
+  await pressButton(page, 'Send a new code');
+  await expect(page.getByText('We sent a new code')).toBeVisible();
+  await page.getByLabel('Six-digit code').fill(await server.inbox.waitForCode(EMAIL));
+
+  await expectHeading(page, 'A little about you');
+});
+
+for (const provider of ['Apple', 'Google']) {
+  test(`${provider} sign-in creates an account`, async ({ page, phone }) => {
+    await phone.open();
+
+    await pressButton(page, `Continue with ${provider}`);
+
+    await expectHeading(page, 'A little about you');
+  });
+}
+
+test('a link opened while signed out opens after sign-in', async ({ page, phone, server }) => {
+  await createDemoMember(server, { email: EMAIL });
+  await phone.open('/scan');
+
+  await phone.signIn(EMAIL);
+
+  await expectHeading(page, 'Three steps to your profile');
+});
