@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/not-found-screen';
+export { TrackerScreen as default } from '../../src/screens/tracker/tracker-screen';

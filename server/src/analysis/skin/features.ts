@@ -5,7 +5,7 @@ import { estimateQuantile, measureAmplitude } from './statistics';
 const ROUGHNESS_BAND_MM = [0.7, 1.4] as const;
 /** A blur along a line keeps it, and averages pores and noise away. */
 const ALONG_LINE_SIGMA_MM = 1.5;
-const ACROSS_LINE_SIGMA_MM = 0.1;
+const ACROSS_LINE_SIGMA_MM = 0.17;
 const HIGHLIGHT_QUANTILE = 0.95;
 const MATTE_QUANTILE = 0.25;
 /** JPEG keeps less of a highlight's color than of its luminance. */

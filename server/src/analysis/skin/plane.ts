@@ -1,42 +1,46 @@
 import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 
 export const PIXELS_PER_MM = 3;
-const KERNEL_RADIUS_SIGMAS = 2.5;
+
 
 /** One value per pixel, row-major, at `PIXELS_PER_MM`. */
 export interface Plane extends ImageSize {
   values: Float32Array;
 }
 
-/** Returns the weights of a normalized Gaussian at offsets 0, 1, 2 and so on. */
-function createHalfKernel(sigmaMm: number): Float64Array {
-  const sigmaPx = sigmaMm * PIXELS_PER_MM;
-  const weights = Float64Array.from({ length: Math.ceil(KERNEL_RADIUS_SIGMAS * sigmaPx) + 1 }, (_, offset) =>
-    Math.exp(-0.5 * (offset / sigmaPx) ** 2),
-  );
-  const total = 2 * weights.reduce((sum, weight) => sum + weight) - 1;
-  return weights.map((weight) => weight / total);
+/**
+ * Returns the weights of the input and of the three previous outputs in a recursive Gaussian filter
+ * (Young and van Vliet 1995), whose cost does not grow with `sigmaPx`.
+ */
+function computeFilterWeights(sigmaPx: number): [number, number, number, number] {
+  const q = sigmaPx >= 2.5 ? 0.98711 * sigmaPx - 0.9633 : 3.97156 - 4.14554 * Math.sqrt(1 - 0.26891 * sigmaPx);
+  const b0 = 1.57825 + 2.44413 * q + 1.4281 * q ** 2 + 0.422205 * q ** 3;
+  const b1 = 2.44413 * q + 2.85619 * q ** 2 + 1.26661 * q ** 3;
+  const b2 = -(1.4281 * q ** 2 + 1.26661 * q ** 3);
+  const b3 = 0.422205 * q ** 3;
+  return [1 - (b1 + b2 + b3) / b0, b1 / b0, b2 / b0, b3 / b0];
 }
 
-/** Blurs each row, repeating its edge pixels, and returns the result transposed. */
+/** Blurs each row with one forward and one backward pass, and returns the result transposed. */
 function blurAndTranspose({ width, height, values }: Plane, sigmaMm: number): Plane {
-  const kernel = createHalfKernel(sigmaMm);
-  const radius = kernel.length - 1;
-  const paddedRow = new Float32Array(width + 2 * radius);
+  const [inputWeight, weight1, weight2, weight3] = computeFilterWeights(sigmaMm * PIXELS_PER_MM);
+  const forwardRow = new Float32Array(width);
   const output = new Float32Array(values.length);
 
   for (let row = 0; row < height; row += 1) {
-    const rowValues = values.subarray(row * width, (row + 1) * width);
-    paddedRow.fill(rowValues[0] ?? 0, 0, radius).fill(rowValues[width - 1] ?? 0, radius + width);
-    paddedRow.set(rowValues, radius);
-    for (let column = 0; column < width; column += 1) {
-      const center = column + radius;
-      let sum = (kernel[0] ?? 0) * (paddedRow[center] ?? 0);
-      for (let offset = 1; offset <= radius; offset += 1) {
-        sum +=
-          (kernel[offset] ?? 0) * ((paddedRow[center - offset] ?? 0) + (paddedRow[center + offset] ?? 0));
-      }
-      output[column * height + row] = sum;
+    let previous1 = values[row * width] ?? 0;
+    let previous2 = previous1;
+    let previous3 = previous1;
+    for (let step = 0; step < 2 * width; step += 1) {
+      const isForward = step < width;
+      const column = isForward ? step : 2 * width - 1 - step;
+      const input = (isForward ? values[row * width + column] : forwardRow[column]) ?? 0;
+      const value = inputWeight * input + weight3 * previous3 + weight2 * previous2 + weight1 * previous1;
+      previous3 = previous2;
+      previous2 = previous1;
+      previous1 = value;
+      if (isForward) forwardRow[column] = value;
+      else output[column * height + row] = value;
     }
   }
   return { width: height, height: width, values: output };

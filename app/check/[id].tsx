@@ -1,0 +1,1 @@
+export { CheckDetailScreen as default } from '../../src/screens/check/check-detail-screen';

@@ -1,0 +1,63 @@
+import { parseDatedId } from '@tonelle/engine/schemas/primitives';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AnalysisPortrait } from '../../components/analysis-portrait';
+import { EmptyState } from '../../components/ui/empty-state';
+import { navigateBack, NavigationHeader } from '../../components/ui/headers';
+import { Screen } from '../../components/ui/screen';
+import { Emphasis, Text } from '../../components/ui/text';
+import { SPACE } from '../../constants/tokens';
+import { useCaptureUri } from '../../state/captures';
+import { MAX_PENDING_CHECK_COUNT, useCheckQueue, useIsSendingChecks } from '../../state/check-queue';
+import { useSyncOutcome } from '../../state/sync';
+
+function WaitingView({ title, message }: { title: string; message: string }): ReactNode {
+  const queue = useCheckQueue();
+  const isSending = useIsSendingChecks();
+  return (
+    <Screen header={<NavigationHeader title="Skin check" leading="close" />}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={title}
+        message={message}
+        action={{ label: 'Done', onPress: navigateBack }}
+        secondaryAction={{ label: 'Retry', isLoading: isSending, onPress: () => void queue.flush() }}
+      />
+    </Screen>
+  );
+}
+
+export function FullQueueView(): ReactNode {
+  return (
+    <WaitingView
+      title={`${MAX_PENDING_CHECK_COUNT} checks are waiting`}
+      message="That’s as many as this phone keeps. Go online to have them scored, then take today’s."
+    />
+  );
+}
+
+/** Shows progress while a check is being scored, and says that it is saved when it cannot be sent. */
+export function PendingCheckView({ checkId }: { checkId: string }): ReactNode {
+  const uri = useCaptureUri(parseDatedId(checkId).uuid);
+  const isSending = useIsSendingChecks();
+  const isOffline = useSyncOutcome() === 'offline';
+
+  if (!isSending || isOffline) {
+    return (
+      <WaitingView
+        title="Saved for later"
+        message="We can’t reach Tonelle right now. Your photo keeps today’s date, and is scored as soon as we can."
+      />
+    );
+  }
+  return (
+    <Screen header={<NavigationHeader leading="close" />} contentStyle={styles.progress}>
+      <AnalysisPortrait uri={uri} fraction={0} />
+      <Text role="heading" aria-live="polite" variant="title" align="center">
+        Reading <Emphasis>your</Emphasis> skin
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { justifyContent: 'center', gap: SPACE.xxl } });

@@ -1,0 +1,71 @@
+import { formatLocalDate } from '@tonelle/engine/dates/format';
+import { addCalendarDays } from '@tonelle/engine/dates/local-date';
+import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
+import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import type { TrendPoint } from '@tonelle/engine/tracker/trend';
+import { selectionAsync } from 'expo-haptics';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/ui/card';
+import { SegmentedControl } from '../../components/ui/segmented-control';
+import { SkeletonBlock } from '../../components/ui/skeleton';
+import { Text } from '../../components/ui/text';
+import { SPACE } from '../../constants/tokens';
+import { useToday } from '../../state/clock';
+import { useTrend, useWeeklyTable } from '../../state/tracker';
+import { CHART_HEIGHT } from './chart-layout';
+import { formatDelta } from './tracker-text';
+import { TrendChart } from './trend-chart';
+
+const RANGE_DAY_COUNTS = { '6W': 42, '3M': 91, '1Y': 365 };
+type RangeName = keyof typeof RANGE_DAY_COUNTS;
+const RANGE_OPTIONS = (['6W', '3M', '1Y'] as const).map((name) => ({ value: name, label: name }));
+
+export function TrendCard({ metric }: { metric: Metric }): ReactNode {
+  const today = useToday();
+  const [rangeName, setRangeName] = useState<RangeName>('6W');
+  const [scrubbedPoint, setScrubbedPoint] = useState<TrendPoint>();
+  const range = { startDate: addCalendarDays(today, 1 - RANGE_DAY_COUNTS[rangeName]), endDate: today };
+  const segments = useTrend(metric, range);
+  const weeklyDelta = useWeeklyTable(1).weeks[0]?.metrics[metric].delta ?? null;
+
+  function getSubtitle(): string {
+    if (scrubbedPoint) {
+      const { date, score, rollingMean } = scrubbedPoint;
+      return `${formatLocalDate(date, 'short')} · scored ${score} · average ${Math.round(rollingMean)}`;
+    }
+    if (segments?.length === 0) return 'No checks in this period';
+    if (segments === null || weeklyDelta === null) return '7-day average';
+    return `7-day average · ${Math.abs(weeklyDelta) < 0.5 ? 'steady' : formatDelta(weeklyDelta)} this week`;
+  }
+
+  function handleScrub(point: TrendPoint | undefined): void {
+    if (point && point !== scrubbedPoint) void selectionAsync();
+    setScrubbedPoint(point);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="subheading">
+          {METRIC_LABELS[metric]}
+        </Text>
+        <SegmentedControl label="Chart range" options={RANGE_OPTIONS} value={rangeName} onChange={setRangeName} />
+      </View>
+      <Text variant="small" color={scrubbedPoint ? 'text' : 'secondaryText'} style={styles.subtitle}>
+        {getSubtitle()}
+      </Text>
+      {segments === null ? (
+        <SkeletonBlock style={{ height: CHART_HEIGHT }} />
+      ) : (
+        <TrendChart metric={metric} range={range} segments={segments} scrubbedPoint={scrubbedPoint} onScrub={handleScrub} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  subtitle: { marginTop: -2, marginBottom: SPACE.sm },
+});

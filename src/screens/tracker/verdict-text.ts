@@ -1,0 +1,62 @@
+import { formatLocalDate } from '@tonelle/engine/dates/format';
+import type { LocalDate } from '@tonelle/engine/dates/local-date';
+import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import type { Adherence } from '@tonelle/engine/tracker/switch-context';
+import {
+  MIN_WINDOW_CHECK_COUNT,
+  VERDICT_THRESHOLD_POINTS,
+  type MetricChange,
+  type Verdict,
+  type VerdictOutcome,
+} from '@tonelle/engine/tracker/verdict';
+import type { IconName } from '../../components/ui/icon';
+import type { Tone } from '../../components/ui/tones';
+import { formatCheckCount, formatDelta } from './tracker-text';
+
+export const OUTCOME_TAGS: Record<VerdictOutcome, { label: string; tone: Tone; icon: IconName }> = {
+  keep: { label: 'Keep', tone: 'success', icon: 'checkmark-circle' },
+  change: { label: 'Change', tone: 'danger', icon: 'swap-horizontal' },
+  no_clear_effect: { label: 'No clear effect', tone: 'brand', icon: 'remove-circle-outline' },
+  not_enough_data: { label: 'Not enough data', tone: 'warning', icon: 'hourglass-outline' },
+};
+
+const SCORE_NAMES: Record<Metric, string> = {
+  hydration: 'Hydration',
+  texture: 'Texture',
+  pores: 'Your pore score',
+  aging: 'Your fine-line score',
+};
+
+export function getVerdictHeadline({ target, outcome, before, after, dueDate }: Verdict): string {
+  if (target === null) {
+    const missingChecks = formatCheckCount(before.missingCheckCount + after.missingCheckCount);
+    return dueDate === null ? `${missingChecks} short of an answer` : `${missingChecks} to go`;
+  }
+  const name = SCORE_NAMES[target.metric];
+  if (outcome === 'no_clear_effect') return `${name} moved less than ${VERDICT_THRESHOLD_POINTS} points`;
+  return `${name} is ${target.change > 0 ? 'up' : 'down'} ${Math.round(Math.abs(target.change))} points`;
+}
+
+export function describeEvidence(
+  { before, after }: Verdict,
+  { likelyRange }: MetricChange,
+  adherence: Adherence | null,
+): string {
+  const [low, high] = [formatDelta(likelyRange[0]), formatDelta(likelyRange[1])];
+  const range = low === high ? `Likely about ${low}.` : `Likely between ${low} and ${high}.`;
+  const basis = `Based on ${before.checkCount} checks before and ${after.checkCount} after`;
+  const use = adherence ? `; you used it on ${adherence.doneDayCount} of ${adherence.scheduledDayCount} days` : '';
+  return `${range} ${basis}${use}.`;
+}
+
+/** Says when a `not_enough_data` verdict is due, or why it never will be. */
+export function describeMissingData({ before, after, dueDate, excludedCheckCount }: Verdict, today: LocalDate): string {
+  if (dueDate !== null) {
+    const dueText = `With a check each day, your answer is due ${dueDate === today ? 'today' : formatLocalDate(dueDate)}.`;
+    if (today >= after.startDate) return dueText;
+    return `Skin needs two weeks to respond, so the comparison starts on ${formatLocalDate(after.startDate)}. ${dueText}`;
+  }
+  if (excludedCheckCount > 0) return 'Your baseline changed during these weeks, so the checks on either side can’t be compared.';
+  const period = before.missingCheckCount > 0 ? 'the two weeks before a switch' : 'the third and fourth week after a switch';
+  return `A fair answer needs ${MIN_WINDOW_CHECK_COUNT} checks in ${period}. Keep checking, and your next switch will have them.`;
+}
