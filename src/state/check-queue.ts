@@ -14,7 +14,10 @@ export function useIsSendingChecks(): boolean {
 }
 
 export function useIsNewBaselineRequested(): boolean {
-  return useStore(useMemberServices().checkQueue.state.store, ({ value }) => value.newBaselineRequestedAt !== null);
+  return useStore(
+    useMemberServices().checkQueue.state.store,
+    ({ value }) => value.newBaselineRequestedAt !== null,
+  );
 }
 
 export function useCheckQueue(): Pick<CheckQueue, 'add' | 'flush' | 'remove' | 'setNewBaselineRequest'> {

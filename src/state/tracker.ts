@@ -1,4 +1,9 @@
-import { addCalendarDays, DAYS_PER_WEEK, getLocalMonth, type LocalMonth } from '@tonelle/engine/dates/local-date';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getLocalMonth,
+  type LocalMonth,
+} from '@tonelle/engine/dates/local-date';
 import { getVisibleMetrics } from '@tonelle/engine/members/age-rules';
 import type { MemberRecord } from '@tonelle/engine/schemas/collections';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
@@ -31,7 +36,11 @@ export function useVisibleMetrics(): Metric[] {
 
 /** Returns the checks from the first to the last of `months`, and none for an empty list. */
 export function useMonthChecks(months: readonly LocalMonth[]): Checks {
-  const { records, isLoading } = useHistory('skinChecks', `${months[0] ?? ''}-01`, `${months.at(-1) ?? ''}-31`);
+  const { records, isLoading } = useHistory(
+    'skinChecks',
+    `${months[0] ?? ''}-01`,
+    `${months.at(-1) ?? ''}-31`,
+  );
   return useMemo(() => ({ checks: [...records].sort(compareChecks), isLoading }), [records, isLoading]);
 }
 
@@ -92,9 +101,14 @@ export function useAdherence(productSwitch: SwitchRecord): Adherence | null {
   const today = useToday();
   const { startedOn, stepId } = productSwitch;
   const step = useRecord('routineSteps', stepId);
-  const { records, isLoading } = useHistory('routineCompletions', startedOn, getVerdictRange(startedOn).endDate);
+  const { records, isLoading } = useHistory(
+    'routineCompletions',
+    startedOn,
+    getVerdictRange(startedOn).endDate,
+  );
   return useMemo(
-    () => (isLoading || step === null ? null : computeAdherence(records, productSwitch, step.weekdays, today)),
+    () =>
+      isLoading || step === null ? null : computeAdherence(records, productSwitch, step.weekdays, today),
     [records, isLoading, productSwitch, step, today],
   );
 }

@@ -39,7 +39,9 @@ export function BeforeAfterSlider({ before, after }: { before: ReactNode; after:
         aria-valuenow={Math.round(100 * fraction)}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          moveDivider(fraction + (nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP))
+          moveDivider(
+            fraction + (nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP),
+          )
         }
         collapsable={false}
         style={[styles.slider, frame]}

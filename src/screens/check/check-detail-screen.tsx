@@ -56,20 +56,42 @@ export function CheckDetailScreen(): ReactNode {
 
   const guidance = getUncountedGuidance(check);
   const title = `${formatRelativeDate(check.date, today)} · ${formatTime(new Date(check.capturedAt), timeFormat)}`;
-  const deleteButton = <IconButton icon="trash-outline" label="Delete this check" onPress={() => setDeletion('confirming')} />;
+  const deleteButton = (
+    <IconButton icon="trash-outline" label="Delete this check" onPress={() => setDeletion('confirming')} />
+  );
 
   return (
     <Screen header={<NavigationHeader title={title} action={deleteButton} />}>
       {guidance && (
-        <Notice tone="warning" icon="alert-circle-outline" title="Left out of your charts" message={`${guidance.title}. ${guidance.message}`} />
+        <Notice
+          tone="warning"
+          icon="alert-circle-outline"
+          title="Left out of your charts"
+          message={`${guidance.title}. ${guidance.message}`}
+        />
       )}
-      <View accessible role="img" aria-label={`Your photo of ${formatLocalDate(check.date)}`} style={styles.photo}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Your photo of ${formatLocalDate(check.date)}`}
+        style={styles.photo}
+      >
         <AlignedPhoto check={check}>
           {photoMode === 'regions' && <RegionOverlay geometry={check.geometry} metric={metric} />}
         </AlignedPhoto>
       </View>
-      <Pager itemName="check" items={checks} index={index} onSelect={(other) => router.setParams({ id: other.id })}>
-        <SegmentedControl label="Measured areas" options={PHOTO_MODES} value={photoMode} onChange={setPhotoMode} />
+      <Pager
+        itemName="check"
+        items={checks}
+        index={index}
+        onSelect={(other) => router.setParams({ id: other.id })}
+      >
+        <SegmentedControl
+          label="Measured areas"
+          options={PHOTO_MODES}
+          value={photoMode}
+          onChange={setPhotoMode}
+        />
       </Pager>
       <MetricTiles scores={check} selectedMetric={metric} onSelect={setMetric} />
       <Notice icon={METRIC_EXPLANATIONS[metric].icon} message={METRIC_EXPLANATIONS[metric].text} />

@@ -2,7 +2,12 @@ import { addCalendarDays, getLocalMonth } from '@tonelle/engine/dates/local-date
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
-import { computeMeanScore, isInRange, isSameSeries, listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
+import {
+  computeMeanScore,
+  isInRange,
+  isSameSeries,
+  listCountedChecks,
+} from '@tonelle/engine/tracker/counted-checks';
 import { getWeekEndingOn } from '@tonelle/engine/tracker/trend';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -27,12 +32,18 @@ import { MissingCheck } from './missing-check';
 
 /** A second photo of unchanged skin differs by about this much. */
 const DAILY_NOISE_POINTS = 3;
-const BASELINE_TEXT: Guidance = { title: 'Your baseline is set', message: 'Come back to this spot and this light tomorrow.' };
+const BASELINE_TEXT: Guidance = {
+  title: 'Your baseline is set',
+  message: 'Come back to this spot and this light tomorrow.',
+};
 const COUNTED_TEXT: Guidance = { title: 'Today’s check is in', message: 'One more point on your trend.' };
 
 function describeScore(check: CheckRecord, earlierChecks: readonly CheckRecord[], metric: Metric): string {
   const week = getWeekEndingOn(addCalendarDays(check.date, -1));
-  const average = computeMeanScore(earlierChecks.filter(({ date }) => isInRange(date, week)), metric);
+  const average = computeMeanScore(
+    earlierChecks.filter(({ date }) => isInRange(date, week)),
+    metric,
+  );
   const score = check[metric];
   if (average === null || score === undefined) return METRIC_EXPLANATIONS[metric].text;
 
@@ -41,7 +52,13 @@ function describeScore(check: CheckRecord, earlierChecks: readonly CheckRecord[]
   return `${Math.abs(difference)} ${difference > 0 ? 'above' : 'below'} your past week`;
 }
 
-function ResultScores({ check, earlierChecks }: { check: CheckRecord; earlierChecks: readonly CheckRecord[] }): ReactNode {
+function ResultScores({
+  check,
+  earlierChecks,
+}: {
+  check: CheckRecord;
+  earlierChecks: readonly CheckRecord[];
+}): ReactNode {
   return (
     <>
       <ListGroup>
@@ -67,7 +84,8 @@ interface UncountedDetailsProps {
 
 function UncountedDetails({ check, hasCountedCheck, onRetake }: UncountedDetailsProps): ReactNode {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const isCausedByBaseline = check.baselineId !== null && check.quality !== 'low_light' && check.mismatch !== 'covered';
+  const isCausedByBaseline =
+    check.baselineId !== null && check.quality !== 'low_light' && check.mismatch !== 'covered';
   return (
     <>
       <Notice
@@ -90,7 +108,11 @@ function UncountedDetails({ check, hasCountedCheck, onRetake }: UncountedDetails
           />
         </ListGroup>
       )}
-      <NewBaselineDialog isVisible={isDialogVisible} onClose={() => setIsDialogVisible(false)} onRequested={onRetake} />
+      <NewBaselineDialog
+        isVisible={isDialogVisible}
+        onClose={() => setIsDialogVisible(false)}
+        onRequested={onRetake}
+      />
     </>
   );
 }
@@ -103,11 +125,16 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
   if (isLoading || !check) return <MissingCheck isLoading={isLoading} />;
 
   const countedChecks = listCountedChecks(checks);
-  const earlierChecks = countedChecks.filter((other) => other.date < check.date && isSameSeries(other, check));
+  const earlierChecks = countedChecks.filter(
+    (other) => other.date < check.date && isSameSeries(other, check),
+  );
   const guidance = getUncountedGuidance(check);
   const { title, message } = guidance ?? (earlierChecks.length === 0 ? BASELINE_TEXT : COUNTED_TEXT);
   const retake = { label: 'Retake', onPress: onRetake };
-  const finish = { label: guidance ? 'Not now' : 'See my trend', onPress: () => router.dismissTo('/tracker') };
+  const finish = {
+    label: guidance ? 'Not now' : 'See my trend',
+    onPress: () => router.dismissTo('/tracker'),
+  };
 
   return (
     <Screen
@@ -131,7 +158,11 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
         </Text>
       </Reveal>
       {guidance ? (
-        <UncountedDetails check={check} hasCountedCheck={countedChecks.some(({ date }) => date === check.date)} onRetake={onRetake} />
+        <UncountedDetails
+          check={check}
+          hasCountedCheck={countedChecks.some(({ date }) => date === check.date)}
+          onRetake={onRetake}
+        />
       ) : (
         <ResultScores check={check} earlierChecks={earlierChecks} />
       )}
@@ -141,7 +172,13 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
 
 const useStyles = createThemedStyles((palette) => ({
   hero: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.xs },
-  photoRing: { marginBottom: SPACE.sm, padding: 5, borderRadius: RADIUS.pill, borderWidth: 1.5, borderColor: palette.accent },
+  photoRing: {
+    marginBottom: SPACE.sm,
+    padding: 5,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: palette.accent,
+  },
   photo: { width: 112, height: 112, borderRadius: RADIUS.pill },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   primaryAction: { flex: 1 },

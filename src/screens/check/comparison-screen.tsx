@@ -26,7 +26,9 @@ import { CheckPickerSheet } from './check-picker-sheet';
 type CheckPair = Record<'before' | 'after', CheckRecord>;
 
 function orderPair(first: CheckRecord, second: CheckRecord): CheckPair {
-  return compareChecks(first, second) <= 0 ? { before: first, after: second } : { before: second, after: first };
+  return compareChecks(first, second) <= 0
+    ? { before: first, after: second }
+    : { before: second, after: first };
 }
 
 function isComparable(first: CheckRecord, second: CheckRecord): boolean {
@@ -45,7 +47,9 @@ function findInitialPair(checks: readonly CheckRecord[], checkId: string | undef
 function ScoreChanges({ before, after }: CheckPair): ReactNode {
   const metrics = useVisibleMetrics();
   if (!isComparable(before, after)) {
-    return <Notice message="These photos were taken in different conditions, so their scores can’t be compared." />;
+    return (
+      <Notice message="These photos were taken in different conditions, so their scores can’t be compared." />
+    );
   }
   return (
     <ListGroup>
@@ -82,7 +86,10 @@ function Comparison({ initialPair }: { initialPair: CheckPair }): ReactNode {
 
   return (
     <>
-      <BeforeAfterSlider before={<AlignedPhoto check={pair.before} />} after={<AlignedPhoto check={pair.after} />} />
+      <BeforeAfterSlider
+        before={<AlignedPhoto check={pair.before} />}
+        after={<AlignedPhoto check={pair.after} />}
+      />
       <View style={styles.dates}>
         {(['before', 'after'] as const).map((side) => {
           const date = formatRelativeDate(pair[side].date, today);
@@ -102,7 +109,11 @@ function Comparison({ initialPair }: { initialPair: CheckPair }): ReactNode {
       </View>
       <ScoreChanges {...pair} />
       {editedSide !== null && (
-        <CheckPickerSheet initialMonth={getLocalMonth(pair[editedSide].date)} onSelect={replaceCheck} onDismiss={() => setEditedSide(null)} />
+        <CheckPickerSheet
+          initialMonth={getLocalMonth(pair[editedSide].date)}
+          onSelect={replaceCheck}
+          onDismiss={() => setEditedSide(null)}
+        />
       )}
     </>
   );
@@ -112,7 +123,9 @@ export function ComparisonScreen(): ReactNode {
   const { checkId } = useLocalSearchParams<{ checkId?: string }>();
   const today = useToday();
   const latestMonth = useHistoryMonths('skinChecks').at(-1) ?? getLocalMonth(today);
-  const { checks, isLoading } = useSurroundingChecks(checkId ? getLocalMonth(parseDatedId(checkId).date) : latestMonth);
+  const { checks, isLoading } = useSurroundingChecks(
+    checkId ? getLocalMonth(parseDatedId(checkId).date) : latestMonth,
+  );
   const initialPair = findInitialPair(checks, checkId);
 
   function renderContent(): ReactNode {
@@ -123,7 +136,11 @@ export function ComparisonScreen(): ReactNode {
         art="hydration"
         title="It takes two photos"
         message="Once you have two checks, you can slide between them here."
-        action={{ label: 'Take a skin check', icon: 'camera-outline', onPress: () => router.replace('/check/new') }}
+        action={{
+          label: 'Take a skin check',
+          icon: 'camera-outline',
+          onPress: () => router.replace('/check/new'),
+        }}
       />
     );
   }

@@ -41,7 +41,8 @@ export function NewCheckScreen(): ReactNode {
     navigateBack();
   }
 
-  if (checkId !== null && !pendingCheck) return <CheckResult checkId={checkId} onRetake={() => setCheckId(null)} />;
+  if (checkId !== null && !pendingCheck)
+    return <CheckResult checkId={checkId} onRetake={() => setCheckId(null)} />;
 
   const banner = overlayCheck ? (
     <Chip
@@ -61,7 +62,10 @@ export function NewCheckScreen(): ReactNode {
       <CaptureView
         kind="daily_check"
         banner={<View style={styles.banner}>{banner}</View>}
-        overlay={overlayCheck && isOverlayVisible && <MediaImage mediaKey={overlayCheck.photoKey} style={styles.overlay} />}
+        overlay={
+          overlayCheck &&
+          isOverlayVisible && <MediaImage mediaKey={overlayCheck.photoKey} style={styles.overlay} />
+        }
         serverErrorCode={refusedCheck?.errorCode}
         onCaptured={submitCapture}
         onClose={closeCamera}

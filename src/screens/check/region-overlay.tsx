@@ -23,7 +23,12 @@ export function RegionOverlay({ geometry, metric }: { geometry: CheckGeometry; m
   const { photoSize, eyeCenters, regions } = geometry;
   const strokeWidth = STROKE_WIDTH_RATIO * (eyeCenters[1][0] - eyeCenters[0][0]);
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${photoSize.width} ${photoSize.height}`} style={StyleSheet.absoluteFill}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${photoSize.width} ${photoSize.height}`}
+      style={StyleSheet.absoluteFill}
+    >
       {SKIN_REGIONS.filter((region) => regions[region].length > 0).map((region) => {
         const isRead = METRIC_REGIONS[metric].includes(region);
         return (

@@ -22,7 +22,12 @@ export function MetricExplanations({ title }: { title?: string }): ReactNode {
   return (
     <ListGroup title={title}>
       {useVisibleMetrics().map((metric) => (
-        <ListRow key={metric} icon={METRIC_EXPLANATIONS[metric].icon} title={METRIC_LABELS[metric]} detail={METRIC_EXPLANATIONS[metric].text} />
+        <ListRow
+          key={metric}
+          icon={METRIC_EXPLANATIONS[metric].icon}
+          title={METRIC_LABELS[metric]}
+          detail={METRIC_EXPLANATIONS[metric].text}
+        />
       ))}
     </ListGroup>
   );
@@ -34,7 +39,11 @@ export function AboutScores(): ReactNode {
   return (
     <>
       <ListGroup title="About your scores">
-        <ListRow icon="help-circle-outline" title="How scores work" onPress={() => setOverlay('explanation')} />
+        <ListRow
+          icon="help-circle-outline"
+          title="How scores work"
+          onPress={() => setOverlay('explanation')}
+        />
         <ListRow
           icon="flag-outline"
           title="Start a new baseline"
@@ -46,14 +55,24 @@ export function AboutScores(): ReactNode {
       <Sheet title="How scores work" isVisible={overlay === 'explanation'} onDismiss={closeOverlay}>
         <Text color="secondaryText">{SCORE_DISCLAIMER}</Text>
         <MetricExplanations />
-        <IconLine icon="flag-outline" text="Your first good check is your baseline. A check in very different light is kept, but not counted." />
-        <IconLine icon="analytics-outline" text="A few points from day to day is normal. Trust the 7-day average." />
+        <IconLine
+          icon="flag-outline"
+          text="Your first good check is your baseline. A check in very different light is kept, but not counted."
+        />
+        <IconLine
+          icon="analytics-outline"
+          text="A few points from day to day is normal. Trust the 7-day average."
+        />
         <IconLine
           icon="flask-outline"
           text={`A verdict compares the two weeks before a switch with the third and fourth week after it. It takes ${VERDICT_THRESHOLD_POINTS} points to call.`}
         />
       </Sheet>
-      <NewBaselineDialog isVisible={overlay === 'baseline'} onClose={closeOverlay} onRequested={() => router.push('/check/new')} />
+      <NewBaselineDialog
+        isVisible={overlay === 'baseline'}
+        onClose={closeOverlay}
+        onRequested={() => router.push('/check/new')}
+      />
     </>
   );
 }

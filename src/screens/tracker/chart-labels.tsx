@@ -26,7 +26,10 @@ interface ChartLabelsProps {
 }
 
 /** Returns the markers whose label has room; the newer of two close markers keeps its label. */
-function selectLabeledMarkers(markers: readonly SwitchMarker[], getLeft: (dayIndex: number) => number): SwitchMarker[] {
+function selectLabeledMarkers(
+  markers: readonly SwitchMarker[],
+  getLeft: (dayIndex: number) => number,
+): SwitchMarker[] {
   const labeledMarkers: SwitchMarker[] = [];
   for (const marker of markers) {
     const newerMarker = labeledMarkers.at(-1);
@@ -42,9 +45,18 @@ export function ChartLabels({ layout, width, startDate, dayCount, markers }: Cha
   const styles = useStyles();
   const middleDayIndex = Math.floor(dayCount / 2);
   const getLeft = (dayIndex: number): number =>
-    Math.min(Math.max(layout.getX(dayIndex) - LABEL_WIDTH / 2, CHART_MARGIN.left - SPACE.sm), width - LABEL_WIDTH);
+    Math.min(
+      Math.max(layout.getX(dayIndex) - LABEL_WIDTH / 2, CHART_MARGIN.left - SPACE.sm),
+      width - LABEL_WIDTH,
+    );
   const renderTick = (text: string, position: TextStyle): ReactNode => (
-    <Text key={text} variant="caption" color="secondaryText" allowFontScaling={false} style={[styles.tick, position]}>
+    <Text
+      key={text}
+      variant="caption"
+      color="secondaryText"
+      allowFontScaling={false}
+      style={[styles.tick, position]}
+    >
       {text}
     </Text>
   );
@@ -64,7 +76,14 @@ export function ChartLabels({ layout, width, startDate, dayCount, markers }: Cha
       {renderTick('Today', { right: 0, bottom: 0 })}
       {selectLabeledMarkers(markers, getLeft).map(({ id, dayIndex, label }) => (
         <View key={id} style={[styles.marker, { left: getLeft(dayIndex) }]}>
-          <Text variant="caption" color="brand" align="center" allowFontScaling={false} numberOfLines={1} style={styles.markerText}>
+          <Text
+            variant="caption"
+            color="brand"
+            align="center"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.markerText}
+          >
             {label}
           </Text>
         </View>

@@ -30,8 +30,14 @@ function getScoreDomain(scores: readonly number[]): [number, number] {
   return [start, start + MIN_SCORE_SPAN];
 }
 
-export function computeChartLayout(segments: readonly TrendPoint[][], dayCount: number, width: number): ChartLayout {
-  const [minScore, maxScore] = getScoreDomain(segments.flat().flatMap((point) => [point.score, point.rollingMean]));
+export function computeChartLayout(
+  segments: readonly TrendPoint[][],
+  dayCount: number,
+  width: number,
+): ChartLayout {
+  const [minScore, maxScore] = getScoreDomain(
+    segments.flat().flatMap((point) => [point.score, point.rollingMean]),
+  );
   const plotWidth = width - CHART_MARGIN.left - CHART_MARGIN.right;
   const plotBottom = CHART_HEIGHT - CHART_MARGIN.bottom;
   const getX = (dayIndex: number): number => CHART_MARGIN.left + (plotWidth * dayIndex) / (dayCount - 1);
@@ -51,7 +57,11 @@ export function computeChartLayout(segments: readonly TrendPoint[][], dayCount: 
   };
 }
 
-export function findNearestPoint(points: readonly TrendPoint[], layout: ChartLayout, x: number): TrendPoint | undefined {
+export function findNearestPoint(
+  points: readonly TrendPoint[],
+  layout: ChartLayout,
+  x: number,
+): TrendPoint | undefined {
   const distances = points.map((point) => Math.abs(layout.getX(point.dayIndex) - x));
   return points[distances.indexOf(Math.min(...distances))];
 }

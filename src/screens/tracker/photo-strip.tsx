@@ -32,11 +32,24 @@ export function CheckThumbnail({ check, metric, onPress }: CheckThumbnailProps):
   const score = isOk ? check[metric] : undefined;
   const status = isOk ? `${METRIC_LABELS[metric]} ${score ?? 'not scored'}` : 'not counted';
   return (
-    <Touchable label={`Check of ${formatLocalDate(check.date)}, ${status}`} onPress={onPress} style={styles.thumbnail}>
-      <ProgressRing size={RING_SIZE} strokeWidth={3} fraction={(score ?? 0) / 100} color={palette.metrics[metric]}>
+    <Touchable
+      label={`Check of ${formatLocalDate(check.date)}, ${status}`}
+      onPress={onPress}
+      style={styles.thumbnail}
+    >
+      <ProgressRing
+        size={RING_SIZE}
+        strokeWidth={3}
+        fraction={(score ?? 0) / 100}
+        color={palette.metrics[metric]}
+      >
         <MediaImage mediaKey={check.photoKey} fallbackIcon="person-outline" style={styles.photo} />
       </ProgressRing>
-      {isOk ? <Text variant="smallLabel">{score ?? '–'}</Text> : <Icon name="alert-circle-outline" size={18} color="warning" />}
+      {isOk ? (
+        <Text variant="smallLabel">{score ?? '–'}</Text>
+      ) : (
+        <Icon name="alert-circle-outline" size={18} color="warning" />
+      )}
       <Text variant="caption" color="secondaryText">
         {formatLocalDate(check.date, 'short')}
       </Text>
@@ -60,7 +73,9 @@ export function PhotoStrip({ checks, metric }: PhotoStripProps): ReactNode {
         horizontal
         data={checks.slice(-MAX_PHOTO_COUNT).reverse()}
         initialNumToRender={VISIBLE_PHOTO_COUNT}
-        renderItem={({ item }) => <CheckThumbnail check={item} metric={metric} onPress={() => router.push(`/check/${item.id}`)} />}
+        renderItem={({ item }) => (
+          <CheckThumbnail check={item} metric={metric} onPress={() => router.push(`/check/${item.id}`)} />
+        )}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.stripContent}

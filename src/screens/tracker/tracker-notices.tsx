@@ -3,7 +3,12 @@ import { parseDatedId } from '@tonelle/engine/schemas/primitives';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui/notice';
-import { useCheckQueue, useIsNewBaselineRequested, useIsSendingChecks, usePendingChecks } from '../../state/check-queue';
+import {
+  useCheckQueue,
+  useIsNewBaselineRequested,
+  useIsSendingChecks,
+  usePendingChecks,
+} from '../../state/check-queue';
 import { useToday } from '../../state/clock';
 import type { CheckRecord } from '../../state/tracker';
 import { getErrorGuidance } from '../capture/capture-text';
@@ -58,7 +63,10 @@ export function TrackerNotices({ checks }: { checks: readonly CheckRecord[] }): 
         <Notice
           icon="flag-outline"
           message="Your next good check becomes your new baseline."
-          action={{ label: 'Keep my current baseline', onPress: () => void queue.setNewBaselineRequest(false) }}
+          action={{
+            label: 'Keep my current baseline',
+            onPress: () => void queue.setNewBaselineRequest(false),
+          }}
         />
       )}
     </>

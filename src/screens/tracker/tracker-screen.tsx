@@ -41,7 +41,13 @@ function FirstCheckState(): ReactNode {
   );
 }
 
-function TrackerContent({ checks, hasEarlierMonths }: { checks: CheckRecord[]; hasEarlierMonths: boolean }): ReactNode {
+function TrackerContent({
+  checks,
+  hasEarlierMonths,
+}: {
+  checks: CheckRecord[];
+  hasEarlierMonths: boolean;
+}): ReactNode {
   const [selectedMetric, setSelectedMetric] = useState<Metric>('hydration');
   // The age band can change while this tab stays mounted.
   const metric = useVisibleMetrics().includes(selectedMetric) ? selectedMetric : 'hydration';
@@ -82,7 +88,9 @@ export function TrackerScreen(): ReactNode {
     );
   }
 
-  const cameraButton = <IconButton icon="camera-outline" label="Take a skin check" variant="brand" onPress={openCamera} />;
+  const cameraButton = (
+    <IconButton icon="camera-outline" label="Take a skin check" variant="brand" onPress={openCamera} />
+  );
   return (
     <Screen isTab refresh={useRefresh()}>
       <PageTitle title="Skin tracker" action={(hasScan || hasHistory) && cameraButton} />

@@ -3,10 +3,14 @@ import type { IconName } from '../../components/ui/icon';
 import type { CheckRecord } from '../../state/tracker';
 import type { Guidance } from '../capture/capture-text';
 
-export const SCORE_DISCLAIMER = 'Scores are cosmetic estimates from a photo, not a diagnosis. Higher is better.';
+export const SCORE_DISCLAIMER =
+  'Scores are cosmetic estimates from a photo, not a diagnosis. Higher is better.';
 
 export const METRIC_EXPLANATIONS: Record<Metric, { icon: IconName; text: string }> = {
-  hydration: { icon: 'water-outline', text: 'How hydrated your skin looks, from its sheen on cheeks, nose and forehead.' },
+  hydration: {
+    icon: 'water-outline',
+    text: 'How hydrated your skin looks, from its sheen on cheeks, nose and forehead.',
+  },
   texture: { icon: 'layers-outline', text: 'How smooth and even the surface of your cheeks looks.' },
   pores: { icon: 'aperture-outline', text: 'How little your pores show on your nose and cheeks.' },
   aging: { icon: 'eye-outline', text: 'How soft the early lines under your eyes and on your forehead look.' },
@@ -19,10 +23,19 @@ const UNCOUNTED_GUIDANCE: Record<BaselineMismatch | 'low_light' | 'blurred' | 'n
   darker: { title: 'Darker than your baseline', message: 'Add some light, or move closer to the window.' },
   brighter: { title: 'Brighter than your baseline', message: 'Step back from the light a little.' },
   light_color: { title: 'The light was a different color', message: 'Use the same lamp or window as usual.' },
-  light_direction: { title: 'The light came from a new angle', message: 'Face the light the way you usually do.' },
-  closer: { title: 'Closer than your baseline', message: 'Hold the phone farther away, and line up with your last photo.' },
+  light_direction: {
+    title: 'The light came from a new angle',
+    message: 'Face the light the way you usually do.',
+  },
+  closer: {
+    title: 'Closer than your baseline',
+    message: 'Hold the phone farther away, and line up with your last photo.',
+  },
   farther: { title: 'Farther than your baseline', message: 'Come closer, and line up with your last photo.' },
-  sharper: { title: 'Sharper than your baseline', message: 'Use your usual camera, or start a new baseline with this one.' },
+  sharper: {
+    title: 'Sharper than your baseline',
+    message: 'Use your usual camera, or start a new baseline with this one.',
+  },
   covered: {
     title: 'Part of your face was hidden',
     message: 'Take glasses off, move hair aside, and keep deep shadows off your face.',

@@ -50,7 +50,12 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
         <Text role="heading" variant="subheading">
           {METRIC_LABELS[metric]}
         </Text>
-        <SegmentedControl label="Chart range" options={RANGE_OPTIONS} value={rangeName} onChange={setRangeName} />
+        <SegmentedControl
+          label="Chart range"
+          options={RANGE_OPTIONS}
+          value={rangeName}
+          onChange={setRangeName}
+        />
       </View>
       <Text variant="small" color={scrubbedPoint ? 'text' : 'secondaryText'} style={styles.subtitle}>
         {getSubtitle()}
@@ -58,7 +63,13 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
       {segments === null ? (
         <SkeletonBlock style={{ height: CHART_HEIGHT }} />
       ) : (
-        <TrendChart metric={metric} range={range} segments={segments} scrubbedPoint={scrubbedPoint} onScrub={handleScrub} />
+        <TrendChart
+          metric={metric}
+          range={range}
+          segments={segments}
+          scrubbedPoint={scrubbedPoint}
+          onScrub={handleScrub}
+        />
       )}
     </Card>
   );

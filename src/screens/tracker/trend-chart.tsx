@@ -55,18 +55,23 @@ export function TrendChart({ metric, range, segments, scrubbedPoint, onScrub }: 
   const points = useMemo(() => segments.flat(), [segments]);
   const markers = useSwitchMarkers(range);
 
-  const pan = createHorizontalPan((x) => onScrub(findNearestPoint(points, layout, x))).onFinalize(() => onScrub(undefined));
+  const pan = createHorizontalPan((x) => onScrub(findNearestPoint(points, layout, x))).onFinalize(() =>
+    onScrub(undefined),
+  );
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(MIN_TOUCH_SIZE / 4)
     .onStart(({ x }) => {
       const point = findNearestPoint(points, layout, x);
-      if (point && Math.abs(layout.getX(point.dayIndex) - x) <= MIN_TOUCH_SIZE) router.push(`/check/${point.checkId}`);
+      if (point && Math.abs(layout.getX(point.dayIndex) - x) <= MIN_TOUCH_SIZE)
+        router.push(`/check/${point.checkId}`);
     });
   const summary = [
     `${METRIC_LABELS[metric]} chart`,
     summarizePoints(points),
-    ...markers.map(({ label, dayIndex }) => `${label} on ${formatLocalDate(addCalendarDays(range.startDate, dayIndex))}`),
+    ...markers.map(
+      ({ label, dayIndex }) => `${label} on ${formatLocalDate(addCalendarDays(range.startDate, dayIndex))}`,
+    ),
   ].join('. ');
 
   return (
@@ -80,7 +85,13 @@ export function TrendChart({ metric, range, segments, scrubbedPoint, onScrub }: 
           switchDayIndices={markers.map(({ dayIndex }) => dayIndex)}
           scrubbedPoint={scrubbedPoint}
         />
-        <ChartLabels layout={layout} width={width} startDate={range.startDate} dayCount={dayCount} markers={markers} />
+        <ChartLabels
+          layout={layout}
+          width={width}
+          startDate={range.startDate}
+          dayCount={dayCount}
+          markers={markers}
+        />
       </View>
     </GestureDetector>
   );

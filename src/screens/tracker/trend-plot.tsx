@@ -29,34 +29,68 @@ function drawDots(points: readonly TrendPoint[], { getX, getY }: ChartLayout): s
 }
 
 /** The chart's drawing: grid, switch markers, daily scores and the rolling mean. */
-export function TrendPlot({ layout, width, color, points, switchDayIndices, scrubbedPoint }: TrendPlotProps): ReactNode {
+export function TrendPlot({
+  layout,
+  width,
+  color,
+  points,
+  switchDayIndices,
+  scrubbedPoint,
+}: TrendPlotProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();
   const dotsPath = useMemo(() => drawDots(points, layout), [points, layout]);
   const { getX, getY } = layout;
   const markedPoint = scrubbedPoint ?? points.at(-1);
-  const drawVerticalLine = (dayIndex: number): string => `M${getX(dayIndex)},${CHART_MARGIN.top - 4}V${PLOT_BOTTOM}`;
+  const drawVerticalLine = (dayIndex: number): string =>
+    `M${getX(dayIndex)},${CHART_MARGIN.top - 4}V${PLOT_BOTTOM}`;
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       <Defs>
-        <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={CHART_MARGIN.top} x2={0} y2={PLOT_BOTTOM}>
+        <LinearGradient
+          id={gradientId}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={CHART_MARGIN.top}
+          x2={0}
+          y2={PLOT_BOTTOM}
+        >
           <Stop offset={0} stopColor={color} stopOpacity={0.4} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       {layout.scoreTicks.map((score) => (
-        <Line key={score} x1={CHART_MARGIN.left} x2={width} y1={getY(score)} y2={getY(score)} stroke={palette.border} />
+        <Line
+          key={score}
+          x1={CHART_MARGIN.left}
+          x2={width}
+          y1={getY(score)}
+          y2={getY(score)}
+          stroke={palette.border}
+        />
       ))}
       {switchDayIndices.length > 0 && (
-        <Path d={switchDayIndices.map(drawVerticalLine).join('')} stroke={palette.brand} strokeWidth={1.2} strokeDasharray={[3, 3]} />
+        <Path
+          d={switchDayIndices.map(drawVerticalLine).join('')}
+          stroke={palette.brand}
+          strokeWidth={1.2}
+          strokeDasharray={[3, 3]}
+        />
       )}
       {scrubbedPoint && <Path d={drawVerticalLine(scrubbedPoint.dayIndex)} stroke={color} />}
       {markedPoint && (
         <>
           <Path d={layout.areaPath} fill={`url(#${gradientId})`} />
           <Path d={dotsPath} fill={color} fillOpacity={0.5} />
-          <Path d={layout.linePath} fill="none" stroke={color} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            d={layout.linePath}
+            fill="none"
+            stroke={color}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
           <Circle
             cx={getX(markedPoint.dayIndex)}
             cy={getY(markedPoint.rollingMean)}

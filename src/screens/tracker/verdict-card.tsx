@@ -38,7 +38,10 @@ function WindowBar({ label, color, window, mean }: WindowBarProps): ReactNode {
         {label}
       </Text>
       <View style={styles.bar}>
-        <ProgressBar fraction={mean === undefined ? checkCount / MIN_WINDOW_CHECK_COUNT : mean / 100} color={color} />
+        <ProgressBar
+          fraction={mean === undefined ? checkCount / MIN_WINDOW_CHECK_COUNT : mean / 100}
+          color={color}
+        />
       </View>
       <Text variant={mean === undefined ? 'smallLabel' : 'label'} style={styles.barValue}>
         {value}
@@ -70,7 +73,9 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
   const today = useToday();
   const verdict = useVerdict(productSwitch);
   const adherence = useAdherence(productSwitch);
-  const otherNames = listOverlappingSwitches(useProductSwitches(), productSwitch).map(({ newProduct }) => newProduct.name);
+  const otherNames = listOverlappingSwitches(useProductSwitches(), productSwitch).map(
+    ({ newProduct }) => newProduct.name,
+  );
   if (verdict === null) return <SkeletonBlock style={styles.skeleton} />;
 
   const { target, before, after } = verdict;
@@ -91,7 +96,10 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
         {target ? describeEvidence(verdict, target, adherence) : describeMissingData(verdict, today)}
       </Text>
       {target && verdict.isProvisional && (
-        <Notice icon="time-outline" message={`Provisional until ${formatLocalDate(after.endDate)}. More checks may change it.`} />
+        <Notice
+          icon="time-outline"
+          message={`Provisional until ${formatLocalDate(after.endDate)}. More checks may change it.`}
+        />
       )}
       {otherNames.length > 0 && (
         <Notice

@@ -29,7 +29,9 @@ function useSwitchGroups(): { cardSwitches: SwitchRecord[]; rowSwitches: SwitchR
 export function CurrentVerdicts(): ReactNode {
   const { cardSwitches } = useSwitchGroups();
   if (cardSwitches.length > 0) {
-    return cardSwitches.map((productSwitch) => <VerdictCard key={productSwitch.id} productSwitch={productSwitch} />);
+    return cardSwitches.map((productSwitch) => (
+      <VerdictCard key={productSwitch.id} productSwitch={productSwitch} />
+    ));
   }
   return (
     <ListGroup>
@@ -43,7 +45,13 @@ export function CurrentVerdicts(): ReactNode {
   );
 }
 
-function VerdictRow({ productSwitch, onPress }: { productSwitch: SwitchRecord; onPress: () => void }): ReactNode {
+function VerdictRow({
+  productSwitch,
+  onPress,
+}: {
+  productSwitch: SwitchRecord;
+  onPress: () => void;
+}): ReactNode {
   const verdict = useVerdict(productSwitch);
   const tag = verdict && OUTCOME_TAGS[verdict.outcome];
   return (
@@ -69,11 +77,20 @@ export function EarlierVerdicts(): ReactNode {
       <SectionTitle title="Earlier verdicts" />
       <ListGroup>
         {rowSwitches.slice(0, rowCount).map((productSwitch) => (
-          <VerdictRow key={productSwitch.id} productSwitch={productSwitch} onPress={() => setOpenId(productSwitch.id)} />
+          <VerdictRow
+            key={productSwitch.id}
+            productSwitch={productSwitch}
+            onPress={() => setOpenId(productSwitch.id)}
+          />
         ))}
       </ListGroup>
       {rowSwitches.length > rowCount && (
-        <Button label="Show more verdicts" variant="text" isCompact onPress={() => setRowCount(2 * rowCount)} />
+        <Button
+          label="Show more verdicts"
+          variant="text"
+          isCompact
+          onPress={() => setRowCount(2 * rowCount)}
+        />
       )}
       {openSwitch && (
         <Sheet title="Verdict" isVisible onDismiss={() => setOpenId(null)}>

@@ -45,18 +45,27 @@ export function describeEvidence(
   const [low, high] = [formatDelta(likelyRange[0]), formatDelta(likelyRange[1])];
   const range = low === high ? `Likely about ${low}.` : `Likely between ${low} and ${high}.`;
   const basis = `Based on ${before.checkCount} checks before and ${after.checkCount} after`;
-  const use = adherence ? `; you used it on ${adherence.doneDayCount} of ${adherence.scheduledDayCount} days` : '';
+  const use = adherence
+    ? `; you used it on ${adherence.doneDayCount} of ${adherence.scheduledDayCount} days`
+    : '';
   return `${range} ${basis}${use}.`;
 }
 
 /** Says when a `not_enough_data` verdict is due, or why it never will be. */
-export function describeMissingData({ before, after, dueDate, excludedCheckCount }: Verdict, today: LocalDate): string {
+export function describeMissingData(
+  { before, after, dueDate, excludedCheckCount }: Verdict,
+  today: LocalDate,
+): string {
   if (dueDate !== null) {
     const dueText = `With a check each day, your answer is due ${dueDate === today ? 'today' : formatLocalDate(dueDate)}.`;
     if (today >= after.startDate) return dueText;
     return `Skin needs two weeks to respond, so the comparison starts on ${formatLocalDate(after.startDate)}. ${dueText}`;
   }
-  if (excludedCheckCount > 0) return 'Your baseline changed during these weeks, so the checks on either side can’t be compared.';
-  const period = before.missingCheckCount > 0 ? 'the two weeks before a switch' : 'the third and fourth week after a switch';
+  if (excludedCheckCount > 0)
+    return 'Your baseline changed during these weeks, so the checks on either side can’t be compared.';
+  const period =
+    before.missingCheckCount > 0
+      ? 'the two weeks before a switch'
+      : 'the third and fourth week after a switch';
   return `A fair answer needs ${MIN_WINDOW_CHECK_COUNT} checks in ${period}. Keep checking, and your next switch will have them.`;
 }

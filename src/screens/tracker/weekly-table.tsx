@@ -29,7 +29,12 @@ function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metri
   const dates = `${formatLocalDate(week.startDate, 'short')} – ${formatLocalDate(week.endDate, 'short')}`;
   const count = week.checkCount === 0 ? 'No checks' : formatCheckCount(week.checkCount);
   return (
-    <View accessible role="group" aria-label={[dates, count, ...describeMeans(week, metrics)].join('. ')} style={styles.week}>
+    <View
+      accessible
+      role="group"
+      aria-label={[dates, count, ...describeMeans(week, metrics)].join('. ')}
+      style={styles.week}
+    >
       <View style={styles.weekHeader}>
         <Text variant="caption">{dates}</Text>
         <Text variant="caption" color="secondaryText">
@@ -72,7 +77,13 @@ export function WeeklyTable(): ReactNode {
           {metrics.map((metric) => (
             <View key={metric} style={styles.columnTitle}>
               <View style={[styles.swatch, { backgroundColor: palette.metrics[metric] }]} />
-              <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="caption"
+                color="secondaryText"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
                 {METRIC_LABELS[metric]}
               </Text>
             </View>
@@ -82,7 +93,12 @@ export function WeeklyTable(): ReactNode {
           <WeekRow key={week.endDate} week={week} metrics={metrics} />
         ))}
         {hasEarlierChecks && (
-          <Button label="Show earlier weeks" variant="text" isCompact onPress={() => setWeekCount(2 * weekCount)} />
+          <Button
+            label="Show earlier weeks"
+            variant="text"
+            isCompact
+            onPress={() => setWeekCount(2 * weekCount)}
+          />
         )}
       </Card>
     </>

@@ -1,6 +1,11 @@
 import { toLocalDate } from '@tonelle/engine/dates/local-date';
 import { checkResponseSchema, type CheckRequest } from '@tonelle/engine/schemas/api';
-import { createDatedId, datedIdSchema, parseDatedId, timestampSchema } from '@tonelle/engine/schemas/primitives';
+import {
+  createDatedId,
+  datedIdSchema,
+  parseDatedId,
+  timestampSchema,
+} from '@tonelle/engine/schemas/primitives';
 import { CAPTURE_ERROR_CODES, type CaptureErrorCode } from '@tonelle/engine/schemas/vocabulary';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -64,7 +69,9 @@ export class CheckQueue {
 
   /** Removes a queued check and its photo. */
   async remove(id: string): Promise<void> {
-    await this.updateState({ pendingChecks: this.state.get().pendingChecks.filter((check) => check.id !== id) });
+    await this.updateState({
+      pendingChecks: this.state.get().pendingChecks.filter((check) => check.id !== id),
+    });
     await this.core.captures.remove(parseDatedId(id).uuid);
   }
 
@@ -90,13 +97,18 @@ export class CheckQueue {
     const { newBaselineRequestedAt } = this.state.get();
     const startsNewBaseline = newBaselineRequestedAt !== null && capturedAt >= newBaselineRequestedAt;
     const body: CheckRequest = { id, capturedAt, photoKey: upload.key, startsNewBaseline };
-    const result = await retryRequest(() => api.requestJson('POST', '/checks', checkResponseSchema, { body }));
+    const result = await retryRequest(() =>
+      api.requestJson('POST', '/checks', checkResponseSchema, { body }),
+    );
     if (!result.ok) {
       const { failure } = result;
       // The next flush uploads the photo again.
       if (failure.kind !== 'refused' || failure.code === 'media_not_found') return failure;
       await this.core.media.remove(upload.key);
-      return this.markRefused(id, CAPTURE_ERROR_CODES.find((code) => code === failure.code) ?? 'analysis_error');
+      return this.markRefused(
+        id,
+        CAPTURE_ERROR_CODES.find((code) => code === failure.code) ?? 'analysis_error',
+      );
     }
 
     if (startsNewBaseline && result.data.check?.quality === 'ok') await this.setNewBaselineRequest(false);
@@ -116,7 +128,11 @@ export class CheckQueue {
   private updateState(changes: Partial<QueueState>): Promise<void> {
     return this.state
       .set({ ...this.state.get(), ...changes })
-      .catch(() => this.core.reportProblem('This phone couldn’t store your check. Keep Tonelle open until it is scored.'));
+      .catch(() =>
+        this.core.reportProblem(
+          'This phone couldn’t store your check. Keep Tonelle open until it is scored.',
+        ),
+      );
   }
 }
 

@@ -11,6 +11,8 @@ const DATE_PATTERNS = {
   weekday: 'EEEE, MMMM d',
   /** July 23, 2027 */
   year: 'MMMM d, yyyy',
+  /** July 2027 */
+  month: 'MMMM yyyy',
 } as const;
 
 export function formatLocalDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 'long'): string {

@@ -5,18 +5,12 @@ import {
   listVisibleSwitches,
   type SwitchRecord,
 } from './switch-context';
+import { createSwitch } from './testing/switches';
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** March 15, 2027 is a Monday. */
-const serumSwitch: SwitchRecord = {
-  id: 'serum-switch',
-  stepId: 'serum-step',
-  oldProduct: null,
-  newProduct: { productId: null, name: 'Serum', linkUrl: null, isAntiAging: false },
-  startedOn: '2027-03-15',
-  targetMetric: 'hydration',
-};
+const serumSwitch: SwitchRecord = { ...createSwitch('2027-03-15'), id: 'serum-switch', stepId: 'serum-step' };
 
 describe('listVisibleSwitches', () => {
   const agingSwitches: SwitchRecord[] = [

@@ -42,7 +42,7 @@ const BASELINE_TOLERANCES: readonly Tolerance[] = [
   { condition: 'sideLight', maxDifference: 0.5, below: 'light_direction', above: 'light_direction' },
   { condition: 'topLight', maxDifference: 0.35, below: 'light_direction', above: 'light_direction' },
   { condition: 'faceSize', maxDifference: 0.34, below: 'farther', above: 'closer' },
-  { condition: 'sharpness', maxDifference: 0.15, below: 'blurred', above: 'sharper' },
+  { condition: 'sharpness', maxDifference: 0.115, below: 'blurred', above: 'sharper' },
 ];
 
 export interface QualityResult {

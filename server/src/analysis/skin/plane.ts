@@ -2,7 +2,6 @@ import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 
 export const PIXELS_PER_MM = 3;
 
-
 /** One value per pixel, row-major, at `PIXELS_PER_MM`. */
 export interface Plane extends ImageSize {
   values: Float32Array;
@@ -13,7 +12,8 @@ export interface Plane extends ImageSize {
  * (Young and van Vliet 1995), whose cost does not grow with `sigmaPx`.
  */
 function computeFilterWeights(sigmaPx: number): [number, number, number, number] {
-  const q = sigmaPx >= 2.5 ? 0.98711 * sigmaPx - 0.9633 : 3.97156 - 4.14554 * Math.sqrt(1 - 0.26891 * sigmaPx);
+  const q =
+    sigmaPx >= 2.5 ? 0.98711 * sigmaPx - 0.9633 : 3.97156 - 4.14554 * Math.sqrt(1 - 0.26891 * sigmaPx);
   const b0 = 1.57825 + 2.44413 * q + 1.4281 * q ** 2 + 0.422205 * q ** 3;
   const b1 = 2.44413 * q + 2.85619 * q ** 2 + 1.26661 * q ** 3;
   const b2 = -(1.4281 * q ** 2 + 1.26661 * q ** 3);

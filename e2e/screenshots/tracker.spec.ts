@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { addCalendarDays, toLocalDate } from '@tonelle/engine/dates/local-date';
+import { createChecks } from '@tonelle/engine/tracker/testing/checks';
+import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
+import { createDemoHistory } from '../../dev/demo/demo-history';
+import { expect, test } from '../support/fixtures';
+import { expectHeading, pressButton } from '../support/scan-steps';
+import { inspectScreen } from '../support/screen-inspection';
+
+test('tracker with a history', async ({ page, phone }) => {
+  await phone.openAsMember(createDemoHistory(70), '/tracker');
+  await expect(page.getByText('Keep', { exact: true })).toBeVisible();
+  await inspectScreen(page, 'tracker');
+
+  await pressButton(page, 'How scores work');
+  await inspectScreen(page, 'tracker-explanation');
+  await pressButton(page, 'Close');
+
+  await page
+    .getByRole('button', { name: /^Check of/ })
+    .first()
+    .click();
+  await expect(page.getByRole('img', { name: /^Your photo/ })).toBeVisible();
+  await inspectScreen(page, 'check-detail');
+
+  await pressButton(page, 'Compare with another day');
+  await expect(page.getByRole('slider')).toBeVisible();
+  await inspectScreen(page, 'check-comparison');
+
+  await page.getByRole('button', { name: /^Change the before photo/ }).click();
+  await inspectScreen(page, 'check-picker');
+});
+
+test('tracker with several switches', async ({ page, phone }) => {
+  const today = toLocalDate(new Date());
+  const switches = [
+    { ageDays: 6, name: 'Niacinamide 10% and zinc pore-refining serum' },
+    { ageDays: 21, name: 'Rich night cream' },
+    { ageDays: 50, name: 'Rose water toner' },
+    { ageDays: 120, name: 'Clay mask' },
+  ];
+  await phone.openAsMember(
+    {
+      scans: [{ ageDays: 30 }],
+      checks: [
+        ...createChecks({ startDate: addCalendarDays(today, -64), count: 44, hydration: 68 }),
+        ...createChecks({ startDate: addCalendarDays(today, -8), count: 8, hydration: 61 }),
+        { date: today, quality: 'low_light' },
+      ],
+      records: switches.map(({ ageDays, name }) => ({
+        collection: 'productSwitches',
+        id: randomUUID(),
+        data: createSwitch(addCalendarDays(today, -ageDays), name),
+      })),
+    },
+    '/tracker',
+  );
+  await expectHeading(page, 'Earlier verdicts');
+  await inspectScreen(page, 'tracker-verdicts');
+});
+
+test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
+  await setCameraImage();
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] }, '/tracker');
+  await expectHeading(page, 'Ten seconds a day');
+  await inspectScreen(page, 'tracker-empty');
+
+  await pressButton(page, 'Take your first check');
+  await phone.takePhoto();
+  await expectHeading(page, 'Your baseline is set');
+  await inspectScreen(page, 'check-result');
+
+  fakeAnalyzer.quality = 'not_comparable';
+  fakeAnalyzer.mismatch = 'darker';
+  await pressButton(page, 'Retake');
+  await inspectScreen(page, 'check-camera');
+  await phone.takePhoto();
+  await expectHeading(page, 'Darker than your baseline');
+  await inspectScreen(page, 'check-not-comparable');
+
+  await phone.goOffline();
+  await pressButton(page, 'Retake');
+  await phone.takePhoto();
+  await expectHeading(page, 'Saved for later');
+  await inspectScreen(page, 'check-pending');
+
+  await pressButton(page, 'Done');
+  await expect(page.getByText('1 check waiting to be scored')).toBeVisible();
+  await inspectScreen(page, 'tracker-first-week');
+});
