@@ -3,6 +3,7 @@ import { loadDownloadManager, type DownloadManager } from './downloads/download-
 import { loadMemberCore, type MemberContext, type MemberCore } from './member-core';
 import { loadPicksCache, type PicksCache } from './picks/picks-cache';
 import { startRoutineGeneration } from './routine/routine-generation';
+import { loadStepDeletions, type StepDeletions } from './routine/step-deletions';
 import { ScanWorkflow } from './scan/scan-workflow';
 import { loadUvService, type UvService } from './uv/uv-service';
 
@@ -11,20 +12,22 @@ export interface MemberServices extends MemberCore {
   downloads: DownloadManager;
   picks: PicksCache;
   scan: ScanWorkflow;
+  stepDeletions: StepDeletions;
   uv: UvService;
 }
 
 /** Loads a member's services from local storage, and starts synchronizing without waiting for it. */
 export async function startMemberServices(context: MemberContext): Promise<MemberServices> {
   const core = await loadMemberCore(context);
-  const [checkQueue, downloads, picks, scan, uv] = await Promise.all([
+  const [checkQueue, downloads, picks, scan, stepDeletions, uv] = await Promise.all([
     loadCheckQueue(core),
     loadDownloadManager(core),
     loadPicksCache(core),
     ScanWorkflow.load(core),
+    loadStepDeletions(core),
     loadUvService(core),
   ]);
   startRoutineGeneration(core);
   void core.sync.run();
-  return { ...core, checkQueue, downloads, picks, scan, uv };
+  return { ...core, checkQueue, downloads, picks, scan, stepDeletions, uv };
 }

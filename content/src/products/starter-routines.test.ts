@@ -19,7 +19,6 @@ import { STARTER_PRODUCTS } from './index';
 
 const PROPERTY_OPTIONS = { seed: 20270611, numRuns: 150 };
 const USER_ID = '3f2b8c1e-7a4d-4e6f-9b21-5c8d7e6fabcd';
-const SCAN_ID = '2027-06-11_11111111-1111-4111-8111-111111111111';
 
 // Independent of the engine's detection, so that a gap in it fails these tests.
 const RETINOID_PATTERN = /retin|adapalene/i;
@@ -42,7 +41,6 @@ function generateSteps(member: RoutineMember): StepRecord[] {
 
 function listProposals(member: RoutineMember, steps: StepRecord[]) {
   return proposeRoutineChanges({
-    scanId: SCAN_ID,
     member,
     products: STARTER_PRODUCTS,
     steps,
@@ -51,7 +49,10 @@ function listProposals(member: RoutineMember, steps: StepRecord[]) {
 }
 
 function acceptProposals(member: RoutineMember, steps: StepRecord[]): StepRecord[] {
-  const proposedSteps = listProposals(member, steps).map((proposal) => proposal.proposedStep);
+  const proposedSteps = listProposals(member, steps).map(({ currentStep, proposedStep }) => ({
+    ...proposedStep,
+    id: currentStep?.id ?? crypto.randomUUID(),
+  }));
   return [...new Map([...steps, ...proposedSteps].map((step) => [step.id, step])).values()];
 }
 

@@ -5,11 +5,11 @@ import { recommendSteps, type RecommendedStep } from './recommend-steps';
 import type { StepRecord } from './schedule';
 import type { RoutineMember } from './skin-needs';
 
-/** Returns `namespaceUuid` with its last three hex digits replaced by the step's period and category. */
-export function deriveStepId(namespaceUuid: string, { period, category }: RecommendedStep): string {
+/** Returns `userId` with its last three hex digits replaced by the step's period and category. */
+function deriveStepId(userId: string, { period, category }: RecommendedStep): string {
   const categoryCode = SKINCARE_CATEGORIES.indexOf(category).toString(16).padStart(2, '0');
   const suffix = `${PERIODS.indexOf(period)}${categoryCode}`;
-  return namespaceUuid.slice(0, -suffix.length) + suffix;
+  return userId.slice(0, -suffix.length) + suffix;
 }
 
 interface RoutineInput {

@@ -12,7 +12,6 @@ import {
   createRoutineStep,
 } from './testing/routine-fixtures';
 
-const SCAN_ID = '2027-06-11_11111111-1111-4111-8111-111111111111';
 const USER_ID = '22222222-2222-4222-8222-222222222222';
 const RETINOL = createCatalogProduct({
   id: 'retinol',
@@ -46,7 +45,6 @@ function generateSteps(overrides: Partial<RoutineMember> = {}): StepRecord[] {
 function listProposals(steps: StepRecord[], overrides: Partial<RoutineMember>): string[] {
   const member = createRoutineMember(overrides);
   return proposeRoutineChanges({
-    scanId: SCAN_ID,
     member,
     products: PRODUCTS,
     steps,

@@ -1,10 +1,8 @@
 import type { LocalDate } from '../dates/local-date';
-import { parseDatedId } from '../schemas/primitives';
 import type { Product } from '../schemas/product';
 import { MAX_STEPS_PER_PERIOD } from '../schemas/routine';
 import { detectStepActives } from './actives';
 import { findActiveOverlaps } from './cautions';
-import { deriveStepId } from './generate-routine';
 import { findProductMismatch, listAddressedNeeds } from './product-ranking';
 import { recommendSteps, type RecommendedStep } from './recommend-steps';
 import type { StepRecord } from './schedule';
@@ -14,13 +12,12 @@ export interface RoutineProposal {
   kind: 'add' | 'replace' | 'pause';
   /** Null for `add`. */
   currentStep: StepRecord | null;
-  /** The record to write if the member accepts. */
+  /** The record to write if the member accepts. For `add`, its id is a list key that a new UUID replaces. */
   proposedStep: StepRecord;
   explanation: string;
 }
 
 interface ProposalInput {
-  scanId: string;
   member: RoutineMember;
   products: readonly Product[];
   steps: readonly StepRecord[];
@@ -98,7 +95,7 @@ function proposeChange(
 }
 
 function proposeAddition(recommendation: RecommendedStep, input: ProposalInput): RoutineProposal | null {
-  const id = deriveStepId(parseDatedId(input.scanId).uuid, recommendation);
+  const id = `${recommendation.period}-${recommendation.category}`;
   const proposedStep = { ...recommendation, id, startedOn: input.date, active: true };
   const isSlotFilled = input.steps.some((step) => isSameSlot(step, recommendation));
   if (isSlotFilled || conflictsWithRoutine(proposedStep, input)) return null;
@@ -106,7 +103,7 @@ function proposeAddition(recommendation: RecommendedStep, input: ProposalInput):
 }
 
 /**
- * Returns the changes that a rescan suggests for `steps`, each of which can be accepted alone. A paused
+ * Returns the changes that a rescan or a changed answer suggests for `steps`, each of which can be accepted alone. A paused
  * step and a step with the member's own product are never changed.
  */
 export function proposeRoutineChanges(input: ProposalInput): RoutineProposal[] {

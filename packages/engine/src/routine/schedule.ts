@@ -1,7 +1,8 @@
 import { getRoutineDate, parseLocalDate, toLocalDate, type LocalDate } from '../dates/local-date';
+import { isMinor } from '../members/age-rules';
 import type { MemberRecord } from '../schemas/collections';
 import type { RoutineStep } from '../schemas/routine';
-import type { Period } from '../schemas/vocabulary';
+import type { AgeBand, Period } from '../schemas/vocabulary';
 
 export type StepRecord = MemberRecord<'routineSteps'>;
 
@@ -9,6 +10,11 @@ export type StepRecord = MemberRecord<'routineSteps'>;
 export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 
 const EVENING_START_HOUR = 16;
+
+/** Omits, for a minor, the steps with an anti-aging product. */
+export function listVisibleSteps(steps: readonly StepRecord[], ageBand: AgeBand): StepRecord[] {
+  return steps.filter((step) => !isMinor(ageBand) || step.product?.isAntiAging !== true);
+}
 
 /**
  * Ignores `startedOn`: after midnight or a flight west, the routine date precedes the date on which a

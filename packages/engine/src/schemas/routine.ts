@@ -38,8 +38,16 @@ export const routineOrderSchema = z.object({ stepIds: z.array(z.uuid()).max(100)
 /** The record id is `createDatedId(date, stepId)`. */
 export const routineCompletionSchema = z.object({ done: z.boolean() });
 
-/** The latest scan whose routine was generated, or whose proposed changes the member has answered. */
-export const routineReviewSchema = z.object({ scanId: datedIdSchema });
+/** What the routine was generated for, or the member last answered proposed changes for. */
+export const routineReviewSchema = z.object({
+  scanId: datedIdSchema,
+  /** Encodes the traits and profile answers of that time. Without it only a rescan outdates the review. */
+  fingerprint: z
+    .string()
+    .regex(/^[\d.]{1,100}$/)
+    .optional(),
+});
+export type RoutineReview = z.infer<typeof routineReviewSchema>;
 
 export const productSwitchSchema = z.object({
   stepId: z.uuid(),

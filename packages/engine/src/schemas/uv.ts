@@ -3,7 +3,7 @@ import { timestampSchema } from './primitives';
 
 const uvIndexSchema = z.number().min(0);
 
-const coordinatesSchema = z.object({
+export const coordinatesSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
 });

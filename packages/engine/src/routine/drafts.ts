@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { createTextSchema, webUrlSchema } from '../schemas/primitives';
+import { productReferenceSchema, routineStepSchema, type ProductReference } from '../schemas/routine';
+
+const LINK_ERROR = 'Enter a web address, such as shop.com/my-serum';
+/** An http(s) link whose host has a dot and no user name, which rules out an email address. */
+const WEB_LINK_PATTERN = /^https?:\/\/[^\s/?#@.]+\.[^\s/?#@]+([/?#]\S*)?$/;
+
+/** Takes the link out of pasted text, and adds `https://` to a bare address. */
+function normalizeLink(text: string): string {
+  const link = /(?:^|\s)(https?:\/\/\S+)/i.exec(text)?.[1] ?? `https://${text.trim()}`;
+  return link.replace(/^https?:\/\/[^/?#]*/i, (origin) => origin.toLowerCase());
+}
+
+const ownLinkSchema = z
+  .string()
+  .transform((text) => (text.trim() === '' ? null : normalizeLink(text)))
+  .pipe(z.string().regex(WEB_LINK_PATTERN, LINK_ERROR).pipe(webUrlSchema).nullable());
+
+/** The product fields of a form. Both sources keep their input while the other is selected. */
+export interface ProductDraft {
+  source: 'catalog' | 'own';
+  catalogProduct: ProductReference | null;
+  ownName: string;
+  ownLink: string;
+}
+
+export function createProductDraft(product: ProductReference | null): ProductDraft {
+  return product?.productId === null
+    ? { source: 'own', catalogProduct: null, ownName: product.name, ownLink: product.linkUrl ?? '' }
+    : { source: 'catalog', catalogProduct: product, ownName: '', ownLink: '' };
+}
+
+/** Parses a `ProductDraft` into a product, or into null when the selected source is left empty. */
+export const productDraftSchema = z
+  .discriminatedUnion('source', [
+    z.object({ source: z.literal('catalog'), catalogProduct: productReferenceSchema.nullable() }),
+    z
+      .object({ source: z.literal('own'), ownName: createTextSchema(300), ownLink: ownLinkSchema })
+      .refine(({ ownName, ownLink }) => ownName !== '' || ownLink === null, {
+        path: ['ownName'],
+        error: 'Enter the product’s name',
+      }),
+  ])
+  .transform((draft): ProductReference | null => {
+    if (draft.source === 'catalog') return draft.catalogProduct;
+    if (draft.ownName === '') return null;
+    return { productId: null, name: draft.ownName, linkUrl: draft.ownLink, isAntiAging: false };
+  });
+
+export const stepDraftSchema = routineStepSchema.extend({ product: productDraftSchema });
+
+/** The first message for each invalid field, by the field's own name. */
+export type DraftErrors = Partial<Record<string, string>>;
+
+export function getDraftErrors(error: z.ZodError | undefined): DraftErrors {
+  const errors: DraftErrors = {};
+  for (const issue of error?.issues ?? []) errors[String(issue.path.at(-1))] ??= issue.message;
+  return errors;
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import type { MemberCore } from '../member-core';
+import { loadPersistedValue } from '../storage/persisted-value';
+
+const STORAGE_KEY = 'pending-step-deletions';
+/** Longer than the toast that offers Undo stays on screen. */
+const UNDO_WINDOW_MS = 10_000;
+
+export interface StepDeletions {
+  /** The ids of the steps that are hidden and can still be restored. */
+  store: StoreApi<{ value: string[] }>;
+  scheduleDeletion: (stepId: string) => void;
+  cancelDeletion: (stepId: string) => void;
+}
+
+/**
+ * Delays the tombstone of a deleted step, because a tombstone is permanent and Undo must keep the id
+ * that completions and switches refer to. Deletions pending at a restart are committed then.
+ */
+export async function loadStepDeletions(core: MemberCore): Promise<StepDeletions> {
+  const { storage, records, stopSignal, reportProblem } = core;
+  const pendingIds = await loadPersistedValue(storage.values, STORAGE_KEY, z.array(z.uuid()), []);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  stopSignal.addEventListener('abort', () => clearTimeout(timer));
+
+  function savePendingIds(stepIds: string[]): void {
+    pendingIds.set(stepIds).catch(() => reportProblem('This phone couldn’t store your change.'));
+  }
+
+  function removePendingId(stepId: string): void {
+    savePendingIds(pendingIds.get().filter((id) => id !== stepId));
+  }
+
+  async function commitDeletions(): Promise<void> {
+    for (const stepId of pendingIds.get()) {
+      await records.delete('routineSteps', stepId);
+      removePendingId(stepId);
+    }
+  }
+
+  function scheduleDeletion(stepId: string): void {
+    savePendingIds([...pendingIds.get(), stepId]);
+    clearTimeout(timer);
+    timer = setTimeout(() => void commitDeletions(), UNDO_WINDOW_MS);
+  }
+
+  await commitDeletions();
+  return { store: pendingIds.store, scheduleDeletion, cancelDeletion: removePendingId };
+}
