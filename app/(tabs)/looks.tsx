@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/not-found-screen';
+export { LooksScreen as default } from '../../src/screens/looks/looks-screen';

@@ -43,7 +43,7 @@ export function FaceChart({
       role="img"
       aria-label={accessibilityLabel}
       aria-hidden={isDecorative}
-      style={[{ aspectRatio: viewBox.width / viewBox.height, pointerEvents: 'none' }, style]}
+      style={[{ aspectRatio: viewBox.width / viewBox.height }, style]}
     >
       <SceneView scene={scene} />
     </View>

@@ -5,6 +5,7 @@ import {
   type SvgElement,
 } from '@tonelle/engine/face-chart/svg-document';
 import { memo, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 interface SceneViewProps {
@@ -56,21 +57,26 @@ export const SceneView = memo(function SceneView({ scene, fit = 'contain' }: Sce
   const idPrefix = `scene${useId().replace(/\W/g, '')}`;
   const { viewBox, gradients, clipPaths, elements } = createSvgDocument(scene, idPrefix);
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={viewBox}
-      preserveAspectRatio={fit === 'contain' ? 'xMidYMax meet' : 'xMidYMid slice'}
-    >
-      <Defs>
-        {gradients.map(renderGradient)}
-        {clipPaths.map(({ id, path }) => (
-          <ClipPath key={id} id={id}>
-            <Path d={path} clipRule="evenodd" />
-          </ClipPath>
-        ))}
-      </Defs>
-      {elements.map(renderElement)}
-    </Svg>
+    <View style={styles.frame}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={viewBox}
+        preserveAspectRatio={fit === 'contain' ? 'xMidYMax meet' : 'xMidYMid slice'}
+      >
+        <Defs>
+          {gradients.map(renderGradient)}
+          {clipPaths.map(({ id, path }) => (
+            <ClipPath key={id} id={id}>
+              <Path d={path} clipRule="evenodd" />
+            </ClipPath>
+          ))}
+        </Defs>
+        {elements.map(renderElement)}
+      </Svg>
+    </View>
   );
 });
+
+// Without pointerEvents, each touch is tested against every path.
+const styles = StyleSheet.create({ frame: { width: '100%', height: '100%', pointerEvents: 'none' } });

@@ -1,0 +1,1 @@
+export { FaceGuideScreen as default } from '../src/screens/face-guide/face-guide-screen';

@@ -1,0 +1,1 @@
+export { HairstylesScreen as default } from '../src/screens/hairstyles/hairstyles-screen';

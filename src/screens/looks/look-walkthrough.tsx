@@ -1,0 +1,106 @@
+import { generateLook, type GeneratedStep } from '@tonelle/engine/looks/generate-look';
+import type { Traits } from '@tonelle/engine/members/traits';
+import { LOOK_ZONE_LABELS, type LookTemplate } from '@tonelle/engine/schemas/look-template';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Stack } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { Button } from '../../components/ui/button';
+import { navigateBack, NavigationHeader } from '../../components/ui/headers';
+import { StepProgress } from '../../components/ui/progress';
+import { Reveal } from '../../components/ui/reveal';
+import { Screen } from '../../components/ui/screen';
+import { useHardwareBack } from '../../components/ui/use-hardware-back';
+import { SPACE } from '../../constants/tokens';
+import { useWearer } from '../../state/looks';
+import { FavoriteButton } from './favorite-button';
+import { LookFinish } from './look-finish';
+import { LookOverview } from './look-overview';
+import { MakeupCanvas } from './makeup-canvas';
+import { StepDetails } from './step-details';
+import { SwipeArea } from './swipe-area';
+
+const OVERVIEW_INDEX = -1;
+/** Since iOS 26 a swipe anywhere leaves a screen by default, which would override swiping to the previous step. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+function getNextLabel(pageIndex: number, steps: GeneratedStep[]): string {
+  if (pageIndex === OVERVIEW_INDEX) return 'Start this look';
+  const nextStep = steps[pageIndex + 1];
+  return nextStep ? `Next: ${LOOK_ZONE_LABELS[nextStep.zone].toLowerCase()}` : 'Finish';
+}
+
+/** A look's pages: the overview at index -1, one page per step, and the finished face after the last step. */
+export function LookWalkthrough({ template, traits }: { template: LookTemplate; traits: Traits }): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const wearer = useWearer(traits);
+  const look = useMemo(() => generateLook(template, wearer), [template, wearer]);
+  const scrollRef = useRef<ScrollView>(null);
+  const [pageIndex, setPageIndex] = useState(OVERVIEW_INDEX);
+  const stepCount = look.steps.length;
+  const step = look.steps[pageIndex];
+  const isOverview = pageIndex === OVERVIEW_INDEX;
+  const isFinished = pageIndex >= stepCount;
+
+  function showPage(index: number): void {
+    if (index < OVERVIEW_INDEX || index > stepCount) return;
+    setPageIndex(index);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    const title = look.steps[index]?.title;
+    if (title) AccessibilityInfo.announceForAccessibility(`Step ${index + 1} of ${stepCount}. ${title}`);
+  }
+  useHardwareBack(isOverview ? null : () => showPage(OVERVIEW_INDEX));
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      header={<NavigationHeader title={template.title} action={<FavoriteButton template={template} />} />}
+      footer={
+        <View style={styles.buttons}>
+          {!isOverview && (
+            <Button
+              variant="secondary"
+              label="Back"
+              accessibilityLabel="Back one step"
+              onPress={() => showPage(Math.min(pageIndex, stepCount) - 1)}
+            />
+          )}
+          <Button
+            label={isFinished ? 'Done' : getNextLabel(pageIndex, look.steps)}
+            onPress={isFinished ? navigateBack : () => showPage(pageIndex + 1)}
+            style={styles.nextButton}
+          />
+        </View>
+      }
+    >
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SwipeArea onSwipe={(direction) => showPage(pageIndex + direction)} style={styles.page}>
+        <MakeupCanvas
+          traits={traits}
+          layers={step ? look.layers.slice(0, pageIndex + 1) : look.layers}
+          markedZone={step}
+          backdropHex={look.backdropHex}
+          description={
+            step
+              ? `with the ${LOOK_ZONE_LABELS[step.zone].toLowerCase()} marked`
+              : `wearing ${template.title}`
+          }
+        />
+        {!isOverview && <StepProgress stepIndex={Math.min(pageIndex, stepCount - 1)} stepCount={stepCount} />}
+        <Reveal key={pageIndex} style={styles.page}>
+          {isOverview && <LookOverview template={template} look={look} onSelectStep={showPage} />}
+          {step && <StepDetails traits={traits} step={step} stepIndex={pageIndex} stepCount={stepCount} />}
+          {isFinished && <LookFinish look={look} />}
+        </Reveal>
+      </SwipeArea>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACE.xs },
+  page: { flexGrow: 1, gap: SPACE.md },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  nextButton: { flex: 1, paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,102 @@
+import { getMemberFace } from '@tonelle/engine/face-chart/face-chart';
+import { getZoneViewBox } from '@tonelle/engine/face-chart/framing';
+import type { MakeupLayer, ZoneTarget } from '@tonelle/engine/face-chart/makeup/layer';
+import type { Traits } from '@tonelle/engine/members/traits';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChartBackdrop } from '../../components/face-chart/chart-backdrop';
+import { FaceChart } from '../../components/face-chart/face-chart';
+import { IconButton } from '../../components/ui/icon-button';
+import { SegmentedControl } from '../../components/ui/segmented-control';
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { useCanvasSize } from './canvas-size';
+import { PaintedPhoto } from './painted-photo';
+
+const SURFACE_OPTIONS = [
+  { value: 'chart', label: 'Face chart' },
+  { value: 'photo', label: 'My photo' },
+] as const;
+const CORNER_BUTTON_SIZE = 36;
+
+interface MakeupCanvasProps {
+  traits: Traits;
+  layers: readonly MakeupLayer[];
+  markedZone?: ZoneTarget;
+  backdropHex?: string;
+  /** Completes "Your face chart" or "Your photo" for screen readers. */
+  description: string;
+  initialEyes?: 'open' | 'closed';
+}
+
+/** Makeup on the member's face chart or, at their choice, on their scan photo. */
+export function MakeupCanvas({
+  traits,
+  layers,
+  markedZone,
+  backdropHex,
+  description,
+  initialEyes = 'closed',
+}: MakeupCanvasProps): ReactNode {
+  const size = useCanvasSize();
+  const [surface, setSurface] = useState<'chart' | 'photo'>('chart');
+  const [eyes, setEyes] = useState(initialEyes);
+  const [isPhotoBare, setIsPhotoBare] = useState(false);
+  const viewBox = getZoneViewBox(markedZone?.zone, size.width / size.height);
+
+  return (
+    <View style={[styles.canvas, size]}>
+      <ChartBackdrop hex={backdropHex} />
+      {surface === 'chart' ? (
+        <FaceChart
+          face={getMemberFace(traits)}
+          eyes={eyes}
+          layers={layers}
+          markedZone={markedZone}
+          viewBox={viewBox}
+          accessibilityLabel={`Your face chart ${description}`}
+          style={{ width: size.width }}
+        />
+      ) : (
+        <PaintedPhoto
+          traits={traits}
+          layers={isPhotoBare ? [] : layers}
+          markedZone={markedZone}
+          viewBox={viewBox}
+          accessibilityLabel={isPhotoBare ? 'Your photo without makeup' : `Your photo ${description}`}
+        />
+      )}
+      <View style={styles.cornerButton}>
+        {surface === 'chart' ? (
+          <IconButton
+            icon={eyes === 'open' ? 'eye-off-outline' : 'eye-outline'}
+            label={eyes === 'open' ? 'Show eyes closed' : 'Show eyes open'}
+            size={CORNER_BUTTON_SIZE}
+            onPress={() => setEyes(eyes === 'open' ? 'closed' : 'open')}
+          />
+        ) : (
+          <IconButton
+            icon="contrast-outline"
+            variant={isPhotoBare ? 'brand' : 'card'}
+            label={isPhotoBare ? 'Show the makeup' : 'Hide the makeup'}
+            size={CORNER_BUTTON_SIZE}
+            onPress={() => setIsPhotoBare(!isPhotoBare)}
+          />
+        )}
+      </View>
+      <View style={styles.surfaceControl}>
+        <SegmentedControl
+          label="Show the makeup on"
+          options={SURFACE_OPTIONS}
+          value={surface}
+          onChange={setSurface}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { borderRadius: RADIUS.xl, overflow: 'hidden' },
+  cornerButton: { position: 'absolute', top: 6, right: 6 },
+  surfaceControl: { position: 'absolute', bottom: SPACE.xs, alignSelf: 'center' },
+});

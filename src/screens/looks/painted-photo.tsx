@@ -1,0 +1,81 @@
+import type { MakeupLayer, ZoneTarget } from '@tonelle/engine/face-chart/makeup/layer';
+import { createPhotoOverlay, getPhotoCrop } from '@tonelle/engine/face-chart/photo-overlay';
+import type { ViewBox } from '@tonelle/engine/face-chart/scene';
+import type { Traits } from '@tonelle/engine/members/traits';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SceneView } from '../../components/face-chart/scene-view';
+import { Icon } from '../../components/ui/icon';
+import { SkeletonBlock } from '../../components/ui/skeleton';
+import { Text } from '../../components/ui/text';
+import { createThemedStyles } from '../../components/ui/theme';
+import { SPACE } from '../../constants/tokens';
+import { useMediaUri } from '../../state/media';
+
+interface PaintedPhotoProps {
+  traits: Traits;
+  layers: readonly MakeupLayer[];
+  markedZone?: ZoneTarget;
+  /** In chart coordinates, with the parent's aspect ratio. */
+  viewBox: ViewBox;
+  accessibilityLabel: string;
+}
+
+/** Fills its parent with the member's scan photo, wearing `layers`. */
+export function PaintedPhoto({
+  traits,
+  layers,
+  markedZone,
+  viewBox,
+  accessibilityLabel,
+}: PaintedPhotoProps): ReactNode {
+  const styles = useStyles();
+  const { uri, hasFailed } = useMediaUri(traits.scan.photoKeys.face_shape);
+  const [isDecoded, setIsDecoded] = useState(false);
+
+  if (hasFailed) {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.unavailable]}>
+        <Icon name="cloud-offline-outline" size={28} color="brand" />
+        <Text variant="small" color="secondaryText" align="center">
+          Your photo isn’t on this phone yet. It will appear when you’re back online.
+        </Text>
+      </View>
+    );
+  }
+  if (uri === null) return <SkeletonBlock style={StyleSheet.absoluteFill} />;
+
+  const crop = getPhotoCrop(traits, viewBox);
+  return (
+    <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        cachePolicy="memory"
+        contentFit="fill"
+        onLoad={() => setIsDecoded(true)}
+        style={{
+          position: 'absolute',
+          left: `${(-100 * crop.x) / crop.width}%`,
+          top: `${(-100 * crop.y) / crop.height}%`,
+          width: `${(100 * traits.photoSize.width) / crop.width}%`,
+          height: `${(100 * traits.photoSize.height) / crop.height}%`,
+        }}
+      />
+      {isDecoded && (
+        <SceneView scene={createPhotoOverlay(traits, { layers, markedZone, viewBox: crop })} fit="cover" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  unavailable: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.section,
+    backgroundColor: palette.input,
+  },
+}));
