@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/not-found-screen';
+export { ProfileScreen as default } from '../../src/screens/profile/profile-screen';

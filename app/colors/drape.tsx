@@ -1,0 +1,1 @@
+export { DrapingScreen as default } from '../../src/screens/colors/draping-screen';

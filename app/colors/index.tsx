@@ -1,0 +1,1 @@
+export { ColorGuideScreen as default } from '../../src/screens/colors/color-guide-screen';

@@ -1,0 +1,1 @@
+export { ConcernsScreen as default } from '../src/screens/traits/concerns-screen';

@@ -1,0 +1,1 @@
+export { ScanHistoryScreen as default } from '../src/screens/scan-history/scan-history-screen';

@@ -1,0 +1,1 @@
+export { TraitScreen as default } from '../../src/screens/traits/trait-screen';

@@ -1,0 +1,39 @@
+import type { Traits } from '@tonelle/engine/members/traits';
+import { FACE_SHAPE_LABELS } from '@tonelle/engine/schemas/labels';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PressableCard } from '../../components/ui/card';
+import { Text } from '../../components/ui/text';
+import { SPACE } from '../../constants/tokens';
+import { OutlinedPhoto } from '../traits/outlined-photo';
+import { explainTrait } from '../traits/trait-options';
+
+export function FaceShapeCard({ traits }: { traits: Traits }): ReactNode {
+  const title = `${FACE_SHAPE_LABELS[traits.faceShape]} face`;
+  const reason = explainTrait('faceShape', traits, []);
+  return (
+    <PressableCard
+      label={`${title}. ${reason}`}
+      onPress={() => router.push('/trait/faceShape')}
+      style={styles.card}
+    >
+      <OutlinedPhoto scan={traits.scan} style={styles.photo} />
+      <View style={styles.text}>
+        <Text variant="subheading">{title}</Text>
+        <Text variant="small" color="secondaryText">
+          {reason}
+        </Text>
+        <Text variant="smallLabel" color="brand">
+          Not quite you?
+        </Text>
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, padding: SPACE.md },
+  photo: { width: '42%' },
+  text: { flex: 1, gap: SPACE.xs },
+});
