@@ -6,7 +6,7 @@ const SCANS = [{ ageDays: 3 }];
 
 test('looks without a scan', async ({ page, phone }) => {
   await phone.openAsMember({}, '/looks');
-  await expectHeading(page, 'Looks made for your face');
+  await expectHeading(page, 'Made for your face');
   await inspectScreen(page, 'looks-no-scan');
 });
 

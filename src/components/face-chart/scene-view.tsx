@@ -42,11 +42,19 @@ function renderGradient(gradient: SvgDocument['gradients'][number]): ReactElemen
   );
 }
 
+/** On iOS a view keeps a transform or dash pattern after that prop is removed, so such a change remounts it. */
+function getElementKey({ attributes }: SvgElement, index: number): string {
+  const hasTransform = attributes.transform !== undefined;
+  const hasDashes = 'strokeDasharray' in attributes && attributes.strokeDasharray !== undefined;
+  return [index, hasTransform, hasDashes].join();
+}
+
 function renderElement(element: SvgElement, index: number): ReactElement {
-  if (element.tag === 'path') return <Path key={index} {...element.attributes} />;
+  const key = getElementKey(element, index);
+  if (element.tag === 'path') return <Path key={key} {...element.attributes} />;
   // iOS and Android read clipRule from the clipped element, whereas SVG reads it from the clip path.
   return (
-    <G key={index} {...element.attributes} clipRule="evenodd">
+    <G key={key} {...element.attributes} clipRule="evenodd">
       {element.children.map(renderElement)}
     </G>
   );

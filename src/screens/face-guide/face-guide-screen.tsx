@@ -4,10 +4,11 @@ import { EYE_SHAPE_LABELS, FACE_SHAPE_LABELS } from '@tonelle/engine/schemas/lab
 import { LOOK_ZONE_LABELS } from '@tonelle/engine/schemas/look-template';
 import { EYE_SHAPES, FACE_SHAPES } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ChipRow, type Option } from '../../components/ui/chip';
 import { NavigationHeader, SectionTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
+import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
 import { useWearer } from '../../state/looks';
@@ -17,6 +18,8 @@ import { PersonalizedScreen } from '../looks/personalized-screen';
 
 const TITLE = 'Face guide';
 const ZONE_OPTIONS = GUIDE_ZONES.map((value) => ({ value, label: LOOK_ZONE_LABELS[value] }));
+/** Below this ratio of window width to font scale, the five topics no longer fit on one line. */
+const MIN_SEGMENTED_WIDTH = 385;
 
 function listShapeOptions<Shape extends string>(
   shapes: readonly Shape[],
@@ -31,16 +34,27 @@ function listShapeOptions<Shape extends string>(
 
 function FaceGuide({ traits }: { traits: Traits }): ReactNode {
   const wearer = useWearer(traits);
+  const { width, fontScale } = useWindowDimensions();
   const [zone, setZone] = useState<GuideZone>('blush');
   const [faceShape, setFaceShape] = useState(traits.faceShape);
   const [eyeShape, setEyeShape] = useState(traits.eyeShape);
   const { title, text, layers } = createGuideTopic(zone, { ...wearer, faceShape, eyeShape });
+  const topicChoice = {
+    label: 'Topic',
+    options: ZONE_OPTIONS,
+    value: zone,
+    onChange: (value: GuideZone) => setZone(value),
+  };
   const subject =
     zone === 'liner' ? `${EYE_SHAPE_LABELS[eyeShape]} eyes` : `${FACE_SHAPE_LABELS[faceShape]} face`;
 
   return (
     <Screen header={<NavigationHeader title={TITLE} />} contentStyle={styles.content}>
-      <ChipRow label="Topic" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
+      {width / fontScale < MIN_SEGMENTED_WIDTH ? (
+        <ChipRow {...topicChoice} />
+      ) : (
+        <SegmentedControl {...topicChoice} isStretched />
+      )}
       <MakeupCanvas
         traits={{ ...traits, faceShape, eyeShape }}
         layers={layers}

@@ -107,10 +107,12 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
         </View>
       }
       ListEmptyComponent={
-        <EmptyLookList
-          showsFavorites={showsFavorites}
-          onShowAll={showsFavorites || category !== 'all' ? clearFilters : undefined}
-        />
+        <View style={styles.empty}>
+          <EmptyLookList
+            showsFavorites={showsFavorites}
+            onShowAll={showsFavorites || category !== 'all' ? clearFilters : undefined}
+          />
+        </View>
       }
     />
   );
@@ -118,5 +120,6 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_INSET - CARD_MARGIN, paddingBottom: SPACE.lg },
+  empty: { paddingTop: SPACE.section },
   header: { gap: 10, paddingHorizontal: CARD_MARGIN, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -25,7 +25,7 @@ export function LooksScreen(): ReactNode {
       {traits === null ? (
         <StartScanState
           art="makeup"
-          title="Looks made for your face"
+          title="Made for your face"
           message="Scan once, and see every look in your own colors, drawn on your own features."
         />
       ) : (

@@ -13,6 +13,10 @@ import { createThemedStyles } from '../../components/ui/theme';
 import { SPACE } from '../../constants/tokens';
 import { useMediaUri } from '../../state/media';
 
+/** Past this, a close photo gets blurred margins, so that the chin stays in view. */
+const MAX_ZOOM = 1.12;
+const MARGIN_BLUR_RADIUS = 40;
+
 interface PaintedPhotoProps {
   traits: Traits;
   layers: readonly MakeupLayer[];
@@ -46,10 +50,18 @@ export function PaintedPhoto({
   }
   if (uri === null) return <SkeletonBlock style={StyleSheet.absoluteFill} />;
 
-  const crop = getPhotoCrop(traits, viewBox);
+  const crop = getPhotoCrop(traits, viewBox, MAX_ZOOM);
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
       <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        cachePolicy="memory"
+        blurRadius={MARGIN_BLUR_RADIUS}
+        style={StyleSheet.absoluteFill}
+      />
+      <Image
+        allowDownscaling={false}
         source={{ uri }}
         accessibilityLabel=""
         cachePolicy="memory"

@@ -1,18 +1,10 @@
 import type { LookZone } from '../schemas/look-template';
 import { CHART_VIEW_BOXES } from './face-chart';
+import { isEyeZone } from './makeup/layer';
 import type { ViewBox } from './scene';
 
 const HEAD_AND_NECK: ViewBox = { x: -120, y: -156, width: 240, height: 366 };
-const EYE_CLOSE_UP: ViewBox = { x: -98, y: -62, width: 196, height: 150 };
-const EYE_ZONES: readonly LookZone[] = [
-  'brows',
-  'lids',
-  'crease',
-  'inner_corners',
-  'lower_lash_line',
-  'liner',
-  'lashes',
-];
+const EYE_CLOSE_UP: ViewBox = { x: -98, y: -54, width: 196, height: 164 };
 
 /** Grows `viewBox` around its center until its width divided by its height is `aspectRatio`. */
 function growViewBox(viewBox: ViewBox, aspectRatio: number): ViewBox {
@@ -28,10 +20,7 @@ function growViewBox(viewBox: ViewBox, aspectRatio: number): ViewBox {
 
 /** Returns a close-up for a zone of the eye, and otherwise the whole head with room for a control below the chin. */
 export function getZoneViewBox(zone: LookZone | undefined, aspectRatio: number): ViewBox {
-  return growViewBox(
-    zone !== undefined && EYE_ZONES.includes(zone) ? EYE_CLOSE_UP : HEAD_AND_NECK,
-    aspectRatio,
-  );
+  return growViewBox(zone !== undefined && isEyeZone(zone) ? EYE_CLOSE_UP : HEAD_AND_NECK, aspectRatio);
 }
 
 export function getBustViewBox(aspectRatio: number): ViewBox {

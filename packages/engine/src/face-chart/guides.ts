@@ -10,6 +10,8 @@ import {
   projectPoint,
   reverseCurve,
   createRange,
+  sampleCurve,
+  translatePoint,
   type Curve,
   type Ellipse,
 } from './curves';
@@ -18,7 +20,7 @@ import { bendCurve, createEyeGeometry } from './features/eye-geometry';
 import { drawBothHalves, getFullCurve, getOutline, orientCurve, type FaceSide } from './geometry';
 import { getEyeshadowEllipse } from './makeup/eyeshadow';
 import { getComplexionEllipses, getShapedBrow } from './makeup/face-placement';
-import type { MakeupSurface, ZoneTarget } from './makeup/layer';
+import { isEyeZone, type MakeupSurface, type ZoneTarget } from './makeup/layer';
 import { getFloatingLine, getLinerTip } from './makeup/liner';
 import { fillPath, getEllipseShape, strokePath, type PathNode, type SceneNode } from './scene';
 
@@ -27,7 +29,9 @@ type Shape = Pick<PathNode, 'path' | 'transform'>;
 const GUIDE_HEX = '#FFFFFF';
 /** Drawn under each white guide, so that it shows on very fair skin. */
 const GUIDE_SHADOW_HEX = '#3A2C25';
-const DOT_PATTERN = '0.1 3.6';
+const DOT_SIZE = 1.6;
+/** The zones of the eye are small, and shown in close-up. */
+const EYE_DOT_SIZE = 1;
 const ARROWHEAD_LENGTH = 7;
 const ARROWHEAD_ANGLE = 148;
 
@@ -83,36 +87,50 @@ function surroundCurve(curve: Curve, margin: number): Shape {
   };
 }
 
+/** An open line marks each zone along the lashes, since an outline would cross the eye. */
 function getHalfShapes(half: FaceHalf, surface: MakeupSurface, target: ZoneTarget): Shape[] {
+  const eye = createEyeGeometry(half, surface.eyeState);
+  const strokes = getHalfStrokes(half, surface, target);
+  const offsetStrokes = (offset: number): Shape[] =>
+    strokes.map((stroke) => ({ path: createCurvePath(bendCurve(sampleCurve(stroke, 4), 0, offset)) }));
   switch (target.zone) {
     case 'lids':
-    case 'inner_corners':
       return [
-        getEllipseShape(
-          getEyeshadowEllipse(createEyeGeometry(half, surface.eyeState), target, surface.eyeShape),
-        ),
+        {
+          path: createCurvePath([
+            eye.innerCorner,
+            ...bendCurve(eye.crease, -2, -2).slice(1, -1),
+            eye.outerCorner,
+          ]),
+        },
       ];
+    case 'inner_corners':
+      return [{ path: createEllipsePath(translatePoint(eye.innerCorner, -3, 0), 5) }];
     case 'brows':
-    case 'lashes':
-      return getHalfStrokes(half, surface, target).map((stroke) => surroundCurve(stroke, 7.5));
+      return strokes.map((stroke) => surroundCurve(stroke, 6.5));
     case 'crease':
+      return offsetStrokes(-2);
     case 'liner':
+      return offsetStrokes(-6.5);
+    case 'lashes':
+      return offsetStrokes(eye.isClosed ? 8 : -6);
     case 'lower_lash_line':
-      return getHalfStrokes(half, surface, target).map((stroke) => surroundCurve(stroke, 6));
+      return offsetStrokes(eye.isClosed ? 5 : 1);
     default:
       return getComplexionEllipses(half, target, surface.faceShape).map(getEllipseShape);
   }
 }
 
-function drawDottedOutline(shape: Shape): SceneNode[] {
+function drawDottedOutline(shape: Shape, dotSize = DOT_SIZE): SceneNode[] {
+  const dashArray = `0.1 ${(dotSize * 2.4).toFixed(1)}`;
   return [
     {
       kind: 'path',
       ...shape,
-      opacity: 0.2,
-      stroke: { hex: GUIDE_SHADOW_HEX, width: 2.2, dashArray: DOT_PATTERN },
+      opacity: 0.25,
+      stroke: { hex: GUIDE_SHADOW_HEX, width: dotSize * 1.5, dashArray },
     },
-    { kind: 'path', ...shape, opacity: 1, stroke: { hex: GUIDE_HEX, width: 1.5, dashArray: DOT_PATTERN } },
+    { kind: 'path', ...shape, opacity: 1, stroke: { hex: GUIDE_HEX, width: dotSize, dashArray } },
   ];
 }
 
@@ -132,7 +150,10 @@ export function drawZoneMark(surface: MakeupSurface, target: ZoneTarget): SceneN
     const center = getCurvePoint(geometry.right.curves.lowerLipTop, 0);
     return drawScaledOutline([...getFullCurve(geometry, 'upperLipTop'), ...lowerEdge], center, 1.24);
   }
-  return drawBothHalves(geometry, (half) => getHalfShapes(half, surface, target).flatMap(drawDottedOutline));
+  const dotSize = isEyeZone(target.zone) ? EYE_DOT_SIZE : DOT_SIZE;
+  return drawBothHalves(geometry, (half) =>
+    getHalfShapes(half, surface, target).flatMap((shape) => drawDottedOutline(shape, dotSize)),
+  );
 }
 
 /** Draws an arrow along `curve`, with a dot where the movement starts. */

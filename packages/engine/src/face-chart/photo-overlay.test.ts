@@ -85,6 +85,12 @@ describe('getPhotoCrop', () => {
     });
   });
 
+  it('exceeds the photo evenly when fitting it would pass maxZoom', () => {
+    const crop = getPhotoCrop(createTestPhotoFace({ scale: 3.2 }), chartViewBox, 1);
+
+    expect(crop).toMatchObject({ x: expect.closeTo(-20), width: expect.closeTo(640) });
+  });
+
   it('stays inside the photo when the face nearly fills it', () => {
     const crop = getPhotoCrop(createTestPhotoFace({ origin: [250, 200], scale: 3.2 }), chartViewBox);
 

@@ -31,17 +31,25 @@ export function createPhotoOutlinePath(landmarks: readonly Point[]): string {
   return createClosedCurvePath(outline.map((point) => convertToPhotoPoint(point, pose)));
 }
 
-/** Returns the part of the photo that frames the face as `chartViewBox` does, shrunk and moved to fit inside it. */
+/** Returns where a span of `length` starts, as near to centered on `center` as the photo allows. */
+function fitSpan(center: number, length: number, photoLength: number): number {
+  const slack = photoLength - length;
+  return slack < 0 ? slack / 2 : clampValue(center - length / 2, 0, slack);
+}
+
+/**
+ * Returns the part of the photo that frames the face as `chartViewBox` does, shrunk and moved to fit inside it.
+ *
+ * @param maxZoom How much larger than in the chart the face may get. Past it, the crop exceeds the photo.
+ */
 export function getPhotoCrop(
   { landmarks, photoSize }: Pick<PhotoFace, 'landmarks' | 'photoSize'>,
   chartViewBox: ViewBox,
+  maxZoom = Infinity,
 ): ViewBox {
   const pose = measureFacePose(landmarks);
-  const scale = Math.min(
-    pose.scale,
-    photoSize.width / chartViewBox.width,
-    photoSize.height / chartViewBox.height,
-  );
+  const fittingScale = Math.min(photoSize.width / chartViewBox.width, photoSize.height / chartViewBox.height);
+  const scale = clampValue(fittingScale, pose.scale / maxZoom, pose.scale);
   const width = chartViewBox.width * scale;
   const height = chartViewBox.height * scale;
   const [centerX, centerY] = convertToPhotoPoint(
@@ -49,8 +57,8 @@ export function getPhotoCrop(
     pose,
   );
   return {
-    x: clampValue(centerX - width / 2, 0, photoSize.width - width),
-    y: clampValue(centerY - height / 2, 0, photoSize.height - height),
+    x: fitSpan(centerX, width, photoSize.width),
+    y: fitSpan(centerY, height, photoSize.height),
     width,
     height,
   };

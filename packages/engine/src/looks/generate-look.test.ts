@@ -91,6 +91,18 @@ describe('preparation and finish', () => {
     expect(generateSingleStep({}, { skinType: 'oily' }).preparation).toContain('mattifying primer');
   });
 
+  it('prepares for the two most severe concerns only', () => {
+    const concerns: Wearer['concerns'] = [
+      { type: 'redness', severity: 'mild' },
+      { type: 'shine', severity: 'moderate' },
+      { type: 'breakouts', severity: 'severe' },
+    ];
+
+    expect(generateSingleStep({}, { concerns }).preparation).toMatch(
+      /non-comedogenic formulas\. Blot with a tissue before you begin\.$/,
+    );
+  });
+
   it('adds a concern to the preparation', () => {
     const { preparation } = generateSingleStep({}, { concerns: [{ type: 'redness', severity: 'mild' }] });
 

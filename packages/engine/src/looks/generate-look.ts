@@ -2,7 +2,8 @@ import { convertHexToLch, convertLchToHex, mixColors } from '../color/color';
 import type { MakeupLayer } from '../face-chart/makeup/layer';
 import { createFaceTones, stylizeColoring } from '../face-chart/tones';
 import { INTENSITIES, type LookStep, type LookTemplate, type LookZone } from '../schemas/look-template';
-import type { ColorCategory, LookCategory } from '../schemas/vocabulary';
+import type { Concern } from '../schemas/scan';
+import { SEVERITIES, type ColorCategory, type LookCategory } from '../schemas/vocabulary';
 import { explainStep } from './explain-step';
 import type { Shade } from './palette-shades';
 import { selectShade } from './select-shade';
@@ -51,6 +52,8 @@ const BACKDROP_TINTS: Record<LookCategory, { l: number; c: number }> = {
 };
 const BACKDROP_IVORY_HEX = '#EDE0CD';
 const DEFAULT_BACKDROP_HUE = 75;
+/** More layers of primer and corrector than this would pill. */
+const MAX_PREPARED_CONCERN_COUNT = 2;
 
 function computeVariant(templateId: string): number {
   return Array.from(templateId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
@@ -66,6 +69,12 @@ function selectBackdrop(category: LookCategory, steps: GeneratedStep[]): string 
     .sort((first, second) => getProminence(second) - getProminence(first));
   const h = leadingStep ? convertHexToLch(leadingStep.shade.hex).h : DEFAULT_BACKDROP_HUE;
   return mixColors(convertLchToHex({ ...BACKDROP_TINTS[category], h }), BACKDROP_IVORY_HEX, 0.45);
+}
+
+function listMainConcerns({ concerns }: Wearer): Concern[] {
+  return [...concerns]
+    .sort((first, second) => SEVERITIES.indexOf(second.severity) - SEVERITIES.indexOf(first.severity))
+    .slice(0, MAX_PREPARED_CONCERN_COUNT);
 }
 
 /** Personalizes a template. The face chart places its layers by the wearer's face and eye shape. */
@@ -101,7 +110,7 @@ export function generateLook(
     })),
     preparation: [
       skinAdvice.preparation,
-      ...wearer.concerns.map(({ type }) => CONCERN_ADVICE[type].preparation),
+      ...listMainConcerns(wearer).map(({ type }) => CONCERN_ADVICE[type].preparation),
     ].join(' '),
     setting: skinAdvice.setting,
     backdropHex: selectBackdrop(template.category, steps),

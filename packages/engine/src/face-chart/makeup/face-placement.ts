@@ -27,7 +27,7 @@ const AREAS = {
   hollowSteep: { anchor: 'cheekHollow', center: [-1, 7], radiusX: 32, radiusY: 9, rotation: -58 },
   hollowLevel: { anchor: 'cheekHollow', center: [-2, 0], radiusX: 20, radiusY: 7, rotation: -22 },
   cheekEdge: { anchor: 'earFront', center: [-8, 10], radiusX: 27, radiusY: 8, rotation: -82 },
-  temple: { anchor: 'temple', center: [-8, -17], radiusX: 25, radiusY: 8, rotation: -116 },
+  temple: { anchor: 'temple', center: [-14, -20], radiusX: 23, radiusY: 8, rotation: -121 },
   hairline: { anchor: 'hairline', center: [24, 19], radiusX: 28, radiusY: 8, rotation: 22 },
   jawCorner: { anchor: 'jawAngle', center: [-4, -6], radiusX: 25, radiusY: 9, rotation: -56 },
   jawline: { anchor: 'jawAngle', center: [-7, -3], radiusX: 37, radiusY: 9, rotation: -53 },

@@ -27,3 +27,17 @@ export interface MakeupSurface {
   eyeShape: EyeShape;
   eyeState: EyeState;
 }
+
+const EYE_ZONES: readonly LookZone[] = [
+  'brows',
+  'lids',
+  'crease',
+  'inner_corners',
+  'lower_lash_line',
+  'liner',
+  'lashes',
+];
+
+export function isEyeZone(zone: LookZone): boolean {
+  return EYE_ZONES.includes(zone);
+}
