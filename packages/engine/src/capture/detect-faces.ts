@@ -93,12 +93,7 @@ function suppressOverlaps(candidates: FaceDetection[]): FaceDetection[] {
 export async function detectFaces(image: RgbaImage, runner: ModelRunner): Promise<FaceDetection[]> {
   const side = Math.max(image.width, image.height);
   const letterbox = { x: (image.width - side) / 2, y: (image.height - side) / 2, width: side, height: side };
-  const input = resampleImage(
-    image,
-    letterbox,
-    { width: INPUT_SIZE_PX, height: INPUT_SIZE_PX },
-    { supersampling: 2 },
-  );
+  const input = resampleImage(image, letterbox, { width: INPUT_SIZE_PX, height: INPUT_SIZE_PX });
   const outputs = await runner.run(createInputTensor(input, -1));
   const faces = suppressOverlaps(decodeCandidates(outputs, letterbox));
   return faces.sort((first, second) => second.box.width - first.box.width);

@@ -33,7 +33,7 @@ export function measureCoverage(
 /** Returns the Laplacian's variance over the luma's variance in `area`, which exposure does not change. */
 export function measureSharpness(image: RgbaImage, area: Rectangle): number {
   const size = SHARPNESS_PATCH_SIZE_PX;
-  const { data } = resampleImage(image, area, { width: size, height: size }, { supersampling: 2 });
+  const { data } = resampleImage(image, area, { width: size, height: size }, { isSupersampled: true });
   const lumas = new Float32Array(size * size).map((_, index) => getLuma(data, index * CHANNEL_COUNT));
 
   let lumaSum = 0;

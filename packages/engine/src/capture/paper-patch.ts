@@ -71,7 +71,7 @@ function listPatches(image: RgbaImage): Patch[] {
     image,
     getBounds(image),
     { width: GRID_SIZE_PX, height: GRID_SIZE_PX },
-    { supersampling: 2 },
+    { isSupersampled: true },
   );
   const scaleX = image.width / GRID_SIZE_PX;
   const scaleY = image.height / GRID_SIZE_PX;

@@ -2,7 +2,7 @@ import type { ModelRunner } from '@tonelle/engine/capture/model-runner';
 import type { Lab } from '@tonelle/engine/color/color';
 import type { FacePhoto } from '../face-photo';
 import { removeCast } from './chromaticity';
-import { measureHairColor } from './hair';
+import { findHairColor, sampleCrown } from './hair';
 import type { Illuminant } from './illuminant';
 import { measureLipColor } from './mouth';
 import { convertLinearToLab, measureRegionColor, type LinearRgb } from './sampling';
@@ -38,11 +38,10 @@ export async function measureColoring(
   { cast, exposureGain }: Illuminant,
 ): Promise<MeasuredColoring> {
   const correctColor = (color: LinearRgb): Lab => convertLinearToLab(removeCast(color, cast, exposureGain));
-  const skinColor = measureSkinColor(face);
-  const hairColor = await measureHairColor(segmenter, face, skinColor);
+  const skin = correctColor(measureSkinColor(face));
   return {
-    skin: correctColor(skinColor),
-    hair: hairColor && correctColor(hairColor),
+    skin,
+    hair: findHairColor((await sampleCrown(segmenter, face)).map(correctColor), skin),
     brow: correctColor(measureRegionColor(face, BROWS, BROW_QUANTILES)),
     iris: correctColor(measureRegionColor(face, IRISES, IRIS_QUANTILES)),
     lip: correctColor(measureLipColor(face)),

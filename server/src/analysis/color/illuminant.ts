@@ -25,7 +25,7 @@ const MAX_NEUTRAL_SURFACE_DISTANCE = 0.17;
 const MIN_NEUTRAL_PATCH_COUNT = 3;
 
 /** The expected error of each cue, in chromaticity units. A cue's weight is its inverse variance. */
-const CUE_ERRORS = { paperInOtherShot: 0.05, sclera: 0.07, neutralSurface: 0.022 };
+const CUE_ERRORS = { paperInOtherShot: 0.05, sclera: 0.07, neutralSurface: 0.025 };
 
 /** The linear luminance to which paper is normalized. */
 const PAPER_LUMINANCE = 0.65;

@@ -5,7 +5,7 @@ import { listPolygonPixels } from '../image/polygon';
 import { decodeSrgb, encodeSrgb, getLuminance, SRGB_TO_LINEAR } from '../image/srgb';
 import { getPolygon } from '../landmarks/landmark';
 
-const MAX_SAMPLE_COUNT = 1000;
+const MAX_SAMPLE_COUNT = 600;
 
 /** sRGB primaries in linear light; 1 is the image's full scale. */
 export type LinearRgb = readonly [red: number, green: number, blue: number];
@@ -23,10 +23,7 @@ export function samplePixels({ data }: RgbaImage, pixelIndices: readonly number[
 }
 
 /** Returns colors from inside the polygon that `landmarkIndices` outline. */
-export function sampleRegion(
-  { image, landmarks }: FacePhoto,
-  landmarkIndices: readonly number[],
-): LinearRgb[] {
+function sampleRegion({ image, landmarks }: FacePhoto, landmarkIndices: readonly number[]): LinearRgb[] {
   return samplePixels(image, listPolygonPixels(getPolygon(landmarks, landmarkIndices), image));
 }
 
@@ -37,17 +34,20 @@ export function averageColors(colors: readonly LinearRgb[]): LinearRgb {
   return [averageChannel(0), averageChannel(1), averageChannel(2)];
 }
 
-/** Returns the colors between two quantiles, 0-1, of `getKey`. */
-export function selectQuantileRange(
+/** Returns the mean of the colors between two luminance quantiles, 0-1, or black when there are none. */
+export function averageQuantileRange(
   colors: readonly LinearRgb[],
   [low, high]: readonly [number, number],
-  getKey: (color: LinearRgb) => number = (color) => getLuminance(...color),
-): LinearRgb[] {
-  return colors
-    .map((color) => ({ color, key: getKey(color) }))
-    .sort((first, second) => first.key - second.key)
-    .slice(Math.floor(low * colors.length), Math.ceil(high * colors.length))
-    .map(({ color }) => color);
+): LinearRgb {
+  const luminances = new Float64Array(colors.map((color) => getLuminance(...color))).sort();
+  const min = luminances[Math.floor(low * colors.length)] ?? 0;
+  const max = luminances[Math.ceil(high * colors.length) - 1] ?? 0;
+  return averageColors(
+    colors.filter((color) => {
+      const luminance = getLuminance(...color);
+      return luminance >= min && luminance <= max;
+    }),
+  );
 }
 
 /** Returns the mean color of the pixels between two luminance quantiles of each of `regions`. */
@@ -56,9 +56,7 @@ export function measureRegionColor(
   regions: readonly (readonly number[])[],
   quantiles: readonly [number, number],
 ): LinearRgb {
-  return averageColors(
-    regions.flatMap((region) => selectQuantileRange(sampleRegion(face, region), quantiles)),
-  );
+  return averageColors(regions.map((region) => averageQuantileRange(sampleRegion(face, region), quantiles)));
 }
 
 export function convertRgbToLinear([red, green, blue]: Rgb): LinearRgb {

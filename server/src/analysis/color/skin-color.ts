@@ -10,7 +10,7 @@ import {
   getChromaticity,
   subtractChromaticity,
 } from './chromaticity';
-import { averageColors, samplePixels, selectQuantileRange, type LinearRgb } from './sampling';
+import { averageQuantileRange, samplePixels, type LinearRgb } from './sampling';
 
 /** Landmarks of the nose and inner cheeks, which neither a fringe nor a beard covers. */
 const CENTRAL_SITES = [197, 195, 196, 419, 100, 329, 47, 277];
@@ -29,7 +29,7 @@ const LEFT_RIGHT_SITES = [
 /** Half the side of a site's patch, as a fraction of the eye span: about 5 mm. */
 const PATCH_RADIUS = 0.055;
 /** Of luminance. Freckles, stubble and frames fall below this range and shine above it. */
-const BARE_SKIN_QUANTILES = [0.4, 0.85] as const;
+export const BARE_SKIN_QUANTILES = [0.4, 0.85] as const;
 /** A patch this far from the central sites' median has half weight, and one much farther has none. */
 const OCCLUSION_CHROMATICITY_DISTANCE = 0.25;
 const OCCLUSION_LUMINANCE_DISTANCE = 0.9;
@@ -44,9 +44,7 @@ function measureSite({ image, landmarks }: FacePhoto, landmarkIndex: number): Li
     [x + radius, y + radius],
     [x - radius, y + radius],
   ];
-  return averageColors(
-    selectQuantileRange(samplePixels(image, listPolygonPixels(square, image)), BARE_SKIN_QUANTILES),
-  );
+  return averageQuantileRange(samplePixels(image, listPolygonPixels(square, image)), BARE_SKIN_QUANTILES);
 }
 
 /** Returns the color of bare facial skin as photographed, leaving out patches that something covers. */

@@ -2,7 +2,7 @@ import { CHANNEL_COUNT, type RgbaImage } from '@tonelle/engine/capture/rgba-imag
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@tonelle/engine/schemas/api';
 import sharp from 'sharp';
 
-const MAX_SIDE_PX = 1600;
+export const MAX_SIDE_PX = 1600;
 /** Raster formats only: a vector or document format can take unbounded time to render. */
 const PHOTO_FORMATS: readonly string[] = ['jpeg', 'png', 'webp'];
 const STORED_JPEG_QUALITY = 95;
@@ -41,6 +41,6 @@ export function encodeJpeg(
 ): Promise<Uint8Array> {
   return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } })
     .removeAlpha()
-    .jpeg({ quality })
+    .jpeg({ quality, optimizeCoding: false })
     .toBuffer();
 }

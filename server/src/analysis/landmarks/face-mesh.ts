@@ -16,6 +16,7 @@ import { getLandmark, getPoint, OUTER_EYE_CORNERS, type Landmark } from './landm
 const INPUT_SIZE_PX = 192;
 /** The model was trained on crops with a margin of 25% on each side of the face. */
 const CROP_SCALE = 1.5;
+const MAX_BILINEAR_REDUCTION = 2.5;
 const MIN_PRESENCE = 0.5;
 const REFINEMENT_SCALES = [0.94, 1, 1.06];
 const REFINEMENT_ANGLES_RADIANS = [-0.06, 0, 0.06];
@@ -56,7 +57,10 @@ async function runMesh(
 ): Promise<Landmark[] | null> {
   const scale = area.width / INPUT_SIZE_PX;
   const size = { width: INPUT_SIZE_PX, height: INPUT_SIZE_PX };
-  const input = resampleImage(image, area, size, { angleRadians, supersampling: Math.ceil(scale / 2.5) });
+  const input = resampleImage(image, area, size, {
+    angleRadians,
+    isSupersampled: scale > MAX_BILINEAR_REDUCTION,
+  });
   const outputs = await mesh.run(createInputTensor(input, 0));
   const [presenceLogit = -Infinity] = findOutput(outputs, 1);
   if (computeSigmoid(presenceLogit) < MIN_PRESENCE) return null;

@@ -16,16 +16,16 @@ export type Calibration = Record<CalibratedFeature, Norm>;
 
 /** Fitted on 51 people of the Face Research Lab London Set; `npm run evaluate` prints a new fit. */
 export const CALIBRATION: Calibration = {
-  length: { mean: 1.231, slope: 0, sd: 0.0392 },
-  forehead: { mean: 0.8727, slope: 0, sd: 0.0165 },
-  jaw: { mean: 0.7953, slope: 0, sd: 0.0163 },
-  eyeAspectRatio: { mean: 0.3411, slope: 0, sd: 0.034 },
-  eyeTilt: { mean: 0.03385, slope: 0, sd: 0.0221 },
+  length: { mean: 1.231, slope: 0, sd: 0.0393 },
+  forehead: { mean: 0.8726, slope: 0, sd: 0.0166 },
+  jaw: { mean: 0.7952, slope: 0, sd: 0.0164 },
+  eyeAspectRatio: { mean: 0.3409, slope: 0, sd: 0.0342 },
+  eyeTilt: { mean: 0.03384, slope: 0, sd: 0.0221 },
   lidHeight: { mean: 0.1495, slope: 0, sd: 0.0244 },
-  goldenness: { mean: -4.033, slope: -0.169, sd: 2.31 },
-  saturation: { mean: 0.5737, slope: -0.0501, sd: 1.78 },
-  overallLightness: { mean: 45.76, slope: 0, sd: 8.85 },
-  contrast: { mean: 36.65, slope: 0, sd: 8.32 },
+  goldenness: { mean: -15.58, slope: -0.388, sd: 6.92 },
+  saturation: { mean: -1.442, slope: -0.0174, sd: 0.16 },
+  overallLightness: { mean: 45.54, slope: 0, sd: 8.85 },
+  contrast: { mean: 37.03, slope: 0, sd: 7.79 },
 };
 
 /** Returns how many SDs the feature `name` lies above its norm. */

@@ -4,17 +4,13 @@ import type { RgbaImage } from '@tonelle/engine/capture/rgba-image';
 import type { Lab } from '@tonelle/engine/color/color';
 import { median } from 'simple-statistics';
 import { removeCast, type Chromaticity } from '../color/chromaticity';
-import {
-  averageColors,
-  convertLinearToLab,
-  convertRgbToLinear,
-  selectQuantileRange,
-} from '../color/sampling';
+import { computeHueDifferenceDegrees, rotateHue } from '../color/hue';
+import { averageQuantileRange, convertLinearToLab, convertRgbToLinear } from '../color/sampling';
+import { BARE_SKIN_QUANTILES } from '../color/skin-color';
 
 export const CLOSE_UP_KINDS = ['cheek', 'jaw', 'wrist'] as const;
 type CloseUpKind = (typeof CLOSE_UP_KINDS)[number];
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Hue relative to the face: the inner arm averages 67 degrees and the cheek 55 (Lu et al. 2025). */
 const SITE_HUE_OFFSET_DEGREES: Record<CloseUpKind, number> = { cheek: 0, jaw: 0, wrist: 12 };
 /** Small, because the camera balanced each close-up anew and no paper is in its frame. */
@@ -26,11 +22,6 @@ export interface CloseUp {
   image: RgbaImage;
 }
 
-/** Returns the signed angle from the hue of `from` to that of `to`; toward yellow is positive. */
-function computeHueDifferenceDegrees(from: Lab, to: Lab): number {
-  return Math.atan2(from.a * to.b - from.b * to.a, from.a * to.a + from.b * to.b) / RADIANS_PER_DEGREE;
-}
-
 /** Returns the median hue of the white-balanced close-ups relative to `faceSkin`, or 0 when there are none. */
 export function measureCloseUpHueOffset(
   closeUps: readonly CloseUp[],
@@ -39,17 +30,14 @@ export function measureCloseUpHueOffset(
 ): number {
   const offsets = closeUps.map(({ kind, image }) => {
     const colors = sampleArea(image, getSkinGuideArea(image)).filter(isSkinColor).map(convertRgbToLinear);
-    const skin = convertLinearToLab(
-      removeCast(averageColors(selectQuantileRange(colors, [0.4, 0.85])), cast, 1),
-    );
+    const skin = convertLinearToLab(removeCast(averageQuantileRange(colors, BARE_SKIN_QUANTILES), cast, 1));
     return computeHueDifferenceDegrees(faceSkin, skin) - SITE_HUE_OFFSET_DEGREES[kind];
   });
   return offsets.length === 0 ? 0 : median(offsets);
 }
 
 /** Turns the hue of the facial skin color part of the way toward the close-ups. */
-export function blendCloseUpHue({ l, a, b }: Lab, hueOffsetDegrees: number): Lab {
+export function blendCloseUpHue(faceSkin: Lab, hueOffsetDegrees: number): Lab {
   const magnitude = Math.min(CLOSE_UP_WEIGHT * Math.abs(hueOffsetDegrees), MAX_HUE_ADJUSTMENT_DEGREES);
-  const angle = Math.sign(hueOffsetDegrees) * magnitude * RADIANS_PER_DEGREE;
-  return { l, a: a * Math.cos(angle) - b * Math.sin(angle), b: a * Math.sin(angle) + b * Math.cos(angle) };
+  return rotateHue(faceSkin, Math.sign(hueOffsetDegrees) * magnitude);
 }

@@ -9,7 +9,8 @@ import { findNearestTwo, type Vector } from './nearest-prototype';
 
 /** In SDs: about a quarter of people lie beyond this on each side. */
 const MIN_DISTINCT_SCORE = 0.7;
-const MIN_OLIVE_GOLDENNESS = 0;
+/** In SDs: how much more golden than saturated olive skin is. */
+const MIN_OLIVE_GAP = 1;
 
 /** The lowest CIELAB lightness of each depth, lightest first. */
 const MIN_DEPTH_LIGHTNESS: readonly [SkinDepth, number][] = [
@@ -37,7 +38,7 @@ const ARCHETYPE_PROTOTYPES: Record<SeasonalArchetypeId, Vector> = {
   'bright-winter': [-0.5, 0, 1],
 };
 
-/** Takes scores in SDs. Olive skin is on the yellow side, yet grayer than is typical for its depth. */
+/** Takes scores in SDs. Olive skin is on the yellow side, yet grayer than golden skin usually is. */
 export function classifyUndertone({
   goldenness,
   saturation,
@@ -45,7 +46,7 @@ export function classifyUndertone({
   goldenness: number;
   saturation: number;
 }): Undertone {
-  if (goldenness >= MIN_OLIVE_GOLDENNESS && saturation <= -MIN_DISTINCT_SCORE) return 'olive';
+  if (goldenness >= 0 && goldenness - saturation >= MIN_OLIVE_GAP) return 'olive';
   if (goldenness >= MIN_DISTINCT_SCORE) return 'warm';
   return goldenness <= -MIN_DISTINCT_SCORE ? 'cool' : 'neutral';
 }

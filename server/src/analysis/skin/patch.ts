@@ -94,8 +94,8 @@ export function extractPatch({ image, landmarks }: FacePhoto, outlineIndices: Ou
     width: width * sourceStep,
     height: height * sourceStep,
   };
-  const supersampling = Math.max(Math.round(sourceStep), 1);
-  const pixels = resampleImage(image, source, { width, height }, { angleRadians, supersampling });
+  const isSupersampled = Math.round(sourceStep) > 1;
+  const pixels = resampleImage(image, source, { width, height }, { angleRadians, isSupersampled });
   const outline = leveled.map(([x, y]): Point => [x - left, y - top]);
 
   const planes = convertToLogPlanes(pixels);
