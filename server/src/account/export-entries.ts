@@ -9,18 +9,18 @@ import {
 import { stringify } from 'csv-stringify/sync';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Caller } from '../auth/access';
-import type { Database } from '../database/database';
 import { iteratePages } from '../database/pages';
 import { memberRecords, photos } from '../database/schema';
-import type { ServerDependencies } from '../dependencies';
-import { filterVersionForAge } from '../sync/age-filter';
+import type { RouteDependencies } from '../dependencies';
+import { filterVersionForAge, isHiddenLessonProgress } from '../sync/age-filter';
 import type { ZipEntry } from './zip-stream';
 
 async function* iterateRecords<Name extends CollectionName>(
-  database: Database,
+  { database, contentCache }: RouteDependencies,
   { userId, ageBand }: Caller,
   collection: Name,
 ): AsyncGenerator<MemberRecord<Name>> {
+  const { lessons } = await contentCache.getAllContent();
   const pages = iteratePages((lastKey, pageSize) =>
     database
       .select({ key: memberRecords.id, version: memberRecords })
@@ -38,7 +38,8 @@ async function* iterateRecords<Name extends CollectionName>(
   for await (const page of pages) {
     for (const { version } of page) {
       const { id, data } = filterVersionForAge(version, ageBand);
-      if (data !== null) yield { id, ...COLLECTIONS[collection].dataSchema.parse(data) };
+      if (data === null || isHiddenLessonProgress(version, ageBand, lessons)) continue;
+      yield { id, ...COLLECTIONS[collection].dataSchema.parse(data) };
     }
   }
 }
@@ -53,7 +54,7 @@ async function* serializeJsonArray(records: AsyncIterable<object>): AsyncGenerat
   yield '\n]\n';
 }
 
-async function* serializeChecksCsv(database: Database, caller: Caller): AsyncGenerator<string> {
+async function* serializeChecksCsv(dependencies: RouteDependencies, caller: Caller): AsyncGenerator<string> {
   const columns = [
     'date',
     'capturedAt',
@@ -64,26 +65,27 @@ async function* serializeChecksCsv(database: Database, caller: Caller): AsyncGen
     'photoKey',
   ];
   yield stringify([columns]);
-  for await (const check of iterateRecords(database, caller, 'skinChecks')) {
+  for await (const check of iterateRecords(dependencies, caller, 'skinChecks')) {
     yield stringify([check], { columns, escape_formulas: true });
   }
 }
 
 /** Yields the files of a member's export. A photo's name is its media key, as the records give it. */
 export async function* iterateExportEntries(
-  { database, mediaStore, clock }: ServerDependencies,
+  dependencies: RouteDependencies,
   caller: Caller,
 ): AsyncGenerator<ZipEntry> {
+  const { database, mediaStore, clock } = dependencies;
   const { userId, email } = caller;
   const account = JSON.stringify({ userId, email, exportedAt: clock.now() }, null, 2);
   yield { name: 'account.json', source: Readable.from(account), isCompressed: false };
   for (const collection of Object.keys(COLLECTIONS).filter(isCollectionName)) {
-    const source = Readable.from(serializeJsonArray(iterateRecords(database, caller, collection)));
+    const source = Readable.from(serializeJsonArray(iterateRecords(dependencies, caller, collection)));
     yield { name: `records/${collection}.json`, source, isCompressed: false };
   }
   yield {
     name: 'skin-checks.csv',
-    source: Readable.from(serializeChecksCsv(database, caller)),
+    source: Readable.from(serializeChecksCsv(dependencies, caller)),
     isCompressed: false,
   };
 

@@ -31,12 +31,20 @@ function createCodeMessage(email: string, code: string): MailMessage {
   };
 }
 
-/** Emails a new code, which replaces any earlier code for `email`. */
+/** Emails a new code. It replaces the earlier code for `email` only once the mail server has accepted it. */
 export async function sendSignInCode(
   { database, mailer, clock, secret }: ServerDependencies,
   email: string,
 ): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  try {
+    await mailer.sendMail(createCodeMessage(email, code));
+  } catch (error) {
+    throw new ApiError(503, 'mail_unavailable', 'The mail server did not accept the message', {
+      cause: error,
+    });
+  }
+
   const row = {
     emailHash: hashEmail(secret, email),
     codeHash: hashCode(secret, email, code),
@@ -47,13 +55,6 @@ export async function sendSignInCode(
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-  try {
-    await mailer.sendMail(createCodeMessage(email, code));
-  } catch (error) {
-    throw new ApiError(503, 'mail_unavailable', 'The mail server did not accept the message', {
-      cause: error,
-    });
-  }
 }
 
 /** Consumes the code for `email`, or throws a 401 with `invalid_code` or `expired_code`. */

@@ -12,8 +12,8 @@ const DEFAULT_HOURLY_LIMITS = {
   codesPerClient: 30,
   signInsPerClient: 120,
   pushesPerMember: 1200,
-  uploadsPerMember: 200,
-  analysesPerMember: 200,
+  uploadsPerMember: 600,
+  analysesPerMember: 600,
   exportsPerMember: 5,
 };
 

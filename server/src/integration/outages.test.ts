@@ -8,7 +8,7 @@ import { createSmtpMailer } from '../mail/mailer';
 import { findPhotoBytes } from '../media/photos';
 import { readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { createStepMutation } from '../testing/test-members';
+import { createStepMutation, type TestMember } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 
 const POLL_OPTIONS = { timeout: 30_000 };
@@ -34,6 +34,15 @@ async function runDuringStorageOutage({ mediaDirectory }: TestServer, sendReques
   await rm(mediaDirectory);
   await mkdir(mediaDirectory);
   return response;
+}
+
+async function requestCodeDuringMailOutage({ mailer }: TestServer, member: TestMember) {
+  const stoppedInbox = await startSmtpInbox();
+  await stoppedInbox.stop();
+  vi.spyOn(mailer, 'sendMail').mockImplementation(
+    createSmtpMailer(stoppedInbox.url, 'hello@example.com').sendMail,
+  );
+  return member.post('/auth/code', { email: member.email });
 }
 
 describe('the database', () => {
@@ -93,14 +102,23 @@ describe('media storage', () => {
   });
 });
 
-it('answers a code request with 503 while the mail server is down', async ({ server, guest }) => {
-  const stoppedInbox = await startSmtpInbox();
-  await stoppedInbox.stop();
-  vi.spyOn(server.mailer, 'sendMail').mockImplementation(
-    createSmtpMailer(stoppedInbox.url, 'hello@example.com').sendMail,
-  );
+describe('the mail server', () => {
+  it('makes a code request answer 503 while it is down', async ({ server, member }) => {
+    const response = await requestCodeDuringMailOutage(server, member);
 
-  const response = await guest.post('/auth/code', { email: 'member@example.com' });
+    expect(await readError(response)).toBe('503 mail_unavailable');
+  });
 
-  expect(await readError(response)).toBe('503 mail_unavailable');
+  it('leaves a delivered code valid when a second one cannot be sent', async ({ server, member }) => {
+    const { email } = member;
+    await member.post('/auth/code', { email });
+    await requestCodeDuringMailOutage(server, member);
+
+    const response = await member.post('/auth/verify', {
+      email,
+      code: await server.inbox.waitForCode(email),
+    });
+
+    expect(response.status).toBe(200);
+  });
 });

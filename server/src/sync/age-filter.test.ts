@@ -1,5 +1,7 @@
+import { createTestLesson } from '@tonelle/engine/learn/testing/lesson-fixtures';
 import { describe, expect } from 'vitest';
 import type { DemoMemberOptions } from '../../../dev/demo/demo-member';
+import { contentItems } from '../database/schema';
 import { AGING_DATA, AGING_PATTERN } from '../testing/aging-data';
 import { it } from '../testing/server-test';
 import { createMutation, createProfileMutation, createTestMember } from '../testing/test-members';
@@ -64,6 +66,22 @@ describe('a change of age band', () => {
     await member.pushMutations(createProfileMutation({ ageBand: '13-17' }));
 
     expect(await member.pullData('routineSteps', cursor)).toEqual([null]);
+  });
+
+  it('withholds progress in an anti-aging lesson until the member is an adult', async ({ server }) => {
+    const lesson = createTestLesson({ isAntiAging: true });
+    await server.database.insert(contentItems).values({ kind: 'lessons', id: lesson.id, data: lesson });
+    const data = { stepIndex: 1, updatedAt: '2025-03-01T08:00:00Z', completedAt: null };
+    const member = await createTestMember(server, {
+      ageBand: '13-17',
+      records: [{ collection: 'lessonProgress', id: lesson.id, data }],
+    });
+    const minorPage = await member.pullPage();
+
+    await member.pushMutations(createProfileMutation({ ageBand: '18-29' }));
+
+    expect(minorPage.records).toMatchObject([{ collection: 'profile' }]);
+    expect(await member.pullData('lessonProgress', minorPage.cursor)).toEqual([data]);
   });
 
   it('re-sends only the profile between adult bands', async ({ server }) => {

@@ -5,12 +5,13 @@ import {
   type CollectionName,
   type RecordData,
 } from '@tonelle/engine/schemas/collections';
+import type { Lesson } from '@tonelle/engine/schemas/lesson';
 import type { Scan } from '@tonelle/engine/schemas/scan';
 import type { SkinCheck } from '@tonelle/engine/schemas/skin-check';
 import type { RecordVersion } from '@tonelle/engine/schemas/sync';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
 import { listVisibleSwitches } from '@tonelle/engine/tracker/switch-context';
-import type { StoredVersion } from './member-records';
+import type { RecordAddress, StoredVersion } from './member-records';
 
 /** Returns what a member of `ageBand` may see of a record, or null when all of it is hidden. */
 type AgeFilter<Data> = (data: Data, ageBand: AgeBand, id: string) => Data | null;
@@ -37,7 +38,9 @@ const AGE_FILTERS: { [Name in CollectionName]?: AgeFilter<RecordData<Name>> } = 
   skinChecks: filterCheckForAge,
 };
 
-export const AGE_FILTERED_COLLECTIONS = Object.keys(AGE_FILTERS).filter(isCollectionName);
+export const AGE_FILTERED_COLLECTIONS = [...Object.keys(AGE_FILTERS), 'lessonProgress'].filter(
+  isCollectionName,
+);
 
 function filterData<Name extends CollectionName>(
   collection: Name,
@@ -57,4 +60,17 @@ export function filterVersionForAge(
 ): RecordVersion {
   const needsFilter = data !== null && isMinor(ageBand);
   return { collection, id, editedAt, data: needsFilter ? filterData(collection, id, data, ageBand) : data };
+}
+
+/**
+ * Returns whether a record is progress in an anti-aging lesson. Its id names the lesson, so a
+ * minor does not receive it even as a tombstone.
+ */
+export function isHiddenLessonProgress(
+  { collection, id }: RecordAddress,
+  ageBand: AgeBand,
+  lessons: Lesson[],
+): boolean {
+  if (collection !== 'lessonProgress' || !isMinor(ageBand)) return false;
+  return lessons.some((lesson) => lesson.id === id && lesson.isAntiAging);
 }

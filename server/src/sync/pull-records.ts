@@ -1,13 +1,13 @@
 import { PULL_PAGE_SIZE, type PullResponse } from '@tonelle/engine/schemas/sync';
 import { and, eq, gt } from 'drizzle-orm';
 import { getEffectiveAgeBand } from '../auth/users';
-import type { Database } from '../database/database';
 import { memberRecords, users } from '../database/schema';
-import { filterVersionForAge } from './age-filter';
+import type { RouteDependencies } from '../dependencies';
+import { filterVersionForAge, isHiddenLessonProgress } from './age-filter';
 
 /** Returns one page of the records that changed after revision `cursor`. */
 export async function pullRecords(
-  database: Database,
+  { database, contentCache }: RouteDependencies,
   userId: string,
   cursor: number,
 ): Promise<Omit<PullResponse, 'serverTime'>> {
@@ -21,8 +21,12 @@ export async function pullRecords(
     .limit(PULL_PAGE_SIZE + 1);
 
   const page = rows.slice(0, PULL_PAGE_SIZE);
+  const hasLessonProgress = page.some((row) => row.version.collection === 'lessonProgress');
+  const lessons = hasLessonProgress ? (await contentCache.getAllContent()).lessons : [];
   return {
-    records: page.map((row) => filterVersionForAge(row.version, getEffectiveAgeBand(row))),
+    records: page
+      .filter((row) => !isHiddenLessonProgress(row.version, getEffectiveAgeBand(row), lessons))
+      .map((row) => filterVersionForAge(row.version, getEffectiveAgeBand(row))),
     cursor: page.at(-1)?.version.revision ?? cursor,
     hasMore: rows.length > PULL_PAGE_SIZE,
   };

@@ -43,7 +43,7 @@ export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
       },
     },
     async (request) => {
-      const page = await pullRecords(database, getCaller(request).userId, request.query.cursor);
+      const page = await pullRecords(dependencies, getCaller(request).userId, request.query.cursor);
       return { ...page, serverTime: clock.now().getTime() };
     },
   );
