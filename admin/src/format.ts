@@ -1,4 +1,9 @@
 const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeStyle: 'short' });
+const LIST_FORMAT = new Intl.ListFormat('en-US');
+
+export function formatList(entries: string[]): string {
+  return LIST_FORMAT.format(entries);
+}
 
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');

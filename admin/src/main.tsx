@@ -23,7 +23,12 @@ if (rootElement === null) throw new Error('index.html has no element with the id
 
 createRoot(rootElement).render(
   <StrictMode>
-    <MantineProvider theme={THEME} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
+    <MantineProvider
+      theme={THEME}
+      cssVariablesResolver={resolveCssVariables}
+      defaultColorScheme="auto"
+      deduplicateInlineStyles
+    >
       <QueryClientProvider client={createQueryClient()}>
         <Notifications position="bottom-right" />
         <SessionGate>

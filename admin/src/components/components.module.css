@@ -111,3 +111,9 @@
   border-radius: var(--mantine-radius-md);
   box-shadow: 0 0 0 1px var(--border);
 }
+
+.tipArt {
+  height: 100%;
+  background: url('../../../assets/art/silk-sage.webp') center / cover;
+  color: var(--mantine-color-white);
+}

@@ -81,8 +81,8 @@ export function ContentArt({ item }: { item: ContentItem }): ReactNode {
   }
   const Icon = item.period === null ? IoBulbOutline : PERIOD_ICONS[item.period];
   return (
-    <Center h="100%" bg="var(--brand-tint)" c="var(--brand)">
-      <Icon size={24} aria-hidden />
+    <Center className={classes.tipArt}>
+      <Icon size="46%" aria-hidden />
     </Center>
   );
 }

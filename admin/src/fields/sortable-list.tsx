@@ -45,8 +45,7 @@ export function SortableList<Entry>({
 
   function insertEntry(entry: Entry, index: number): void {
     keyList.insert(index, randomId());
-    // Two entries must not share one object, or the form would change them together.
-    form.insertListItem(path, structuredClone(entry), index);
+    form.insertListItem(path, entry, index);
     form.clearFieldError(path);
     setRemoved(null);
   }

@@ -89,7 +89,14 @@
 }
 
 input:not(:checked) + .switchTrack {
-  background: var(--outline);
+  --switch-thumb-bg: var(--outline);
+
+  background: var(--input);
+  box-shadow: inset 0 0 0 1px var(--border);
+}
+
+input:checked + .switchTrack {
+  --switch-thumb-bg: var(--on-brand);
 }
 
 .pageControl {
@@ -112,6 +119,11 @@ input:not(:checked) + .switchTrack {
 
 .overlay {
   background: var(--scrim);
+}
+
+.notifications[data-position='bottom-right'] {
+  /* Above the bars that stick to the bottom of a page. */
+  bottom: 96px;
 }
 
 .notificationText {

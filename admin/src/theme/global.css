@@ -1,6 +1,7 @@
-html {
+input,
+textarea {
   /* Keeps a focused field clear of the sticky bars. */
-  scroll-padding-block: 140px 100px;
+  scroll-margin-block: 140px 100px;
 }
 
 body {

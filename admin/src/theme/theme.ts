@@ -116,6 +116,7 @@ export const THEME = createTheme({
       defaultProps: { closeButtonProps: { 'aria-label': 'Dismiss' } },
       classNames: { root: classes.floating, description: classes.notificationText },
     },
+    Notifications: { classNames: { root: classes.notifications } },
     Pagination: { defaultProps: { radius: 'xl', size: 44 }, classNames: { control: classes.pageControl } },
     Paper: { defaultProps: { radius: 'lg' }, classNames: { root: classes.card } },
     Pill: { classNames: { root: classes.pill } },

@@ -60,6 +60,7 @@ describe('prepareImport', () => {
     ['This file is empty.', '\n\n'],
     ['There are no products below the header in row 1.', 'name,brand\n'],
     ['A quotation mark in row 3 isn’t closed', 'name,brand\nGel,Oak\n"Mist,Ash\n'],
+    ['Row 2 is too long.', `name,brand\n${'a'.repeat(200_000)},Oak\n`],
     ['more than 20,000 rows', `name,brand\n${'Gel,Oak\n'.repeat(20_001)}`],
     ['more than 250 columns', `name,brand${',extra'.repeat(300)}\nGel,Oak\n`],
   ])('refuses a file with the message "%s"', (expectedMessage, csv) => {

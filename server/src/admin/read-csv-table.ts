@@ -14,9 +14,11 @@ import { ApiError } from '../http/api-error';
 
 const DELIMITERS = [',', ';', '\t'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
+const MAX_ROW_LENGTH = 100_000;
 
 const PARSER_OPTIONS = {
   bom: true,
+  max_record_size: MAX_ROW_LENGTH,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
@@ -60,6 +62,9 @@ function parseFile(text: string): CsvRow[] {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;
+    if (error.code === 'CSV_MAX_RECORD_SIZE') {
+      throw createFileError(`Row ${rowNumber} is too long. Check it for a quotation mark that isn’t closed.`);
+    }
     throw createFileError(`A quotation mark in row ${rowNumber} isn’t closed, or has text after it.`);
   }
 }

@@ -3,7 +3,7 @@ import { listChangedProperties, mergeItems } from '@tonelle/engine/admin/merge-i
 import type { ContentKind } from '@tonelle/engine/schemas/content';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/tones';
-import { formatDateTime } from '../../format';
+import { formatDateTime, formatList } from '../../format';
 import type { ItemForm } from './use-item-form';
 
 /** The properties whose names are not already plain words. */
@@ -34,10 +34,8 @@ const PROPERTY_LABELS: Partial<Record<string, string>> = {
   videoKey: 'video',
 };
 
-const LIST_FORMAT = new Intl.ListFormat('en');
-
 function formatProperties(names: string[]): string {
-  return LIST_FORMAT.format(names.map((name) => PROPERTY_LABELS[name] ?? name));
+  return formatList(names.map((name) => PROPERTY_LABELS[name] ?? name));
 }
 
 /** Explains a refused save. Closing it leaves the form as it is. */

@@ -8,6 +8,7 @@ import { IoChevronBack } from 'react-icons/io5';
 import { useLocation, useNavigate } from 'react-router';
 import { z } from 'zod';
 import { useIsUploading } from '../../api/media';
+import { HiddenArchetypesNotice } from '../../components/hidden-archetypes-notice';
 import { LeaveGuard } from '../../components/leave-guard';
 import { Overline } from '../../components/overline';
 import { DocumentTitle } from '../../components/page-header';
@@ -124,6 +125,7 @@ export function ItemEditor<Kind extends ContentKind>({
           </Button>
         </Group>
       </div>
+      {section.kind === 'archetypes' && <HiddenArchetypesNotice />}
       <Form key={itemForm.rebaseCount} form={form} />
       <ConflictDialog {...itemForm} />
       <LeaveGuard hasUnsavedWork={isChanged || isUploading} />

@@ -16,29 +16,59 @@ const MAX_MOODBOARD_IMAGE_COUNT = 12;
 const BLANK_HAIR_COLOR: NamedColor = { name: '', hex: '#5A4030' };
 const BLANK_SWATCH: Swatch = { name: '', hex: '#B5705F', role: 'lip' };
 
-function ColorFields({
-  form,
+interface ColorFieldsProps extends NamedColor, Partial<Pick<Swatch, 'role'>> {
+  path: string;
+  hexError: ReactNode;
+  nameError: ReactNode;
+  onChange: (path: string, value: string | null) => void;
+}
+
+/** Memoized because a palette has dozens of rows, and rendering them all slows typing. */
+const ColorFields = memo(function ColorFields({
   path,
-  hasRole = false,
-}: FormProps<'archetypes'> & { path: string; hasRole?: boolean }): ReactNode {
+  hex,
+  name,
+  role,
+  hexError,
+  nameError,
+  onChange,
+}: ColorFieldsProps): ReactNode {
   return (
-    <SimpleGrid cols={{ base: 1, lg: hasRole ? 3 : 2 }} spacing="xs" mb={{ base: 'sm', lg: 0 }}>
-      <ColorField aria-label="Color" {...form.getInputProps(`${path}.hex`)} />
-      <TextInput aria-label="Color name" placeholder="Color name" {...form.getInputProps(`${path}.name`)} />
-      {hasRole && (
+    <SimpleGrid cols={{ base: 1, lg: role === undefined ? 2 : 3 }} spacing="xs" mb={{ base: 'sm', lg: 0 }}>
+      <ColorField
+        aria-label="Color"
+        value={hex}
+        error={hexError}
+        onChange={(value) => onChange(`${path}.hex`, value)}
+      />
+      <TextInput
+        aria-label="Color name"
+        placeholder="Color name"
+        value={name}
+        error={nameError}
+        onChange={({ target }) => onChange(`${path}.name`, target.value)}
+      />
+      {role !== undefined && (
         <Select
           aria-label="Used for"
           allowDeselect={false}
           data={toOptions(SWATCH_ROLE_LABELS)}
-          {...form.getInputProps(`${path}.role`)}
+          value={role}
+          onChange={(value) => onChange(`${path}.role`, value)}
         />
       )}
     </SimpleGrid>
   );
-}
+});
 
 export function ArchetypeForm({ form }: FormProps<'archetypes'>): ReactNode {
   const archetype = form.values;
+
+  function renderColor(color: NamedColor | Swatch, path: string): ReactNode {
+    const errors = { hexError: form.errors[`${path}.hex`], nameError: form.errors[`${path}.name`] };
+    return <ColorFields {...color} {...errors} path={path} onChange={form.setFieldValue} />;
+  }
+
   const preview = (
     <CardPreview item={archetype} overline="Your colors" text={archetype.tagline}>
       <SimpleGrid cols={7} spacing={6} mt="sm">
@@ -72,7 +102,7 @@ export function ArchetypeForm({ form }: FormProps<'archetypes'>): ReactNode {
           noun="swatch"
           blankEntry={BLANK_SWATCH}
           isCompact
-          renderEntry={(_swatch, index) => <ColorFields form={form} path={`palette.${index}`} hasRole />}
+          renderEntry={(swatch, index) => renderColor(swatch, `palette.${index}`)}
         />
       </TitledCard>
       <TitledCard
@@ -97,7 +127,7 @@ export function ArchetypeForm({ form }: FormProps<'archetypes'>): ReactNode {
           noun="hair color"
           blankEntry={BLANK_HAIR_COLOR}
           isCompact
-          renderEntry={(_color, index) => <ColorFields form={form} path={`hairColors.${index}`} />}
+          renderEntry={(color, index) => renderColor(color, `hairColors.${index}`)}
         />
       </TitledCard>
     </FormLayout>

@@ -32,14 +32,15 @@ function HairstyleOption({ hairStyle }: { hairStyle: HairStyleId }): ReactNode {
   );
 }
 
+/** Created once, so that React skips the twelve charts when the form renders again. */
+const OPTION_GRID = (
+  <SimpleGrid cols={{ base: 3, lg: 4 }} spacing="sm">
+    {HAIR_STYLE_IDS.map((hairStyle) => (
+      <HairstyleOption key={hairStyle} hairStyle={hairStyle} />
+    ))}
+  </SimpleGrid>
+);
+
 export function HairstylesField(props: FieldProps<string[]>): ReactNode {
-  return (
-    <Checkbox.Group {...props}>
-      <SimpleGrid cols={{ base: 3, lg: 4 }} spacing="sm">
-        {HAIR_STYLE_IDS.map((hairStyle) => (
-          <HairstyleOption key={hairStyle} hairStyle={hairStyle} />
-        ))}
-      </SimpleGrid>
-    </Checkbox.Group>
-  );
+  return <Checkbox.Group {...props}>{OPTION_GRID}</Checkbox.Group>;
 }

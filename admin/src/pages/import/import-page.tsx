@@ -15,7 +15,7 @@ import { IconTile } from '../../components/icon-tile';
 import { PageHeader } from '../../components/page-header';
 import { StateMessage } from '../../components/state-message';
 import { Notice } from '../../components/tones';
-import { formatCount, formatNumber } from '../../format';
+import { formatCount, formatNumber, joinDetails } from '../../format';
 import { ImportSetup } from './import-setup';
 import { RejectedRows } from './import-rows';
 
@@ -79,7 +79,10 @@ function DoneStep({
     <>
       <StateMessage
         title="Your products are in"
-        message={`Added ${formatCount(counts.create, 'draft')} and updated ${formatCount(counts.update, 'product')}.`}
+        message={joinDetails([
+          counts.create > 0 ? `${formatCount(counts.create, 'draft')} added` : null,
+          counts.update > 0 ? `${formatCount(counts.update, 'product')} updated` : null,
+        ])}
       >
         <Button variant="light" onClick={onRestart}>
           Import another file

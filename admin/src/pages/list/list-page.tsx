@@ -6,6 +6,7 @@ import { IoAdd, IoCloudUploadOutline, IoDownloadOutline, IoSwapVertical } from '
 import { Link } from 'react-router';
 import { useContentPage } from '../../api/content';
 import { downloadProducts } from '../../api/product-csv';
+import { HiddenArchetypesNotice } from '../../components/hidden-archetypes-notice';
 import { PageHeader } from '../../components/page-header';
 import { Pager } from '../../components/pager';
 import { LoadError, StateMessage } from '../../components/state-message';
@@ -113,6 +114,7 @@ export function ListPage({ section }: { section: Section }): ReactNode {
         {section.kind === 'products' && <CsvButtons filter={filter} isFiltered={isFiltered} />}
         {newItemButton}
       </PageHeader>
+      {section.kind === 'archetypes' && <HiddenArchetypesNotice />}
       <ListFilters section={section} query={query} onChange={setParameter} />
       {renderResults()}
     </>

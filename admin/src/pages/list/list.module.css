@@ -46,7 +46,7 @@
 
 .row:hover,
 .row[data-selected] {
-  background: var(--brand-tint);
+  background: color-mix(in srgb, var(--accent) 9%, var(--card));
 }
 
 .row .select {

@@ -1,5 +1,6 @@
 import { createFile, MP4BoxBuffer, type ISOFile, type Movie, type Track } from 'mp4box';
 
+const BOX_HEADER_BYTES = 8;
 const CHUNK_BYTES = 1024 * 1024;
 /** The index of a two-hour video takes under 10 MB. */
 const MAX_CHUNK_COUNT = 32;
@@ -32,6 +33,10 @@ type VideoCheck = { isPlayable: true; durationSeconds: number } | { isPlayable: 
 
 /** Parses the file's index and seeks past its media data. Returns null for a file without a readable index. */
 async function readIndex({ sizeBytes, readBytes }: VideoSource): Promise<ISOFile | null> {
+  // An MP4 or QuickTime file opens with a file type box. mp4box logs to the console about anything else.
+  if (sizeBytes < BOX_HEADER_BYTES) return null;
+  if (!new TextDecoder().decode(await readBytes(0, BOX_HEADER_BYTES)).endsWith('ftyp')) return null;
+
   const file = createFile();
   file.onError = (_module, message) => {
     throw new Error(message);

@@ -7,7 +7,7 @@ import type { TestUser } from '../../testing/test-users';
 /** Calls the admin API as one user. */
 export class EditorClient {
   constructor(
-    private readonly server: TestServer,
+    private readonly server: Pick<TestServer, 'app'>,
     readonly user: TestUser,
   ) {}
 
