@@ -11,7 +11,7 @@ import {
 import { getWeekEndingOn } from '@tonelle/engine/tracker/trend';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { NavigationHeader } from '../../components/ui/headers';
 import { ListGroup, ListRow } from '../../components/ui/list';
@@ -19,16 +19,15 @@ import { Notice } from '../../components/ui/notice';
 import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
-import { createThemedStyles } from '../../components/ui/theme';
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { SPACE } from '../../constants/tokens';
 import { useSurroundingChecks, useVisibleMetrics, type CheckRecord } from '../../state/tracker';
 import type { Guidance } from '../capture/capture-text';
-import { MediaImage } from '../shared/media-image';
 import { ScoreDisclaimer } from '../tracker/about-scores';
 import { MetricRing } from '../tracker/metric-tiles';
 import { NewBaselineDialog } from '../tracker/new-baseline-dialog';
 import { getUncountedGuidance, METRIC_EXPLANATIONS } from '../tracker/tracker-text';
 import { MissingCheck } from './missing-check';
+import { ResultPhotos } from './result-photos';
 
 /** A second photo of unchanged skin differs by about this much. */
 const DAILY_NOISE_POINTS = 3;
@@ -119,7 +118,6 @@ function UncountedDetails({ check, hasCountedCheck, onRetake }: UncountedDetails
 
 /** The scores of the check just taken, or why it does not count and what to change. */
 export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: () => void }): ReactNode {
-  const styles = useStyles();
   const { checks, isLoading } = useSurroundingChecks(getLocalMonth(parseDatedId(checkId).date));
   const check = checks.find(({ id }) => id === checkId);
   if (isLoading || !check) return <MissingCheck isLoading={isLoading} />;
@@ -147,9 +145,7 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
       }
     >
       <Reveal style={styles.hero}>
-        <View style={styles.photoRing}>
-          <MediaImage mediaKey={check.photoKey} fallbackIcon="person-outline" style={styles.photo} />
-        </View>
+        <ResultPhotos check={check} referenceCheck={guidance ? countedChecks.at(-1) : undefined} />
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -170,16 +166,8 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  hero: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.xs },
-  photoRing: {
-    marginBottom: SPACE.sm,
-    padding: 5,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
-    borderColor: palette.accent,
-  },
-  photo: { width: 112, height: 112, borderRadius: RADIUS.pill },
+const styles = StyleSheet.create({
+  hero: { gap: SPACE.xs, marginBottom: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   primaryAction: { flex: 1 },
-}));
+});

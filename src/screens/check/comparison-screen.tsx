@@ -1,4 +1,4 @@
-import { formatRelativeDate } from '@tonelle/engine/dates/format';
+import { formatLocalDate, formatRelativeDate } from '@tonelle/engine/dates/format';
 import { getLocalMonth } from '@tonelle/engine/dates/local-date';
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
@@ -96,7 +96,7 @@ function Comparison({ initialPair }: { initialPair: CheckPair }): ReactNode {
           return (
             <Button
               key={side}
-              label={date}
+              label={formatLocalDate(pair[side].date, 'short')}
               accessibilityLabel={`Change the ${side} photo, ${date}`}
               icon="calendar-outline"
               variant="outline"

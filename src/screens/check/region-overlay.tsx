@@ -4,7 +4,6 @@ import { curveCatmullRomClosed, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { usePalette } from '../../components/ui/theme';
 
 const METRIC_REGIONS: Record<Metric, readonly SkinRegion[]> = {
   hydration: ['cheeks', 'nose', 'forehead'],
@@ -14,12 +13,12 @@ const METRIC_REGIONS: Record<Metric, readonly SkinRegion[]> = {
 };
 /** As a fraction of the distance between the eyes, which is constant on screen. */
 const STROKE_WIDTH_RATIO = 0.012;
+const OVERLAY_COLOR = '#FFFFFF';
 
 const drawOutline = line().curve(curveCatmullRomClosed);
 
 /** Outlines every measured region, and fills those that `metric` reads. */
 export function RegionOverlay({ geometry, metric }: { geometry: CheckGeometry; metric: Metric }): ReactNode {
-  const color = usePalette().metrics[metric];
   const { photoSize, eyeCenters, regions } = geometry;
   const strokeWidth = STROKE_WIDTH_RATIO * (eyeCenters[1][0] - eyeCenters[0][0]);
   return (
@@ -35,9 +34,9 @@ export function RegionOverlay({ geometry, metric }: { geometry: CheckGeometry; m
           <Path
             key={region}
             d={regions[region].map((polygon) => drawOutline(polygon)).join('')}
-            fill={color}
-            fillOpacity={isRead ? 0.35 : 0}
-            stroke="#FFFFFF"
+            fill={OVERLAY_COLOR}
+            fillOpacity={isRead ? 0.22 : 0}
+            stroke={OVERLAY_COLOR}
             strokeOpacity={isRead ? 1 : 0.45}
             strokeWidth={strokeWidth}
             strokeDasharray={[2 * strokeWidth, 2 * strokeWidth]}

@@ -10,7 +10,7 @@ import { CHART_MARGIN, type ChartLayout } from './chart-layout';
 
 const LABEL_WIDTH = 120;
 
-export interface SwitchMarker {
+export interface ChartMarker {
   id: string;
   dayIndex: number;
   label: string;
@@ -22,15 +22,15 @@ interface ChartLabelsProps {
   startDate: LocalDate;
   dayCount: number;
   /** Newest first. */
-  markers: readonly SwitchMarker[];
+  markers: readonly ChartMarker[];
 }
 
 /** Returns the markers whose label has room; the newer of two close markers keeps its label. */
 function selectLabeledMarkers(
-  markers: readonly SwitchMarker[],
+  markers: readonly ChartMarker[],
   getLeft: (dayIndex: number) => number,
-): SwitchMarker[] {
-  const labeledMarkers: SwitchMarker[] = [];
+): ChartMarker[] {
+  const labeledMarkers: ChartMarker[] = [];
   for (const marker of markers) {
     const newerMarker = labeledMarkers.at(-1);
     if (!newerMarker || getLeft(newerMarker.dayIndex) - getLeft(marker.dayIndex) >= LABEL_WIDTH) {

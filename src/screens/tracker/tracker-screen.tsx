@@ -1,3 +1,4 @@
+import { formatRelativeDate } from '@tonelle/engine/dates/format';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import { listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
 import { router } from 'expo-router';
@@ -8,6 +9,7 @@ import { IconButton } from '../../components/ui/icon-button';
 import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
 import { SkeletonList } from '../../components/ui/skeleton';
+import { useToday } from '../../state/clock';
 import { useTraits } from '../../state/member';
 import { useRefresh } from '../../state/sync';
 import { useLatestChecks, useVisibleMetrics, type CheckRecord } from '../../state/tracker';
@@ -71,8 +73,10 @@ function TrackerContent({
 }
 
 export function TrackerScreen(): ReactNode {
+  const today = useToday();
   const hasScan = useTraits() !== null;
   const { checks, isLoading, hasEarlierMonths } = useLatestChecks();
+  const latestCheck = listCountedChecks(checks).at(-1);
   const hasHistory = checks.length > 0 || hasEarlierMonths;
 
   function renderContent(): ReactNode {
@@ -93,7 +97,11 @@ export function TrackerScreen(): ReactNode {
   );
   return (
     <Screen isTab refresh={useRefresh()}>
-      <PageTitle title="Skin tracker" action={(hasScan || hasHistory) && cameraButton} />
+      <PageTitle
+        title="Skin tracker"
+        overline={latestCheck && `Last check · ${formatRelativeDate(latestCheck.date, today)}`}
+        action={(hasScan || hasHistory) && cameraButton}
+      />
       <TrackerNotices checks={checks} />
       {renderContent()}
       <SyncStatus />

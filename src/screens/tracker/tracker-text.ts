@@ -1,4 +1,5 @@
 import type { BaselineMismatch, Metric } from '@tonelle/engine/schemas/vocabulary';
+import type { WeeklyMean } from '@tonelle/engine/tracker/weekly-table';
 import type { IconName } from '../../components/ui/icon';
 import type { CheckRecord } from '../../state/tracker';
 import type { Guidance } from '../capture/capture-text';
@@ -47,11 +48,16 @@ export function getUncountedGuidance({ quality, mismatch }: CheckRecord): Guidan
   return quality === 'ok' ? null : UNCOUNTED_GUIDANCE[mismatch ?? quality];
 }
 
-/** Returns "+3", "−3" or "0". Halves round away from zero, so that a rise and a fall read alike. */
+/** Returns "+3", "−3" or "±0". Halves round away from zero, so that a rise and a fall read alike. */
 export function formatDelta(delta: number): string {
   const magnitude = Math.round(Math.abs(delta));
-  if (magnitude === 0) return '0';
+  if (magnitude === 0) return '±0';
   return `${delta > 0 ? '+' : '−'}${magnitude}`;
+}
+
+/** Returns the difference of the two rounded means, so that a change agrees with the figures shown beside it. */
+export function getRoundedDelta({ mean, delta }: WeeklyMean): number | null {
+  return mean === null || delta === null ? null : Math.round(mean) - Math.round(mean - delta);
 }
 
 export function formatCheckCount(count: number): string {

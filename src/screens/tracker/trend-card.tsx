@@ -14,7 +14,7 @@ import { SPACE } from '../../constants/tokens';
 import { useToday } from '../../state/clock';
 import { useTrend, useWeeklyTable } from '../../state/tracker';
 import { CHART_HEIGHT } from './chart-layout';
-import { formatDelta } from './tracker-text';
+import { formatDelta, getRoundedDelta } from './tracker-text';
 import { TrendChart } from './trend-chart';
 
 const RANGE_DAY_COUNTS = { '6W': 42, '3M': 91, '1Y': 365 };
@@ -27,7 +27,8 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
   const [scrubbedPoint, setScrubbedPoint] = useState<TrendPoint>();
   const range = { startDate: addCalendarDays(today, 1 - RANGE_DAY_COUNTS[rangeName]), endDate: today };
   const segments = useTrend(metric, range);
-  const weeklyDelta = useWeeklyTable(1).weeks[0]?.metrics[metric].delta ?? null;
+  const [currentWeek] = useWeeklyTable(1).weeks;
+  const weeklyDelta = currentWeek ? getRoundedDelta(currentWeek.metrics[metric]) : null;
 
   function getSubtitle(): string {
     if (scrubbedPoint) {
@@ -36,7 +37,7 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
     }
     if (segments?.length === 0) return 'No checks in this period';
     if (segments === null || weeklyDelta === null) return '7-day average';
-    return `7-day average · ${Math.abs(weeklyDelta) < 0.5 ? 'steady' : formatDelta(weeklyDelta)} this week`;
+    return `7-day average · ${weeklyDelta === 0 ? 'steady' : formatDelta(weeklyDelta)} this week`;
   }
 
   function handleScrub(point: TrendPoint | undefined): void {

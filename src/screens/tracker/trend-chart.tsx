@@ -12,21 +12,26 @@ import { usePalette } from '../../components/ui/theme';
 import { CARD_INSET, MIN_TOUCH_SIZE, SCREEN_INSET } from '../../constants/tokens';
 import { useRecords } from '../../state/records';
 import { useProductSwitches } from '../../state/tracker';
-import { ChartLabels, type SwitchMarker } from './chart-labels';
+import { ChartLabels, type ChartMarker } from './chart-labels';
 import { CHART_HEIGHT, computeChartLayout, findNearestPoint } from './chart-layout';
 import { createHorizontalPan } from './horizontal-pan';
 import { formatCheckCount } from './tracker-text';
 import { TrendPlot } from './trend-plot';
 
-function useSwitchMarkers(range: DateRange): SwitchMarker[] {
+/** Returns the product switches and the new baselines in `range`, newest first. */
+function useChartMarkers(range: DateRange, points: readonly TrendPoint[]): ChartMarker[] {
   const steps = useRecords('routineSteps');
-  return useProductSwitches()
+  const switchMarkers = useProductSwitches()
     .filter(({ startedOn }) => isInRange(startedOn, range))
     .map(({ id, stepId, startedOn }) => {
       const category = steps.find((step) => step.id === stepId)?.category;
       const label = `New ${category ? PRODUCT_CATEGORY_LABELS[category].toLowerCase() : 'product'}`;
       return { id, label, dayIndex: countCalendarDays(range.startDate, startedOn) };
     });
+  const baselineMarkers = points
+    .filter(({ startsNewSeries }) => startsNewSeries)
+    .map(({ checkId, dayIndex }) => ({ id: checkId, label: 'New baseline', dayIndex }));
+  return [...switchMarkers, ...baselineMarkers].sort((first, second) => second.dayIndex - first.dayIndex);
 }
 
 function summarizePoints(points: readonly TrendPoint[]): string {
@@ -53,7 +58,7 @@ export function TrendChart({ metric, range, segments, scrubbedPoint, onScrub }: 
   const dayCount = countCalendarDays(range.startDate, range.endDate) + 1;
   const layout = useMemo(() => computeChartLayout(segments, dayCount, width), [segments, dayCount, width]);
   const points = useMemo(() => segments.flat(), [segments]);
-  const markers = useSwitchMarkers(range);
+  const markers = useChartMarkers(range, points);
 
   const pan = createHorizontalPan((x) => onScrub(findNearestPoint(points, layout, x))).onFinalize(() =>
     onScrub(undefined),
@@ -82,7 +87,7 @@ export function TrendChart({ metric, range, segments, scrubbedPoint, onScrub }: 
           width={width}
           color={palette.metrics[metric]}
           points={points}
-          switchDayIndices={markers.map(({ dayIndex }) => dayIndex)}
+          markerDayIndices={markers.map(({ dayIndex }) => dayIndex)}
           scrubbedPoint={scrubbedPoint}
         />
         <ChartLabels

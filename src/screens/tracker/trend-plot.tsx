@@ -12,7 +12,7 @@ interface TrendPlotProps {
   width: number;
   color: string;
   points: readonly TrendPoint[];
-  switchDayIndices: readonly number[];
+  markerDayIndices: readonly number[];
   scrubbedPoint: TrendPoint | undefined;
 }
 
@@ -28,13 +28,13 @@ function drawDots(points: readonly TrendPoint[], { getX, getY }: ChartLayout): s
     .join('');
 }
 
-/** The chart's drawing: grid, switch markers, daily scores and the rolling mean. */
+/** The chart's drawing: grid, markers, daily scores and the rolling mean. */
 export function TrendPlot({
   layout,
   width,
   color,
   points,
-  switchDayIndices,
+  markerDayIndices,
   scrubbedPoint,
 }: TrendPlotProps): ReactNode {
   const palette = usePalette();
@@ -70,9 +70,9 @@ export function TrendPlot({
           stroke={palette.border}
         />
       ))}
-      {switchDayIndices.length > 0 && (
+      {markerDayIndices.length > 0 && (
         <Path
-          d={switchDayIndices.map(drawVerticalLine).join('')}
+          d={markerDayIndices.map(drawVerticalLine).join('')}
           stroke={palette.brand}
           strokeWidth={1.2}
           strokeDasharray={[3, 3]}

@@ -87,9 +87,16 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
         </Text>
         <Tag {...OUTCOME_TAGS[verdict.outcome]} />
       </View>
-      <Text role="heading" variant="subheading">
-        {getVerdictHeadline(verdict)}
-      </Text>
+      <View>
+        <Text role="heading" variant="subheading">
+          {getVerdictHeadline(verdict)}
+        </Text>
+        {target === null && (
+          <Text variant="small" color="secondaryText">
+            {METRIC_LABELS[productSwitch.targetMetric]} · switch on {formatLocalDate(productSwitch.startedOn)}
+          </Text>
+        )}
+      </View>
       <WindowBar label="Before" color={`${color}73`} window={before} mean={target?.beforeMean} />
       <WindowBar label="After" color={color} window={after} mean={target?.afterMean} />
       <Text variant="small" color="secondaryText">

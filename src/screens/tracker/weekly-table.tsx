@@ -12,13 +12,14 @@ import { createThemedStyles, usePalette } from '../../components/ui/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useVisibleMetrics, useWeeklyTable } from '../../state/tracker';
 import { DeltaText } from './delta-text';
-import { formatCheckCount, formatDelta } from './tracker-text';
+import { formatCheckCount, formatDelta, getRoundedDelta } from './tracker-text';
 
 const WEEK_PAGE_SIZE = 4;
 
 function describeMeans(week: WeekSummary, metrics: readonly Metric[]): string[] {
   return metrics.flatMap((metric) => {
-    const { mean, delta } = week.metrics[metric];
+    const { mean } = week.metrics[metric];
+    const delta = getRoundedDelta(week.metrics[metric]);
     if (mean === null) return [];
     return `${METRIC_LABELS[metric]} ${Math.round(mean)}${delta === null ? '' : `, change ${formatDelta(delta)}`}`;
   });
@@ -44,7 +45,8 @@ function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metri
       {week.checkCount > 0 && (
         <View style={styles.row}>
           {metrics.map((metric) => {
-            const { mean, delta } = week.metrics[metric];
+            const { mean } = week.metrics[metric];
+            const delta = getRoundedDelta(week.metrics[metric]);
             return (
               <View key={metric} style={styles.cell}>
                 <Text variant="label" maxFontSizeMultiplier={1.4}>

@@ -46,7 +46,7 @@ describe('computeTrend', () => {
 
       expect(computeTrend(checks, 'hydration', MARCH)).toMatchObject([
         [{ rollingMean: 40 }],
-        [{ rollingMean: 80 }],
+        [{ rollingMean: 80, startsNewSeries: true }],
       ]);
     },
   );

@@ -20,6 +20,8 @@ export interface TrendPoint {
   score: number;
   /** The mean of this series' checks in the seven calendar days that end on `date`. */
   rollingMean: number;
+  /** True when the point before it belongs to another baseline or analyzer version. */
+  startsNewSeries: boolean;
 }
 
 /** Returns the seven calendar days that end on `endDate`. */
@@ -51,14 +53,13 @@ export function computeTrend(
     const dayIndex = countCalendarDays(range.startDate, check.date);
     const rollingMean = computeMeanScore(weekChecks, metric) ?? score;
 
+    const startsNewSeries: boolean = previous !== null && !isSameSeries(previous.check, check);
     const segment: TrendPoint[] =
-      previous !== null &&
-      isSameSeries(previous.check, check) &&
-      dayIndex - previous.dayIndex - 1 <= MAX_CONNECTED_GAP_DAYS
+      previous !== null && !startsNewSeries && dayIndex - previous.dayIndex - 1 <= MAX_CONNECTED_GAP_DAYS
         ? previous.segment
         : [];
     if (segment.length === 0) segments.push(segment);
-    segment.push({ checkId: check.id, date: check.date, dayIndex, score, rollingMean });
+    segment.push({ checkId: check.id, date: check.date, dayIndex, score, rollingMean, startsNewSeries });
     previous = { check, dayIndex, segment };
   }
   return segments;

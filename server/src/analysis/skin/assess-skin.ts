@@ -5,7 +5,7 @@ import { measureSclera } from '../color/eyes';
 import type { FacePhoto } from '../face-photo';
 import { gradeConcerns } from './concerns';
 import { measureBlotchiness, measureExcessRedness, measureUnderEyeDarkness } from './discoloration';
-import { extractPatch, getMeasuredFraction } from './patch';
+import { extractPatch, getMeasuredFraction, measureLevel } from './patch';
 import { LOWER_FACE_OUTLINES } from './regions';
 import { computeStandardScore, measureLogFeatures } from './scores';
 import { averageZones, classifySkinType, estimateOiliness, type Oiliness } from './skin-type';
@@ -19,7 +19,7 @@ const MIN_CLEAR_FRACTION = 0.8;
 /** `sheenSd` is the between-person SD of the zone's share of the hydration standard score. */
 const ZONES: Record<keyof Oiliness, { regions: readonly SkinRegion[]; sheenSd: number }> = {
   tZone: { regions: ['forehead', 'nose'], sheenSd: 1.2 },
-  cheeks: { regions: ['cheeks'], sheenSd: 0.5 },
+  cheeks: { regions: ['cheeks'], sheenSd: 0.45 },
 };
 
 /** Reads the skin type and concerns from a scan's photo, and from `answers` when there are any. */
@@ -27,7 +27,7 @@ export function assessSkin(
   face: FacePhoto,
   answers: ScanAnswers | null,
 ): Pick<ScanResult, 'skinType' | 'concerns'> {
-  const { allPatches, patches, levels } = findVisibleSkin(face);
+  const { allPatches, patches } = findVisibleSkin(face);
   const clearPatches = mapRegions((region) =>
     patches[region]
       .map(excludePigmentSpots)
@@ -35,7 +35,8 @@ export function assessSkin(
   );
   const sclera = measureSclera(face);
   // A scan has no baseline, so the whites of the eyes separate the skin's depth from the exposure.
-  const tone = (Math.exp(levels.logLuminance) * CALIBRATION_SCLERA_LUMINANCE) / sclera.luminance;
+  const cheekLuminance = Math.exp(measureLevel(allPatches.cheeks, 'logLuminance'));
+  const tone = (cheekLuminance * CALIBRATION_SCLERA_LUMINANCE) / sclera.luminance;
 
   const measureZoneSheen = (zone: keyof Oiliness): number => {
     const { regions, sheenSd } = ZONES[zone];

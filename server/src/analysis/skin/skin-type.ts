@@ -10,8 +10,8 @@ export interface Oiliness {
 const OILY_THRESHOLD = 0.6;
 const DRY_THRESHOLD = -0.9;
 /** One photo shows one moment under one light, so the member's answers outweigh it. */
-const PHOTO_WEIGHT = 0.5;
-const MAX_PHOTO_CONTRIBUTION = 0.9;
+const PHOTO_WEIGHT = 0.4;
+const MAX_PHOTO_CONTRIBUTION = 0.55;
 
 const FEEL_OILINESS: Record<ScanAnswers['feelAfterCleansing'], Oiliness> = {
   tight: { tZone: -0.5, cheeks: -1.7 },
@@ -20,8 +20,8 @@ const FEEL_OILINESS: Record<ScanAnswers['feelAfterCleansing'], Oiliness> = {
 };
 const SHINE_OILINESS: Record<ScanAnswers['middayShine'], Oiliness> = {
   none: { tZone: -0.5, cheeks: -0.1 },
-  t_zone: { tZone: 1.6, cheeks: -0.4 },
-  all_over: { tZone: 1.6, cheeks: 1.6 },
+  t_zone: { tZone: 1.2, cheeks: -0.3 },
+  all_over: { tZone: 1.5, cheeks: 1.5 },
 };
 
 /** Combines the sheen in the photo with the member's answers; without answers the photo decides alone. */

@@ -1,13 +1,13 @@
 import type { SkinRegion } from '@tonelle/engine/schemas/skin-check';
-import { mean, median } from 'simple-statistics';
+import { mean } from 'simple-statistics';
 import type { FacePhoto } from '../face-photo';
 import { measureVerticalLines } from './features';
 import { excludePixels, extractPatch, getMeasuredFraction, measureLevel, type Patch } from './patch';
 import { REGION_OUTLINES } from './regions';
 
 /** Limits on a pixel's difference from the face's own skin, in natural logarithms of linear light. */
-const MAX_DARKENING = 1.2;
-const MAX_BLUENESS_DIFFERENCE = 1;
+const MAX_DARKENING = 1.25;
+const MAX_BLUENESS_DIFFERENCE = 1.05;
 /** The edge of a frame or a lock of hair exceeds this; the deepest wrinkle does not. */
 const MAX_DETAIL = 0.22;
 const OCCLUDER_MARGIN_MM = 2.7;
@@ -29,7 +29,6 @@ interface VisibleSkin {
   allPatches: RegionPatches;
   /** Without hair, frames and fabric. A patch that is mostly covered is absent. */
   patches: RegionPatches;
-  levels: SkinLevels;
 }
 
 export function mapRegions<Value>(getValue: (region: SkinRegion) => Value): Record<SkinRegion, Value> {
@@ -39,6 +38,13 @@ export function mapRegions<Value>(getValue: (region: SkinRegion) => Value): Reco
     nose: getValue('nose'),
     underEyes: getValue('underEyes'),
   };
+}
+
+/** Takes the second brightest and the second least blue patch, so that it holds with most of the face covered. */
+function estimateSkinLevels(patches: readonly Patch[]): SkinLevels {
+  const listLevels = (planeName: keyof SkinLevels): number[] =>
+    patches.map((patch) => measureLevel([patch], planeName)).sort((first, second) => first - second);
+  return { logLuminance: listLevels('logLuminance').at(-2) ?? 0, blueness: listLevels('blueness')[1] ?? 0 };
 }
 
 /** Excludes the pixels that are too dark, too sharp or too blue to be this face's skin. */
@@ -58,10 +64,7 @@ export function findVisibleSkin(face: FacePhoto): VisibleSkin {
     REGION_OUTLINES[region].map((outline) => extractPatch(face, outline)),
   );
   const midFace = [...allPatches.cheeks, ...allPatches.nose];
-  const levels = {
-    logLuminance: median(midFace.map((patch) => measureLevel([patch], 'logLuminance'))),
-    blueness: median(midFace.map((patch) => measureLevel([patch], 'blueness'))),
-  };
+  const levels = estimateSkinLevels(Object.values(allPatches).flat());
 
   const maxStrandAmplitude = MAX_STRAND_RATIO * mean(midFace.map(measureVerticalLines));
   const isVisible = (region: SkinRegion, patch: Patch): boolean =>
@@ -74,5 +77,5 @@ export function findVisibleSkin(face: FacePhoto): VisibleSkin {
       .map((patch) => excludeOccluders(patch, levels))
       .filter((patch) => isVisible(region, patch)),
   );
-  return { allPatches, patches, levels };
+  return { allPatches, patches };
 }

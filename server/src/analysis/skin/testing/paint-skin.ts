@@ -13,6 +13,7 @@ const CHEEKS: Outline[] = [
 const NOSE: Outline = [168, 465, 437, 279, 275, 45, 49, 217, 245];
 const FOREHEAD: Outline = [103, 67, 10, 297, 332, 333, 336, 107, 104];
 const BEARD: Outline = [137, 50, 206, 164, 426, 280, 366, 397, 378, 152, 149, 172];
+const FACE_COVERING: Outline = [137, 123, 101, 197, 330, 352, 366, 397, 152, 172];
 const UNDER_EYE_CURVES: Outline[] = [
   [31, 228, 229, 230, 231, 232],
   [261, 448, 449, 450, 451, 452],
@@ -90,6 +91,11 @@ export function paintRedness(face: FacePhoto): FacePhoto {
   return paintMarks(face, centers, { radiusMm: 5, absorption: [-0.03, 0.17, 0.13] });
 }
 
+export function paintBlotches(face: FacePhoto): FacePhoto {
+  const centers = scatterPoints(face, [FOREHEAD, ...CHEEKS], 0.5);
+  return paintMarks(face, centers, { radiusMm: 6, absorption: [0.1, 0.17, 0.25] });
+}
+
 export function paintDarkCircles(face: FacePhoto): FacePhoto {
   const centers = UNDER_EYE_CURVES.flatMap((curve) => traceCurve(face, curve, 1));
   return paintMarks(face, centers, { radiusMm: 6, absorption: [0.22, 0.22, 0.18] });
@@ -116,9 +122,8 @@ export function paintGlasses(face: FacePhoto): FacePhoto {
   return paintMarks(face, centers, { radiusMm: 1.2, featherMm: 0.4, absorption: [0.8, 0.8, 0.8] });
 }
 
-/** Covers the nose and both cheeks with dark fabric. */
 export function paintFaceCovering(face: FacePhoto): FacePhoto {
-  const centers = scatterPoints(face, [NOSE, ...CHEEKS], 20);
+  const centers = scatterPoints(face, [FACE_COVERING], 20);
   return paintMarks(face, centers, { radiusMm: 3, featherMm: 0.4, absorption: [0.8, 0.7, 0.5] });
 }
 

@@ -1,0 +1,149 @@
+import { CHANNEL_COUNT } from '@tonelle/engine/capture/rgba-image';
+import { checkGeometrySchema, scoresSchema } from '@tonelle/engine/schemas/skin-check';
+import { METRICS, SKIN_DEPTHS } from '@tonelle/engine/schemas/vocabulary';
+import { describe, expect, it } from 'vitest';
+import type { ScoredCheck } from '../analyzer';
+import type { FacePhoto } from '../face-photo';
+import { encodeSrgb, SRGB_TO_LINEAR } from '../image/srgb';
+import { loadModels } from '../models/models';
+import { scoreFace } from './score-face';
+import {
+  paintFaceCovering,
+  paintFringe,
+  paintLines,
+  paintPores,
+  paintRoughness,
+  paintShine,
+} from './testing/paint-skin';
+import { readPortraitFace } from './testing/portrait-face';
+
+const models = await loadModels();
+const face = await readPortraitFace(models);
+const baseline = scoreFace(face, null);
+
+/** `getGain` receives the channel index and the horizontal position, 0-1. */
+function relightFace(getGain: (channel: number, position: number) => number): FacePhoto {
+  const { width, data } = face.image;
+  const relit = data.map((value, offset) => {
+    const gain = getGain(offset % CHANNEL_COUNT, ((offset / CHANNEL_COUNT) % width) / width);
+    return Math.round(encodeSrgb(gain * (SRGB_TO_LINEAR[value] ?? 0)));
+  });
+  return { ...face, image: { ...face.image, data: relit } };
+}
+
+function getLargestShift({ scores }: ScoredCheck): number {
+  return Math.max(...METRICS.map((metric) => Math.abs(scores[metric] - baseline.scores[metric])));
+}
+
+describe('scores', () => {
+  it('are the same for a photo against its own measurements', () => {
+    expect(scoreFace(face, baseline.measurements)).toEqual(baseline);
+  });
+
+  it.each([
+    { metric: 'aging', paintDefect: paintLines },
+    { metric: 'pores', paintDefect: paintPores },
+    { metric: 'texture', paintDefect: paintRoughness },
+  ] as const)('fall for $metric as its painted defect grows', ({ metric, paintDefect }) => {
+    const faintScore = scoreFace(paintDefect(face, 0.6), baseline.measurements).scores[metric];
+    const strongScore = scoreFace(paintDefect(face, 1.2), baseline.measurements).scores[metric];
+
+    expect(faintScore).toBeLessThan(baseline.scores[metric]);
+    expect(strongScore).toBeLessThan(faintScore - 10);
+  });
+
+  it('rise for hydration with more sheen', () => {
+    const { scores } = scoreFace(paintShine(face), baseline.measurements);
+
+    expect(scores.hydration).toBeGreaterThan(baseline.scores.hydration + 10);
+  });
+
+  it.each([
+    { name: 'half a stop less light', getGain: () => 0.7 },
+    { name: 'a warm cast', getGain: (channel: number) => 1.12 - 0.12 * channel },
+  ])('move by at most 2 points under $name', ({ getGain }) => {
+    expect(getLargestShift(scoreFace(relightFace(getGain), baseline.measurements))).toBeLessThanOrEqual(2);
+  });
+
+  it.each([0.8, 0.2])('do not move under a fringe of darkness %f', (darkness) => {
+    expect(getLargestShift(scoreFace(paintFringe(face, darkness), baseline.measurements))).toBe(0);
+  });
+
+  it.each([0, 1000])('stay valid for a flat image at a gain of %i', (gain) => {
+    const { scores, measurements } = scoreFace(
+      relightFace(() => gain),
+      null,
+    );
+
+    expect(scoresSchema.safeParse(scores).success).toBe(true);
+    expect(Object.values(measurements).every(Number.isFinite)).toBe(true);
+  });
+});
+
+describe('quality', () => {
+  it.each(SKIN_DEPTHS)('is ok for a first photo of %s skin', async (skinDepth) => {
+    expect(scoreFace(await readPortraitFace(models, { skinDepth }), null).quality).toBe('ok');
+  });
+
+  it('is low_light for a dim first photo', () => {
+    expect(
+      scoreFace(
+        relightFace(() => 0.07),
+        null,
+      ).quality,
+    ).toBe('low_light');
+  });
+
+  it.each([
+    { mismatch: 'darker', getGain: () => 0.35 },
+    { mismatch: 'brighter', getGain: () => 2.4 },
+    { mismatch: 'light_color', getGain: (channel: number) => 1.35 - 0.35 * channel },
+    { mismatch: 'light_direction', getGain: (_: number, position: number) => 12 ** (position - 0.5) },
+  ])('is not_comparable with the mismatch $mismatch', ({ mismatch, getGain }) => {
+    expect(scoreFace(relightFace(getGain), baseline.measurements)).toMatchObject({
+      quality: 'not_comparable',
+      mismatch,
+    });
+  });
+
+  it('names the distance in both directions', async () => {
+    const distantFace = await readPortraitFace(models, {}, (photo) =>
+      photo.extend({ top: 240, bottom: 240, left: 180, right: 180, background: '#DEDEDE' }),
+    );
+
+    expect(scoreFace(distantFace, baseline.measurements).mismatch).toBe('farther');
+    expect(scoreFace(face, scoreFace(distantFace, null).measurements).mismatch).toBe('closer');
+  });
+
+  it('names a change of sharpness in both directions', async () => {
+    const blurredFace = await readPortraitFace(models, {}, (photo) => photo.blur(1.5));
+
+    expect(scoreFace(blurredFace, baseline.measurements).quality).toBe('blurred');
+    expect(scoreFace(face, scoreFace(blurredFace, null).measurements).mismatch).toBe('sharper');
+  });
+
+  it('is not ok for a first photo with the nose and cheeks covered', () => {
+    expect(scoreFace(paintFaceCovering(face), null)).toMatchObject({
+      quality: 'not_comparable',
+      mismatch: 'covered',
+    });
+  });
+});
+
+describe('geometry', () => {
+  it('has one polygon for each visible patch', () => {
+    const { forehead, cheeks, nose, underEyes } = checkGeometrySchema.parse(baseline.geometry).regions;
+
+    expect([forehead, cheeks, nose, underEyes].map((polygons) => polygons.length)).toEqual([1, 2, 1, 2]);
+  });
+
+  it('has no forehead under a fringe', () => {
+    expect(scoreFace(paintFringe(face), null).geometry.regions.forehead).toEqual([]);
+  });
+
+  it('lists the image-left eye first', () => {
+    const [[leftX], [rightX]] = baseline.geometry.eyeCenters;
+
+    expect(leftX).toBeLessThan(rightX);
+  });
+});
