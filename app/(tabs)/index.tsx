@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/not-found-screen';
+export { TodayScreen as default } from '../../src/screens/today/today-screen';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createProductSwitch, getTrialDay, suggestTargetMetric } from './product-switches';
+import { createProductSwitch, getTrialDay, replaceProduct, suggestTargetMetric } from './product-switches';
 import { createCatalogProduct, createOwnProduct, createRoutineStep } from './testing/routine-fixtures';
 
 const STEP = createRoutineStep({ product: createOwnProduct('Serum'), startedOn: '2027-06-01' });
@@ -32,4 +32,12 @@ it('suggests the metric of the first measurable concern', () => {
   });
 
   expect(suggestTargetMetric(product)).toBe('pores');
+});
+
+it('keeps the purpose and the member’s note, but not why the old product was chosen', () => {
+  const step = createRoutineStep({ reason: 'Holds water in. Chosen for dry skin. Neck too!' });
+
+  expect(replaceProduct(step, createOwnProduct('Oil'), '2027-06-11').reason).toBe(
+    'Holds water in. Neck too!',
+  );
 });

@@ -5,6 +5,7 @@ import type { ConcernType, Metric } from '../schemas/vocabulary';
 import { getVerdictRange } from '../tracker/verdict';
 import { isSameProduct } from './product-reference';
 import type { StepRecord } from './schedule';
+import { omitChoiceText } from './step-text';
 
 export const DEFAULT_TARGET_METRIC: Metric = 'hydration';
 
@@ -22,6 +23,15 @@ export function suggestTargetMetric(product: Product | undefined): Metric {
   return (
     product?.targetConcerns.flatMap((concern) => CONCERN_METRICS[concern] ?? [])[0] ?? DEFAULT_TARGET_METRIC
   );
+}
+
+export function replaceProduct(
+  step: StepRecord,
+  product: ProductReference,
+  startedOn: LocalDate,
+): StepRecord {
+  const reason = isSameProduct(step.product, product) ? step.reason : omitChoiceText(step.reason);
+  return { ...step, product, reason, startedOn };
 }
 
 /** Returns the switch to `step`'s product on its `startedOn`. A step without a product is named by its title. */

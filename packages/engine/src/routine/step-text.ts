@@ -63,3 +63,8 @@ export function describeChoice(need: SkinNeed | undefined, skinType: SkinType): 
   const label = need.sourceLabel.toLowerCase();
   return need.source === 'scan' ? `Chosen for the ${label} in your scan.` : `Chosen for your ${label} goal.`;
 }
+
+/** Removes the sentence of `describeChoice` from `reason`, since it is untrue of any other product. */
+export function omitChoiceText(reason: string): string {
+  return reason.replace(/ Chosen for [^.]+\./, '');
+}

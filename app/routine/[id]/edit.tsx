@@ -1,0 +1,1 @@
+export { EditStepScreen as default } from '../../../src/screens/routine/edit-step-screen';

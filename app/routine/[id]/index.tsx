@@ -1,0 +1,1 @@
+export { StepScreen as default } from '../../../src/screens/routine/step-screen';

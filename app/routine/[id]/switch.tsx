@@ -1,0 +1,1 @@
+export { SwitchProductScreen as default } from '../../../src/screens/routine/switch-product-screen';

@@ -1,0 +1,1 @@
+export { NewStepScreen as default } from '../../src/screens/routine/new-step-screen';

@@ -1,0 +1,1 @@
+export { CityScreen as default } from '../../src/screens/uv/city-screen';

@@ -1,0 +1,1 @@
+export { UvScreen as default } from '../../src/screens/uv/uv-screen';

@@ -1,0 +1,50 @@
+import { expect, test } from '../support/fixtures';
+import { createRescannedMember } from '../support/rescanned-member';
+import { expectHeading, pressButton } from '../support/scan-steps';
+import { inspectScreen } from '../support/screen-inspection';
+
+test('routine, a step and its forms', async ({ page, phone }) => {
+  await phone.openAsMember(
+    { skillLevel: 'intermediate', goals: ['hydration', 'fine_lines'], scans: [{ ageDays: 10 }] },
+    '/routine?period=PM',
+  );
+  await expect(page.getByText('Skip retinoids')).toBeVisible();
+  await inspectScreen(page, 'routine-list');
+
+  await pressButton(page, 'Add a step');
+  await page.getByRole('radio', { name: 'Toner' }).click();
+  await inspectScreen(page, 'routine-new');
+  await page.getByRole('button', { name: 'Choose a product' }).click();
+  await inspectScreen(page, 'routine-picker');
+  await page.getByLabel('Search by name or ingredient').fill('Glow glycolic tonic');
+  await pressButton(page, 'Add it as my own product');
+  await page.getByLabel('Link (optional)').fill('the corner shop');
+  await pressButton(page, 'Save step');
+  await inspectScreen(page, 'routine-new-invalid');
+
+  await page.getByLabel('Link (optional)').fill('example.com/tonic');
+  await pressButton(page, 'Save step');
+  await expectHeading(page, 'Your routine');
+  await inspectScreen(page, 'routine-overlap');
+
+  await page.getByRole('button', { name: /^Step \d, Moisturize/ }).click();
+  await pressButton(page, 'I switched product');
+  await page.getByRole('button', { name: 'Choose a product' }).click();
+  await page.getByRole('radio', { name: 'Rich ceramide cream' }).click();
+  await inspectScreen(page, 'routine-switch');
+  await pressButton(page, 'Save switch');
+  await expectHeading(page, 'Product changes');
+  await inspectScreen(page, 'routine-step');
+});
+
+test('rescan proposals', async ({ page, phone }) => {
+  await phone.openAsMember(createRescannedMember(), '/routine/review');
+  await expectHeading(page, 'A few ideas');
+  await inspectScreen(page, 'routine-review');
+});
+
+test('routine without steps', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 1 }], hasGeneratedRoutine: false }, '/routine?period=AM');
+  await expectHeading(page, 'No morning steps yet');
+  await inspectScreen(page, 'routine-empty');
+});

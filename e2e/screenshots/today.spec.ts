@@ -1,0 +1,40 @@
+import { createDemoHistory } from '../../dev/demo/demo-history';
+import { expect, test } from '../support/fixtures';
+import { expectHeading } from '../support/scan-steps';
+import { inspectScreen } from '../support/screen-inspection';
+import { MUNICH_PHONE, setSummerTime, SUMMER_DATE } from '../support/summer-day';
+
+test.use(MUNICH_PHONE);
+
+test('Today in the morning', async ({ page, phone, server }) => {
+  await setSummerTime(page, server, '11:50');
+  await phone.openAsMember({ ...createDemoHistory(70, SUMMER_DATE), firstName: 'Zoë' });
+  await page.getByRole('checkbox', { name: 'Cleanse' }).click();
+  await expect(page.getByText('SPF 30–50')).toBeVisible();
+  await inspectScreen(page, 'today-morning');
+});
+
+test('Today finished and offline, with a rescan due and a long name', async ({ page, phone, server }) => {
+  await setSummerTime(page, server, '21:30');
+  await page.route('**/uv?*', (route) => route.abort());
+  await phone.openAsMember({
+    firstName: 'Maria de los Ángeles Wolfeschlegelstein',
+    today: SUMMER_DATE,
+    scans: [{ ageDays: 56 }],
+    checks: [{ date: SUMMER_DATE }],
+  });
+  await expect(page.getByText('A tip for tonight')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await phone.goOffline();
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await expect(page.getByText('All done. Sleep well.')).toBeVisible();
+  await page.getByText('Good evening').scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'today-evening');
+});
+
+test('Today before the first scan', async ({ page, phone, context }) => {
+  await context.clearPermissions();
+  await phone.openAsMember({ firstName: '' });
+  await expectHeading(page, 'How strong is your sun?');
+  await inspectScreen(page, 'today-empty');
+});

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/ui/notice';
+import { useProposalReview } from '../../state/routine-review';
+import { formatChangeCount } from './routine-text';
+
+export function ProposalPrompt(): ReactNode {
+  const { proposals } = useProposalReview();
+  if (proposals.length === 0) return null;
+  return (
+    <Notice
+      icon="sparkles-outline"
+      title="Ideas for your routine"
+      message={`Your latest profile suggests ${formatChangeCount(proposals.length)}. Nothing changes until you say so.`}
+      action={{ label: 'Review suggestions', onPress: () => router.push('/routine/review') }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { formatLocalDate } from '@tonelle/engine/dates/format';
+import { addCalendarDays } from '@tonelle/engine/dates/local-date';
+import { getCurrentPeriod } from '@tonelle/engine/routine/schedule';
+import { listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Text } from '../../components/ui/text';
+import { createThemedStyles, usePalette } from '../../components/ui/theme';
+import { Touchable } from '../../components/ui/touchable';
+import { NARROW_SCREEN_WIDTH, RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { useClockValue, useToday } from '../../state/clock';
+import { useContent } from '../../state/content';
+import { useProfile, useTraits } from '../../state/member';
+import { useHistory } from '../../state/records';
+import { useRoutineStreak } from '../../state/routine-streak';
+
+/** An older score no longer describes the member's skin. */
+const MAX_SCORE_AGE_DAYS = 7;
+const MAX_TITLE_NAME_LENGTH = 16;
+const MISSING_VALUE = '–';
+
+function getGreeting(time: Date): string {
+  const hour = time.getHours();
+  if (hour >= 12 && hour < 17) return 'Good afternoon';
+  return getCurrentPeriod(time) === 'AM' ? 'Good morning' : 'Good evening';
+}
+
+function HeaderTile({ value, label, path }: { value: string; label: string; path: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable label={`${label}, ${value}`} onPress={() => router.navigate(path)} style={styles.tile}>
+      <Text variant="label" color="onHeader">
+        {value}
+      </Text>
+      <Text variant="caption" color="onHeader">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function HeaderTiles({ archetypeId }: { archetypeId: string }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const streakDays = useRoutineStreak();
+  const { records: checks } = useHistory('skinChecks', addCalendarDays(today, -MAX_SCORE_AGE_DAYS), today);
+  const archetype = useContent().archetypes.find(({ id }) => id === archetypeId);
+  const hydration = listCountedChecks(checks).at(-1)?.hydration;
+  const streakText =
+    streakDays === null ? MISSING_VALUE : `${streakDays} ${streakDays === 1 ? 'day' : 'days'}`;
+  return (
+    <View style={styles.tiles}>
+      <HeaderTile value={streakText} label="Streak" path="/routine" />
+      <HeaderTile value={String(hydration ?? MISSING_VALUE)} label="Hydration" path="/tracker" />
+      <HeaderTile value={archetype?.name ?? MISSING_VALUE} label="Your colors" path="/profile" />
+    </View>
+  );
+}
+
+export function TodayHeader(): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { firstName } = useProfile();
+  const traits = useTraits();
+  const today = useToday();
+  const greeting = useClockValue(getGreeting);
+  const isCompact =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH || firstName.length > MAX_TITLE_NAME_LENGTH;
+
+  return (
+    <View>
+      <View style={styles.overscroll} />
+      <LinearGradient colors={palette.headerGradient} style={styles.header}>
+        <View style={[styles.disc, styles.rightDisc]} />
+        <View style={[styles.disc, styles.leftDisc]} />
+        <Text variant="overline" color="onHeader">
+          {formatLocalDate(today, 'weekday')}
+        </Text>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="onHeader">
+          {firstName === '' ? greeting : `${greeting}, ${firstName}`}
+        </Text>
+        {traits && <HeaderTiles archetypeId={traits.archetypeId} />}
+      </LinearGradient>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  // Continues the header upward while iOS bounces the scroll view.
+  overscroll: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: 1000,
+    backgroundColor: palette.headerGradient[0],
+  },
+  header: {
+    gap: SPACE.xs,
+    paddingHorizontal: SCREEN_INSET,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xl,
+    borderBottomLeftRadius: RADIUS.header,
+    borderBottomRightRadius: RADIUS.header,
+    overflow: 'hidden',
+  },
+  disc: { position: 'absolute', borderRadius: RADIUS.pill, backgroundColor: `${palette.accent}24` },
+  rightDisc: { top: SPACE.xs, right: -70, width: 220, height: 220 },
+  leftDisc: { bottom: -100, left: -56, width: 170, height: 170 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: 11,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: `${palette.onHeader}33`,
+    backgroundColor: `${palette.headerGradient[0]}66`,
+  },
+}));

@@ -1,0 +1,115 @@
+import { loadCities } from '@tonelle/engine/cities/city-list';
+import { createCityIndex, formatCityArea, searchCities } from '@tonelle/engine/cities/city-search';
+import type { City } from '@tonelle/engine/schemas/profile';
+import { foldText } from '@tonelle/engine/text/fold-text';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/ui/empty-state';
+import { navigateBack, NavigationHeader } from '../../components/ui/headers';
+import { ChoiceRow, ListGroup, ListRow } from '../../components/ui/list';
+import { Notice } from '../../components/ui/notice';
+import { Screen } from '../../components/ui/screen';
+import { Text } from '../../components/ui/text';
+import { SearchField } from '../../components/ui/text-field';
+import { SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { usePreferences } from '../../state/member';
+import { usePermission } from '../../state/permissions';
+import { useUvLocation } from '../../state/uv';
+
+function CurrentLocation(): ReactNode {
+  const { city } = usePreferences();
+  const { status } = usePermission('location');
+  const { isLocationBlocked, selectDevicePosition } = useUvLocation();
+
+  async function handlePositionPress(): Promise<void> {
+    if (await selectDevicePosition()) navigateBack();
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ChoiceRow
+          icon="navigate-outline"
+          title="Use my location"
+          detail={
+            isLocationBlocked ? 'Off for Tonelle. Tap to open Settings.' : 'Follows you when you travel'
+          }
+          isSelected={city === null && status === 'granted'}
+          onPress={() => void handlePositionPress()}
+        />
+        {city && (
+          <ChoiceRow
+            icon="location-outline"
+            title={city.name}
+            detail={formatCityArea(city)}
+            isSelected
+            onPress={navigateBack}
+          />
+        )}
+      </ListGroup>
+      <Notice
+        icon="lock-closed-outline"
+        message="Only your rough area leaves this phone, never your exact position. UV changes little from town to town, so the nearest large city works well too."
+      />
+    </>
+  );
+}
+
+function SearchResults({ query, cities }: { query: string; cities: City[] }): ReactNode {
+  const { selectCity } = useUvLocation();
+
+  function handleCityPress(city: City): void {
+    void selectCity(city);
+    navigateBack();
+  }
+
+  if (cities.length === 0) {
+    const message = /[a-z]/.test(foldText(query))
+      ? 'We list capitals and cities of 100,000 people or more. Check the spelling, or try the nearest large city.'
+      : 'Type the city’s name in Latin letters, such as Tokyo.';
+    return <EmptyState icon="search-outline" title="No city found" message={message} />;
+  }
+  return (
+    <>
+      <ListGroup>
+        {cities.map((city) => (
+          <ListRow
+            key={[city.name, city.region, city.country].join()}
+            icon="location-outline"
+            title={city.name}
+            detail={formatCityArea(city)}
+            onPress={() => handleCityPress(city)}
+          />
+        ))}
+      </ListGroup>
+      <Text variant="caption" color="secondaryText" align="center">
+        Cities from GeoNames, CC BY 4.0
+      </Text>
+    </>
+  );
+}
+
+export function CityScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text).trim();
+  // The list is decoded in a second render, so that the screen appears without waiting for it.
+  const hasPainted = useDeferredValue(true, false);
+  const cityIndex = useMemo(() => (hasPainted ? createCityIndex(loadCities()) : []), [hasPainted]);
+  const cities = useMemo(() => searchCities(cityIndex, query), [cityIndex, query]);
+
+  const header = (
+    <>
+      <NavigationHeader title="Your location" />
+      <View style={styles.search}>
+        <SearchField label="Search for a city" value={text} onChangeText={setText} autoFocus />
+      </View>
+    </>
+  );
+  return (
+    <Screen header={header}>
+      {query === '' ? <CurrentLocation /> : <SearchResults query={query} cities={cities} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SCREEN_INSET, paddingVertical: SPACE.xs } });
