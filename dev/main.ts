@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { baselines } from '@tonelle/server/database/schema';
 import { startJobScheduler } from '@tonelle/server/jobs/job-scheduler';
+import { waitForStopSignal } from '@tonelle/server/stop-signal';
 import { UNMEASURED_BASELINE_VERSION } from './demo/demo-captures';
 import { seedTestLogins, TEST_LOGINS } from './demo/test-logins';
 import { parseDevFlags, USAGE, type DevFlags } from './dev-flags';
@@ -30,11 +31,6 @@ function selectFakes(flags: DevFlags): DevServerOptions {
     fakes.analyzer = analyzer;
   }
   return fakes;
-}
-
-/** The listeners stay, because Ctrl+C arrives twice: from the terminal and forwarded by npm. */
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
 function printAddresses(flags: DevFlags, phoneApiUrl: string): void {

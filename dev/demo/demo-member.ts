@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toLocalDate, type LocalDate } from '@tonelle/engine/dates/local-date';
 import { listDoneScans } from '@tonelle/engine/members/traits';
 import { generateRoutine } from '@tonelle/engine/routine/generate-routine';
+import { createReview } from '@tonelle/engine/routine/review';
 import type { StepRecord } from '@tonelle/engine/routine/schedule';
 import type { Session } from '@tonelle/engine/schemas/api';
 import { COLLECTIONS, SINGLETON_ID } from '@tonelle/engine/schemas/collections';
@@ -56,7 +57,11 @@ export async function createDemoMember(
   const seededRecords: DemoRecord[] = [{ collection: 'profile', id: SINGLETON_ID, data: profile }];
   let steps: StepRecord[] = [];
   if (latestScan !== undefined) {
-    seededRecords.push({ collection: 'routineReview', id: SINGLETON_ID, data: { scanId: latestScan.id } });
+    seededRecords.push({
+      collection: 'routineReview',
+      id: SINGLETON_ID,
+      data: createReview(latestScan.id, { ...latestScan, ...profile }),
+    });
   }
   if (latestScan !== undefined && hasGeneratedRoutine) {
     const { products } = await new ContentCache(database).getPublishedContent(profile.ageBand);

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { STARTER_CONTENT } from '@tonelle/content/starter-content';
 import { createAnalyzerPool } from './analysis/analyzer-pool';
 import { createJwtIdentityVerifier } from './auth/jwt-identity-verifier';
@@ -15,6 +14,7 @@ import { startJobScheduler } from './jobs/job-scheduler';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { DirectoryMediaStore } from './media/directory-media-store';
+import { waitForStopSignal } from './stop-signal';
 import { ClearSkyUvSource } from './uv/clear-sky-uv-source';
 
 function createDependencies(config: Config): ServerDependencies {
@@ -46,7 +46,7 @@ async function serveUntilSignal(config: Config): Promise<void> {
   const app = await createServer(dependencies);
   await app.listen({ host: config.HOST, port: config.PORT });
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForStopSignal();
   await Promise.all([app.close(), jobScheduler.stop()]);
   await Promise.all([dependencies.analyzer.close(), dependencies.database.$client.end()]);
 }
