@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/not-found-screen';
+export { LearnScreen as default } from '../../src/screens/learn/learn-screen';

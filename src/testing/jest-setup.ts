@@ -13,3 +13,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+jest.mock('react-native-video', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ FakeVideo: unknown }>('./fake-video').FakeVideo,
+}));
