@@ -16,8 +16,8 @@ const MIN_PARTED_LIP_GAP = 0.035;
 const MAX_CLOSED_LIP_GAP = 0.14;
 /** Eye height over eye width is about 0.10 when closed and at least 0.20 when open. */
 const MIN_EYE_ASPECT_RATIO = 0.14;
-/** Studio portraits of every skin depth measure 0.14 and up; two dim selfies measure under 0.07. */
-const MIN_SCLERA_LUMINANCE = 0.07;
+/** Studio portraits of every skin depth measure 0.15 and up; two dim selfies measure under 0.07. */
+const MIN_SCLERA_LUMINANCE = 0.08;
 const MAX_CLIPPED_SKIN_FRACTION = 0.6;
 
 function hasNeutralExpression(face: FacePhoto): boolean {

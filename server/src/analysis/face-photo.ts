@@ -24,7 +24,8 @@ function checkLandmarks(kind: CaptureKind, face: FacePhoto | null): CaptureError
   switch (kind) {
     case 'face_shape':
     case 'skin':
-      return face ? (checkFaceLight(face) ?? checkPose(face)) : 'no_face';
+      // Pose first: closed eyes would otherwise read as dim light.
+      return face ? (checkPose(face) ?? checkFaceLight(face)) : 'no_face';
     case 'daily_check':
       // A badly lit check is stored, and its quality says so.
       return face ? checkPose(face) : 'no_face';

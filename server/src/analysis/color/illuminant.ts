@@ -17,15 +17,15 @@ import { averageColors, convertRgbToLinear, type LinearRgb } from './sampling';
 
 /** The mean sclera of the London set under white light. */
 const SCLERA_CHROMATICITY: Chromaticity = { red: 0.19, blue: -0.01 };
-/** Patches this close in color and brightness are parts of one surface. */
-const SAME_SURFACE_CHROMATICITY_DISTANCE = 0.04;
+/** Patches this close are parts of one surface; JPEG's chroma steps alone span up to 0.05. */
+const SAME_SURFACE_CHROMATICITY_DISTANCE = 0.065;
 const SAME_SURFACE_LUMINANCE_DISTANCE = 0.6;
 /** A surface farther than this from the light that paper and sclera indicate has a color of its own. */
 const MAX_NEUTRAL_SURFACE_DISTANCE = 0.17;
 const MIN_NEUTRAL_PATCH_COUNT = 3;
 
 /** The expected error of each cue, in chromaticity units. A cue's weight is its inverse variance. */
-const CUE_ERRORS = { paperInOtherShot: 0.05, sclera: 0.07, neutralSurface: 0.025 };
+const CUE_ERRORS = { paperInOtherShot: 0.05, sclera: 0.07, neutralSurface: 0.018 };
 
 /** The linear luminance to which paper is normalized. */
 const PAPER_LUMINANCE = 0.65;

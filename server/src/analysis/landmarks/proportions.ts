@@ -39,3 +39,15 @@ export function measureProportions(photoLandmarks: readonly Landmark[]): Proport
     lidHeight: meanLidHeight / measureDistance(landmarks, ...OUTER_EYE_CORNERS),
   };
 }
+
+export function averageProportions(first: Proportions, second: Proportions): Proportions {
+  const getMean = (name: keyof Proportions): number => (first[name] + second[name]) / 2;
+  return {
+    length: getMean('length'),
+    forehead: getMean('forehead'),
+    jaw: getMean('jaw'),
+    eyeAspectRatio: getMean('eyeAspectRatio'),
+    eyeTilt: getMean('eyeTilt'),
+    lidHeight: getMean('lidHeight'),
+  };
+}

@@ -7,19 +7,19 @@ import {
 } from '@tonelle/engine/schemas/vocabulary';
 import { findNearestTwo, type Vector } from './nearest-prototype';
 
-/** In SDs: about a quarter of people lie beyond this on each side. */
+/** In SDs: about half of people lie within this distance of the center. */
 const MIN_DISTINCT_SCORE = 0.7;
-/** In SDs: how much more golden than saturated olive skin is. */
-const MIN_OLIVE_GAP = 1;
+/** In SDs. Above 0, because yellow skin is usually more saturated than average. */
+const MIN_WARM_SATURATION = 0.45;
 
 /** The lowest CIELAB lightness of each depth, lightest first. */
 const MIN_DEPTH_LIGHTNESS: readonly [SkinDepth, number][] = [
-  ['very_fair', 76],
-  ['fair', 69],
-  ['light', 62],
-  ['medium', 55],
-  ['tan', 46],
-  ['deep', 35],
+  ['very_fair', 72],
+  ['fair', 66],
+  ['light', 60],
+  ['medium', 53],
+  ['tan', 44],
+  ['deep', 32],
 ];
 
 /** Warmth, lightness and clarity in SDs. Each archetype has one dominant quality and one secondary. */
@@ -38,17 +38,10 @@ const ARCHETYPE_PROTOTYPES: Record<SeasonalArchetypeId, Vector> = {
   'bright-winter': [-0.5, 0, 1],
 };
 
-/** Takes scores in SDs. Olive skin is on the yellow side, yet grayer than golden skin usually is. */
-export function classifyUndertone({
-  goldenness,
-  saturation,
-}: {
-  goldenness: number;
-  saturation: number;
-}): Undertone {
-  if (goldenness >= 0 && goldenness - saturation >= MIN_OLIVE_GAP) return 'olive';
-  if (goldenness >= MIN_DISTINCT_SCORE) return 'warm';
-  return goldenness <= -MIN_DISTINCT_SCORE ? 'cool' : 'neutral';
+/** Takes scores in SDs. Olive skin is as yellow as warm skin, but grayer. */
+export function classifyUndertone(warmth: number, saturation: number): Undertone {
+  if (warmth >= MIN_DISTINCT_SCORE) return saturation < MIN_WARM_SATURATION ? 'olive' : 'warm';
+  return warmth <= -MIN_DISTINCT_SCORE ? 'cool' : 'neutral';
 }
 
 export function classifySkinDepth(skinLightness: number): SkinDepth {

@@ -18,7 +18,7 @@ import { measureProportions } from '../landmarks/proportions';
 /** The value at which each defect alone brings confidence down to the pass mark. */
 const LIMITS = {
   sideColorDifference: 0.17,
-  paperToScleraDistance: 0.38,
+  paperToScleraDistance: 0.33,
   clippedSkinFraction: 0.7,
   headTurnDegrees: 35,
   closeUpHueDegrees: 35,

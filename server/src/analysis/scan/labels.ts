@@ -4,7 +4,10 @@ import { classifyArchetype, classifyContrast, classifySkinDepth, classifyUnderto
 import type { ScanFeatures } from './features';
 import { classifyEyeShape, classifyFaceShape } from './shape-labels';
 
-export type ScanLabels = Pick<
+/** The studio renders skin about 10 degrees pinker than spectrophotometers read it, so neutral lies above its mean. */
+const NEUTRAL_GOLDENNESS_SCORE = 0.35;
+
+type ScanLabels = Pick<
   ScanResult,
   | 'faceShape'
   | 'secondaryFaceShape'
@@ -19,13 +22,14 @@ export type ScanLabels = Pick<
 /** Turns measured features into the labels that a member reads. */
 export function assignLabels(features: ScanFeatures, calibration = CALIBRATION): ScanLabels {
   const getScore = (name: CalibratedFeature): number => standardizeFeature(features, name, calibration);
+  const warmth = getScore('goldenness') - NEUTRAL_GOLDENNESS_SCORE;
   const [faceShape, secondaryFaceShape] = classifyFaceShape([
     getScore('length'),
     getScore('forehead'),
     getScore('jaw'),
   ]);
   const [archetypeId, secondaryArchetypeId] = classifyArchetype([
-    getScore('goldenness'),
+    warmth,
     getScore('overallLightness'),
     getScore('contrast'),
   ]);
@@ -37,7 +41,7 @@ export function assignLabels(features: ScanFeatures, calibration = CALIBRATION):
       tilt: getScore('eyeTilt'),
       lidHeight: getScore('lidHeight'),
     }),
-    undertone: classifyUndertone({ goldenness: getScore('goldenness'), saturation: getScore('saturation') }),
+    undertone: classifyUndertone(warmth, getScore('saturation')),
     skinDepth: classifySkinDepth(features.skinLightness),
     contrast: classifyContrast(getScore('contrast')),
     archetypeId,

@@ -5,7 +5,7 @@ import { measureColoring, type MeasuredColoring } from '../color/coloring';
 import { estimateIlluminant, measurePaper } from '../color/illuminant';
 import type { FacePhoto, PhotoReading } from '../face-photo';
 import { refineLandmarks } from '../landmarks/face-mesh';
-import { measureProportions } from '../landmarks/proportions';
+import { averageProportions, measureProportions } from '../landmarks/proportions';
 import type { Models } from '../models/models';
 import { assessSkin } from '../skin/assess-skin';
 import { blendCloseUpHue, measureCloseUpHueOffset, type CloseUp } from './close-ups';
@@ -52,7 +52,12 @@ function formatColoring({ skin, hair, iris, lip }: MeasuredColoring, answers: Sc
 export async function measureScan(models: Models, captures: ScanCaptures): Promise<MeasuredScan> {
   const { shapeFace, skinFace, whiteBalance, closeUps, answers } = captures;
   const landmarks = await refineLandmarks(models.mesh, shapeFace.image, shapeFace.landmarks);
-  const proportions = measureProportions(landmarks);
+  const skinLandmarks =
+    skinFace === shapeFace
+      ? landmarks
+      : await refineLandmarks(models.mesh, skinFace.image, skinFace.landmarks);
+  // Two photos average out some of the pose and expression of each.
+  const proportions = averageProportions(measureProportions(landmarks), measureProportions(skinLandmarks));
 
   const paperColor = whiteBalance?.image ? measurePaper(whiteBalance.image, whiteBalance.face) : null;
   const anchorFace = findAnchorFace(whiteBalance);
