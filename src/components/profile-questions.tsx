@@ -1,6 +1,6 @@
 import { filterGoalsForAge } from '@tonelle/engine/members/age-rules';
 import { AGE_BAND_LABELS, GOAL_LABELS, SKILL_LEVEL_LABELS } from '@tonelle/engine/schemas/labels';
-import { MAX_FIRST_NAME_LENGTH } from '@tonelle/engine/schemas/profile';
+import { MAX_FIRST_NAME_LENGTH, profileSchema } from '@tonelle/engine/schemas/profile';
 import {
   AGE_BANDS,
   GOALS,
@@ -12,15 +12,17 @@ import {
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/tokens';
-import { Chip, ChipGroup } from './ui/chip';
 import { Icon, type IconName } from './ui/icon';
 import { ChoiceRow, ListGroup } from './ui/list';
+import { SegmentedControl } from './ui/segmented-control';
 import { Text } from './ui/text';
 import { TextField } from './ui/text-field';
 import { createThemedStyles } from './ui/theme';
 import { Touchable } from './ui/touchable';
 
 const GOAL_TILE_MIN_WIDTH = 130;
+
+const AGE_BAND_OPTIONS = AGE_BANDS.map((value) => ({ value, label: AGE_BAND_LABELS[value] }));
 
 const SKILL_DETAILS: Record<SkillLevel, { icon: IconName; detail: string }> = {
   beginner: { icon: 'leaf-outline', detail: 'New to this, or I like it simple' },
@@ -46,16 +48,22 @@ interface QuestionProps<Value> {
   onChange: (value: Value) => void;
 }
 
+export function findFirstNameError(firstName: string): string | null {
+  return profileSchema.shape.firstName.safeParse(firstName).error?.issues[0]?.message ?? null;
+}
+
 export function FirstNameField({
   value,
-  error,
   onChange,
-}: QuestionProps<string> & { error: string | null }): ReactNode {
+}: {
+  value: string;
+  onChange: (value: string) => void;
+}): ReactNode {
   return (
     <TextField
       label="First name (optional)"
-      value={value ?? ''}
-      error={error}
+      value={value}
+      error={findFirstNameError(value)}
       onChangeText={onChange}
       maxLength={MAX_FIRST_NAME_LENGTH}
       autoCapitalize="words"
@@ -69,18 +77,15 @@ export function FirstNameField({
 export function AgeBandQuestion({ value, onChange }: QuestionProps<AgeBand>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Your age" style={styles.question}>
+    <View style={styles.question}>
       <Text variant="smallLabel">Your age</Text>
-      <ChipGroup>
-        {AGE_BANDS.map((ageBand) => (
-          <Chip
-            key={ageBand}
-            label={AGE_BAND_LABELS[ageBand]}
-            isSelected={ageBand === value}
-            onPress={() => onChange(ageBand)}
-          />
-        ))}
-      </ChipGroup>
+      <SegmentedControl
+        label="Your age"
+        options={AGE_BAND_OPTIONS}
+        value={value}
+        onChange={onChange}
+        isStretched
+      />
       <Text variant="small" color="secondaryText">
         You need to be 13 or older to use Tonelle.
       </Text>

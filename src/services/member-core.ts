@@ -56,7 +56,7 @@ export async function loadMemberCore(context: MemberContext): Promise<MemberCore
       if (value.needsFullPull) sync.scheduleDebouncedRun();
     }),
   ];
-  for (const unsubscribe of subscriptions) stopSignal.addEventListener('abort', unsubscribe);
+  stopSignal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
 
   return { ...context, storage, checkpoint, records, sync, content, media, captures };
 }

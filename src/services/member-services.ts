@@ -2,6 +2,7 @@ import { loadCheckQueue, type CheckQueue } from './checks/check-queue';
 import { loadDownloadManager, type DownloadManager } from './downloads/download-manager';
 import { loadMemberCore, type MemberContext, type MemberCore } from './member-core';
 import { loadPicksCache, type PicksCache } from './picks/picks-cache';
+import { ReminderScheduler } from './reminders/reminder-scheduler';
 import { startRoutineGeneration } from './routine/routine-generation';
 import { loadStepDeletions, type StepDeletions } from './routine/step-deletions';
 import { ScanWorkflow } from './scan/scan-workflow';
@@ -11,6 +12,7 @@ export interface MemberServices extends MemberCore {
   checkQueue: CheckQueue;
   downloads: DownloadManager;
   picks: PicksCache;
+  reminders: ReminderScheduler;
   scan: ScanWorkflow;
   stepDeletions: StepDeletions;
   uv: UvService;
@@ -27,7 +29,8 @@ export async function startMemberServices(context: MemberContext): Promise<Membe
     loadStepDeletions(core),
     loadUvService(core),
   ]);
+  const reminders = await ReminderScheduler.load(core, uv);
   startRoutineGeneration(core);
   void core.sync.run();
-  return { ...core, checkQueue, downloads, picks, scan, stepDeletions, uv };
+  return { ...core, checkQueue, downloads, picks, reminders, scan, stepDeletions, uv };
 }

@@ -110,6 +110,7 @@ export class SessionManager {
     const { member } = this.store.getState();
     if (member === null) return;
     this.stop();
+    await this.adapters.notifications.replaceScheduled([]);
     await member.storage.erase();
     await this.adapters.secretStore.remove(getTokenKey(member.userId));
     await this.account.set(null);

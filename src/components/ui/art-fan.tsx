@@ -21,12 +21,11 @@ const ART_SETS = {
 export type ArtSet = keyof typeof ART_SETS;
 
 const ASPECT_RATIO = 1.42;
-const MAX_WIDTH = 340;
 
 /** Three rendered materials, fanned out like cards. It shrinks on short screens to leave room for the action. */
-export function ArtFan({ art }: { art: ArtSet }): ReactNode {
+export function ArtFan({ art, maxWidth = 340 }: { art: ArtSet; maxWidth?: number }): ReactNode {
   const window = useWindowDimensions();
-  const width = Math.min(MAX_WIDTH, window.width * 0.86, window.height * 0.38);
+  const width = Math.min(maxWidth, window.width * 0.86, window.height * 0.38);
   return (
     <View aria-hidden style={{ width, height: width / ASPECT_RATIO, alignSelf: 'center' }}>
       {(['left', 'right', 'center'] as const).map((position) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 import { usePalette } from './theme';
 import { getToneTint, type Tone } from './tones';
@@ -13,6 +14,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
 /** An inline message on a tinted background. */
@@ -22,6 +24,7 @@ export function Notice({
   tone = 'brand',
   icon = 'information-circle-outline',
   action,
+  onDismiss,
 }: NoticeProps): ReactNode {
   const palette = usePalette();
   return (
@@ -50,6 +53,11 @@ export function Notice({
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" label="Dismiss" variant="plain" size={36} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: RADIUS.md },
   noticeWithAction: { paddingBottom: 2 },
   body: { flex: 1 },
+  dismiss: { margin: -SPACE.md, marginLeft: -SPACE.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',

@@ -35,7 +35,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.target, isStretched && styles.stretched]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[styles.segment, isStretched && styles.stretchedSegment, isSelected && styles.selected]}
+            >
               {option.icon && <Icon name={option.icon} size={15} color={color} />}
               <Text
                 variant={isSelected ? 'smallLabel' : 'small'}
@@ -65,7 +67,8 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.input,
   },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingVertical: 6 },
-  stretched: { flexGrow: 1 },
+  stretched: { flexGrow: 1, flexShrink: 1 },
+  stretchedSegment: { paddingHorizontal: 0 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -32,7 +32,7 @@ const ILLUSTRATIONS: Record<CaptureKind, { skinDepth: SkinDepth | null; overlay:
   skin: { skinDepth: 'light', overlay: <Ellipse cx={0} cy={16} rx={108} ry={146} {...GUIDE} /> },
   daily_check: { skinDepth: 'medium', overlay: <Ellipse cx={0} cy={16} rx={108} ry={146} {...GUIDE} /> },
   white_balance: { skinDepth: 'tan', overlay: <Path d="M-122 162L120 154L126 240H-126Z" fill="#FFFFFF" /> },
-  cheek: { skinDepth: 'fair', overlay: <Rect x={18} y={16} {...SQUARE_GUIDE} /> },
+  cheek: { skinDepth: 'medium', overlay: <Rect x={18} y={16} {...SQUARE_GUIDE} /> },
   jaw: { skinDepth: 'very_deep', overlay: <Rect x={22} y={72} {...SQUARE_GUIDE} /> },
   wrist: {
     skinDepth: null,
@@ -66,7 +66,12 @@ export function CaptureIllustration({
   return (
     <LinearGradient aria-hidden colors={BACKGROUND_COLORS} style={[styles.frame, style]}>
       {skinDepth && (
-        <FaceChart face={REFERENCE_FACES[skinDepth]} eyes="open" viewBox={VIEW_BOX} style={styles.chart} />
+        <FaceChart
+          face={{ ...REFERENCE_FACES[skinDepth], hairStyle: 'pulled-back' }}
+          eyes="open"
+          viewBox={VIEW_BOX}
+          style={styles.chart}
+        />
       )}
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>

@@ -27,7 +27,7 @@ export const CAPTURE_INSTRUCTIONS: Record<CaptureKind, CaptureInstructions> = {
   white_balance: {
     name: 'White paper',
     title: 'Paper under your chin',
-    message: 'Plain white paper shows us the color of your light.',
+    message: 'Hold a plain white sheet flat. It shows us the color of your light.',
     tips: [
       'Any blank white sheet works. Avoid cream or glossy paper.',
       'Hold it flat and facing the camera, with your face in the frame.',
@@ -43,7 +43,7 @@ export const CAPTURE_INSTRUCTIONS: Record<CaptureKind, CaptureInstructions> = {
   jaw: {
     name: 'Jaw',
     title: 'Along your jaw',
-    message: 'Lift your chin and fill the square with your jawline.',
+    message: 'Lift your chin a little, and fill the square with the side of your jaw.',
     tips: [SAME_LIGHT_TIP, 'With a beard, use the bare skin just above or below it.'],
   },
   wrist: {
@@ -55,7 +55,7 @@ export const CAPTURE_INSTRUCTIONS: Record<CaptureKind, CaptureInstructions> = {
   skin: {
     name: 'Skin',
     title: 'One for your skin',
-    message: 'Fill the oval and hold still, so the detail stays sharp.',
+    message: 'Fill the oval and hold very still, so that the fine detail stays sharp.',
     tips: FACE_TIPS,
   },
   daily_check: {

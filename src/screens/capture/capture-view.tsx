@@ -14,6 +14,7 @@ import { usePermission } from '../../state/permissions';
 import { CameraUnavailable } from './camera-unavailable';
 import { CaptureCaption } from './capture-caption';
 import { CaptureHelpSheet } from './capture-help-sheet';
+import { CaptureIllustration } from './capture-illustration';
 import { CAPTURE_INSTRUCTIONS } from './capture-text';
 import { CropEditor } from './crop-editor';
 import { fitFrame } from './frame-geometry';
@@ -24,6 +25,8 @@ import { usePhotoIntake } from './use-photo-intake';
 import { ZoomButtons } from './zoom-buttons';
 
 const CROP_ZOOM_FACTOR = 1.2;
+/** These share one square guide, so a picture in the corner shows what goes in it. */
+const ILLUSTRATED_KINDS: readonly CaptureKind[] = ['cheek', 'jaw', 'wrist'];
 
 interface CaptureViewProps {
   kind: CaptureKind;
@@ -89,6 +92,7 @@ export function CaptureView({
           {overlay}
         </View>
         <FrameGuide kind={kind} hasError={errorCode !== null} />
+        {ILLUSTRATED_KINDS.includes(kind) && <CaptureIllustration kind={kind} style={styles.example} />}
         <ZoomButtons onStep={camera.stepZoom} />
       </>
     );
@@ -170,6 +174,7 @@ const useStyles = createThemedStyles((palette) => ({
     overflow: 'hidden',
     backgroundColor: palette.card,
   },
+  example: { position: 'absolute', top: '4%', right: '5%', width: '25%' },
   mirrored: { transform: [{ scaleX: -1 }] },
   cropActions: { flexDirection: 'row', gap: SPACE.sm },
   fill: { flex: 1 },

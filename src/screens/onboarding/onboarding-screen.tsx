@@ -1,34 +1,44 @@
 import { filterGoalsForAge } from '@tonelle/engine/members/age-rules';
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
-import { DEFAULT_REMINDER_TIME, DEFAULT_RESCAN_WEEKS, profileSchema } from '@tonelle/engine/schemas/profile';
+import { DEFAULT_REMINDER_TIME, DEFAULT_RESCAN_WEEKS } from '@tonelle/engine/schemas/profile';
 import type { AgeBand, Goal, SkillLevel } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   AgeBandQuestion,
+  findFirstNameError,
   FirstNameField,
   GoalsQuestion,
   SkillLevelQuestion,
 } from '../../components/profile-questions';
 import { SilkBackdrop } from '../../components/silk-backdrop';
 import { StepHeading } from '../../components/step-heading';
+import { ArtFan, type ArtSet } from '../../components/ui/art-fan';
 import { Button } from '../../components/ui/button';
 import { ConfirmDialog } from '../../components/ui/confirm-dialog';
 import { NavigationHeader } from '../../components/ui/headers';
 import { StepProgress } from '../../components/ui/progress';
+import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
 import { Emphasis } from '../../components/ui/text';
 import { AlwaysDark } from '../../components/ui/theme';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { useRecordWriter } from '../../state/records';
 import { useSignOut } from '../../state/session';
-import { ConsentStep } from './consent-step';
+import { ConsentCheckbox, PhotoUseCard } from './consent-step';
 import { PermissionsStep } from './permissions-step';
+
+const MIN_ART_WINDOW_HEIGHT = 800;
 
 interface OnboardingStep {
   title: ReactNode;
   message: string;
   body: ReactNode;
   isComplete: boolean;
+  /** Fills the space below a short step on a tall phone. */
+  art?: ArtSet;
+  /** Stays in view above the button. */
+  footer?: ReactNode;
 }
 
 export function OnboardingScreen(): ReactNode {
@@ -41,7 +51,7 @@ export function OnboardingScreen(): ReactNode {
   const [skillLevel, setSkillLevel] = useState<SkillLevel | null>(null);
   const [goals, setGoals] = useState<Goal[]>([]);
   const [hasConsented, setHasConsented] = useState(false);
-  const firstNameError = profileSchema.shape.firstName.safeParse(firstName).error?.issues[0]?.message ?? null;
+  const hasRoomForArt = useWindowDimensions().height >= MIN_ART_WINDOW_HEIGHT;
 
   const showPreviousStep = (): void => (stepIndex === 0 ? setIsLeaving(true) : setStepIndex(stepIndex - 1));
   useHardwareBack(stepIndex === 0 ? null : showPreviousStep);
@@ -56,11 +66,12 @@ export function OnboardingScreen(): ReactNode {
       message: 'Skin needs change with age, so your routine does too.',
       body: (
         <>
-          <FirstNameField value={firstName} error={firstNameError} onChange={setFirstName} />
+          <FirstNameField value={firstName} onChange={setFirstName} />
           <AgeBandQuestion value={ageBand} onChange={setAgeBand} />
         </>
       ),
-      isComplete: ageBand !== null && firstNameError === null,
+      isComplete: ageBand !== null && findFirstNameError(firstName) === null,
+      art: 'skincare',
     },
     {
       title: (
@@ -71,6 +82,7 @@ export function OnboardingScreen(): ReactNode {
       message: 'This sets the length of your routine and your first lessons.',
       body: <SkillLevelQuestion value={skillLevel} onChange={setSkillLevel} />,
       isComplete: skillLevel !== null,
+      art: 'makeup',
     },
     {
       title: (
@@ -89,7 +101,8 @@ export function OnboardingScreen(): ReactNode {
         </>
       ),
       message: 'Here is what happens to the photos you take.',
-      body: <ConsentStep hasConsented={hasConsented} onChange={setHasConsented} />,
+      body: <PhotoUseCard />,
+      footer: <ConsentCheckbox hasConsented={hasConsented} onChange={setHasConsented} />,
       isComplete: hasConsented,
     },
     {
@@ -129,16 +142,24 @@ export function OnboardingScreen(): ReactNode {
         backdrop={<SilkBackdrop />}
         header={<NavigationHeader onLeadingPress={showPreviousStep} />}
         footer={
-          <Button
-            label={isLastStep ? 'Continue to your scan' : 'Continue'}
-            disabled={!step?.isComplete}
-            onPress={isLastStep ? () => void saveProfile() : () => setStepIndex(stepIndex + 1)}
-          />
+          <>
+            {step?.footer}
+            <Button
+              label={isLastStep ? 'Continue to your scan' : 'Continue'}
+              disabled={!step?.isComplete}
+              onPress={isLastStep ? () => void saveProfile() : () => setStepIndex(stepIndex + 1)}
+            />
+          </>
         }
       >
         <StepProgress stepIndex={stepIndex} stepCount={steps.length} />
         <StepHeading title={step?.title} message={step?.message} />
         {step?.body}
+        {hasRoomForArt && step?.art && (
+          <Reveal index={2} style={styles.art}>
+            <ArtFan art={step.art} maxWidth={290} />
+          </Reveal>
+        )}
       </Screen>
       <ConfirmDialog
         isVisible={isLeaving}
@@ -151,3 +172,5 @@ export function OnboardingScreen(): ReactNode {
     </AlwaysDark>
   );
 }
+
+const styles = StyleSheet.create({ art: { flexGrow: 1, justifyContent: 'center' } });

@@ -4,7 +4,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { Icon, type IconName } from '../../components/ui/icon';
 import { DARK_THEME, LIGHT_THEME } from '../../components/ui/theme';
 import { showErrorToast, ToastHost } from '../../components/ui/toast';
 import { FONTS } from '../../constants/typography';
+import { useNotificationTaps } from '../../state/reminders';
 import { ServicesProvider } from '../../state/services-provider';
 import { useThemeMode } from '../../state/theme-mode';
 import { RouteGuard } from './route-guard';
@@ -32,6 +33,12 @@ const PAPER_SETTINGS = {
     <Icon name={name} size={size} tint={color} />
   ),
 };
+
+/** Today is already at the bottom of the stack; navigating to it would add a second set of tabs. */
+function openReminderPath(path: string): void {
+  if (path === '/' && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -51,6 +58,7 @@ function ThemedStack(): ReactNode {
   const { background } = theme.colors;
   const [requestedPath, setRequestedPath] = useState<string | null>(null);
 
+  useNotificationTaps(openReminderPath);
   useEffect(() => hideSplashScreen(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 

@@ -13,6 +13,7 @@ import { CheckPrompt } from './check-prompt';
 import { ChecklistCard } from './checklist-card';
 import { NextLessonCard } from './next-lesson-card';
 import { PersonalTip } from './personal-tip';
+import { ReminderBanner } from './reminder-banner';
 import { RescanPrompt } from './rescan-prompt';
 import { TodayHeader } from './today-header';
 
@@ -26,6 +27,7 @@ export function TodayScreen(): ReactNode {
       statusBar={{ backgroundColor: palette.headerGradient[0], style: 'light' }}
     >
       <SyncStatus />
+      <ReminderBanner />
       {traits ? (
         <Reveal style={styles.cards}>
           <RescanPrompt traits={traits} />

@@ -1,0 +1,1 @@
+export { AboutYouScreen as default } from '../../src/screens/settings/about-you-screen';

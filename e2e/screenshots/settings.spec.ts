@@ -1,0 +1,37 @@
+import { expect, test } from '../support/fixtures';
+import { expectHeading, pressButton } from '../support/scan-steps';
+import { inspectScreen } from '../support/screen-inspection';
+
+const MEMBER = { email: 'member@example.com', scans: [{ ageDays: 3 }] };
+
+test('settings pages', async ({ page, phone }) => {
+  await phone.openAsMember(MEMBER, '/settings');
+  await expectHeading(page, 'Settings');
+  await inspectScreen(page, 'settings');
+
+  for (const title of ['About you', 'Reminders', 'Privacy', 'Credits', 'Delete account']) {
+    await page.getByRole('button', { name: title }).click();
+    await expectHeading(page, title);
+    await inspectScreen(page, `settings-${title.toLowerCase().replace(' ', '-')}`);
+    await pressButton(page, 'Back');
+  }
+});
+
+test('reminder time', async ({ page, phone }) => {
+  await phone.openAsMember(MEMBER, '/settings/reminders');
+  await page.getByRole('button', { name: 'Morning time' }).click();
+
+  await inspectScreen(page, 'settings-reminder-time');
+});
+
+test('signing out with unsent changes', async ({ page, phone }) => {
+  await phone.openAsMember(MEMBER, '/settings');
+  await expectHeading(page, 'Settings');
+  await phone.goOffline();
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await pressButton(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
+
+  await inspectScreen(page, 'settings-sign-out-unsent');
+});

@@ -1,0 +1,27 @@
+import { formatFileSize } from '@tonelle/engine/learn/format';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/ui/button';
+import { ListRow } from '../../components/ui/list';
+import { useDataExport } from '../../state/account';
+
+export function ExportRow(): ReactNode {
+  const { downloadedBytes, startExport, cancelExport } = useDataExport();
+  if (downloadedBytes === null) {
+    return (
+      <ListRow
+        icon="share-outline"
+        title="Export my data"
+        detail="One ZIP with your records, scores and photos"
+        onPress={startExport}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="hourglass-outline"
+      title="Preparing your export"
+      detail={downloadedBytes > 0 ? `${formatFileSize(downloadedBytes)} so far` : 'Starting'}
+      trailing={<Button label="Cancel" variant="secondary" isCompact onPress={cancelExport} />}
+    />
+  );
+}
