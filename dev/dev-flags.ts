@@ -5,6 +5,7 @@ export const USAGE = `Usage: npm run dev -- [flags]
   --fake-analyzer      return canned analysis results
   --confidence NUMBER  the fake analyzer's confidence, 0 to 1; implies --fake-analyzer
   --fake-uv            return a UV index of 7.2
+  --rate-limits        apply the production rate limits, which are otherwise off
   --no-app             start neither Metro nor the browser preview
   --port PORT          the API and the admin page (default 3000)
   --metro-port PORT    Metro for phones (default 8081)
@@ -17,6 +18,7 @@ const flagsSchema = z.object({
   'fake-analyzer': z.boolean().default(false),
   confidence: z.coerce.number({ error: 'must be a number from 0 to 1' }).min(0).max(1).optional(),
   'fake-uv': z.boolean().default(false),
+  'rate-limits': z.boolean().default(false),
   'no-app': z.boolean().default(false),
   port: portSchema.default(3000),
   'metro-port': portSchema.default(8081),
@@ -33,6 +35,7 @@ export function parseDevFlags(args: string[]): DevFlags {
       'fake-analyzer': { type: 'boolean' },
       confidence: { type: 'string' },
       'fake-uv': { type: 'boolean' },
+      'rate-limits': { type: 'boolean' },
       'no-app': { type: 'boolean' },
       port: { type: 'string' },
       'metro-port': { type: 'string' },

@@ -3,6 +3,7 @@ import os from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { baselines } from '@tonelle/server/database/schema';
+import { DEFAULT_RATE_LIMITS } from '@tonelle/server/http/rate-limits';
 import { startJobScheduler } from '@tonelle/server/jobs/job-scheduler';
 import { waitForStopSignal } from '@tonelle/server/stop-signal';
 import { UNMEASURED_BASELINE_VERSION } from './demo/demo-captures';
@@ -34,7 +35,7 @@ function selectFakes(flags: DevFlags): DevServerOptions {
 }
 
 function printAddresses(flags: DevFlags, phoneApiUrl: string): void {
-  console.log('\nTonelle is running. Press Ctrl+C to stop.\n');
+  console.log('\nTonelle is running. Ctrl+C stops it, and `npm run dev -- --help` lists the flags.\n');
   if (!flags['no-app']) {
     console.log(`  Browser preview   http://localhost:${flags['preview-port']}`);
     console.log(
@@ -56,6 +57,7 @@ async function runUntilStopped(flags: DevFlags): Promise<void> {
     mediaDirectory: MEDIA_DIRECTORY,
     host: '0.0.0.0',
     port: flags.port,
+    rateLimits: flags['rate-limits'] ? DEFAULT_RATE_LIMITS : {},
     onMail: ({ recipient, subject }) => console.log(`Mail to ${recipient}: ${subject}`),
   });
   await seedTestLogins(server);

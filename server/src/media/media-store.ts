@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 /** Byte offsets, both inclusive. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { MAX_PHOTO_BYTES } from '@tonelle/engine/schemas/api';
 import { expect, vi } from 'vitest';
 import { AnalyzerBusyError } from '../analysis/analyzer';
@@ -27,6 +29,15 @@ it('gives concurrent and repeated uploads of one id the same key', async ({ memb
   const repeatedKey = await member.uploadPhoto({ id });
 
   expect(concurrentKeys).toEqual([repeatedKey, repeatedKey]);
+});
+
+it('stores a repeated upload again if its file was lost', async ({ server, member }) => {
+  const id = randomUUID();
+  await server.mediaStore.removeFile(await member.uploadPhoto({ id }));
+
+  const key = await member.uploadPhoto({ id });
+
+  expect(await server.mediaStore.findFile(key)).not.toBeNull();
 });
 
 it.for([
@@ -62,6 +73,19 @@ it.for([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+it('refuses an oversized chunked body before it ends', async ({ server, member }) => {
+  const request = createRequest(`${server.url}/media?id=${randomUUID()}&kind=skin`, {
+    method: 'POST',
+    headers: { ...member.headers, 'content-type': 'multipart/form-data; boundary=x' },
+  });
+
+  request.write(PART_HEADER);
+  request.write(Buffer.alloc(MAX_PHOTO_BYTES + 1000));
+
+  expect(await once(request, 'response')).toMatchObject([{ statusCode: 413 }]);
+  request.destroy();
+});
 
 it.for([
   ['JSON', 'application/json', '{}'],

@@ -26,13 +26,15 @@ async function readPhotoPart(request: Pick<FastifyRequest, 'headers' | 'file'>):
 
   const part = await request.file().catch(throwMalformedBody);
   if (part?.fieldname !== 'photo') throwMalformedBody();
-  const bytes = await part.toBuffer().catch(throwMalformedBody);
+  // Without Content-Length, an oversized body would otherwise be read to its end.
+  part.file.once('limit', () => part.file.destroy());
+  const bytes = await part.toBuffer().catch(() => null);
   if (part.file.truncated) throw createCaptureError('image_too_large');
-  return bytes;
+  return bytes ?? throwMalformedBody();
 }
 
 export const uploadRoutes: RoutePlugin = (app, dependencies, done) => {
-  const { database, analyzer } = dependencies;
+  const { database, analyzer, mediaStore } = dependencies;
   app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },
     throwFileSizeLimit: false,
@@ -55,7 +57,9 @@ export const uploadRoutes: RoutePlugin = (app, dependencies, done) => {
       const bytes = await readPhotoPart(request);
 
       const earlierUpload = await findUpload(database, userId, uploadId);
-      if (earlierUpload?.isStored === true) return reply.code(201).send({ key: earlierUpload.key });
+      if (earlierUpload?.isStored === true && (await mediaStore.findFile(earlierUpload.key)) !== null) {
+        return reply.code(201).send({ key: earlierUpload.key });
+      }
 
       const capture = await analyzer.prepareCapture(kind, bytes).catch(throwAnalysisError);
       if (capture.errorCode !== null) throw createCaptureError(capture.errorCode);
