@@ -7,7 +7,12 @@ import { createCreamSwatch, createPencilStrokes, createPuddle, createSwirl } fro
 import { createKnit, createLinen, createPleats, createSilk, createVelvet } from './surfaces/fabrics';
 import { createDrops, createFoam, createGel, createWater } from './surfaces/liquids';
 import { createAgate, createGoldLeaf, createMarble, createPearls, createSequins } from './surfaces/minerals';
-import { createCrushedPowder, createPowderPan, createPressedPowder } from './surfaces/powders';
+import {
+  createCrushedPowder,
+  createPowderPan,
+  createPressedPowder,
+  createShimmerPan,
+} from './surfaces/powders';
 
 const DEFAULT_ACCENT_HEX = '#F3EBDF';
 
@@ -24,6 +29,7 @@ const SURFACE_FACTORIES = {
   powder: createPressedPowder,
   crushed: createCrushedPowder,
   pan: createPowderPan,
+  shimmer: createShimmerPan,
   drops: createDrops,
   gel: createGel,
   foam: createFoam,

@@ -19,6 +19,7 @@ const MATTE: Finish = { gloss: 0, luster: 0, sheen: 0, metalness: 0, translucenc
 export const FINISHES = {
   matte: MATTE,
   powder: { ...MATTE, luster: 0.16 },
+  shimmer: { ...MATTE, gloss: 0.2, luster: 0.9, metalness: 0.35 },
   satin: { ...MATTE, luster: 1 },
   velvet: { ...MATTE, sheen: 1, luster: 0.1 },
   cream: { ...MATTE, gloss: 0.26, luster: 0.14 },

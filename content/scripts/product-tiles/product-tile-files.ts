@@ -25,7 +25,7 @@ const MATERIAL_BY_CATEGORY: Partial<Record<ProductCategory, MaterialName>> = {
   blush: 'cream',
   contour: 'cream',
   lipstick: 'cream',
-  highlighter: 'pan',
+  highlighter: 'shimmer',
   eyeshadow: 'crushed',
   powder: 'crushed',
   eyeliner: 'pencil',
@@ -57,7 +57,7 @@ async function renderProductTile(product: Product): Promise<Sharp> {
   if (colorHex && product.category === 'mascara')
     return renderSurface(createWand(decodeHex(colorHex)), TILE_SIZE);
 
-  const material = MATERIAL_BY_CATEGORY[product.category];
+  const material = product.name.includes('shimmer') ? 'shimmer' : MATERIAL_BY_CATEGORY[product.category];
   if (!colorHex || !material)
     throw new Error(`Product ${product.id} has no packaging, tool surface or shade`);
   const accentHex =

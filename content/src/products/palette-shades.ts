@@ -7,6 +7,12 @@ import { SUMMER_ARCHETYPES } from '../archetypes/summer';
 import { WINTER_ARCHETYPES } from '../archetypes/winter';
 import { createShadeProduct, type ShadeRange } from './create-product';
 
+export const SHIMMER_EYESHADOW: ShadeRange = {
+  category: 'eyeshadow',
+  productType: 'shimmer eyeshadow',
+  description: 'Press it on with a fingertip for the most shine.',
+};
+
 const RANGE_BY_ROLE: Partial<Record<SwatchRole, ShadeRange>> = {
   lip: {
     category: 'lipstick',
@@ -28,6 +34,7 @@ const RANGE_BY_ROLE: Partial<Record<SwatchRole, ShadeRange>> = {
     productType: 'scarf',
     description: 'Color does the most when it is worn close to the face.',
   },
+  metal: SHIMMER_EYESHADOW,
 };
 
 function createPaletteProducts(archetypes: Archetype[], suitsUndertones: Undertone[]): Product[] {
@@ -39,7 +46,7 @@ function createPaletteProducts(archetypes: Archetype[], suitsUndertones: Underto
     });
 }
 
-/** One product for every lip, cheek, eye and accent swatch of the starter palettes. */
+/** One product for every swatch of the starter palettes, except the neutrals. */
 export const PALETTE_SHADES: Product[] = [
   ...createPaletteProducts([...SPRING_ARCHETYPES, ...AUTUMN_ARCHETYPES], ['warm', 'neutral', 'olive']),
   ...createPaletteProducts([...SUMMER_ARCHETYPES, ...WINTER_ARCHETYPES], ['cool', 'neutral', 'olive']),

@@ -1,6 +1,7 @@
 import type { Product } from '@tonelle/engine/schemas/product';
 import { listNamedColors, type HexByName } from '../named-colors';
 import { createShadeProduct, type ShadeRange } from './create-product';
+import { SHIMMER_EYESHADOW } from './palette-shades';
 
 const RANGES: (ShadeRange & { shades: HexByName })[] = [
   {
@@ -55,18 +56,14 @@ const RANGES: (ShadeRange & { shades: HexByName })[] = [
     },
   },
   {
-    category: 'eyeshadow',
-    productType: 'shimmer eyeshadow',
-    description: 'Press it on with a fingertip for the most shine.',
+    ...SHIMMER_EYESHADOW,
     shades: {
       Champagne: '#E3CFA4',
       Gold: '#D6A945',
-      'Antique gold': '#BD9850',
       'Rose gold': '#D8A58E',
       Copper: '#BF7645',
       Bronze: '#946232',
       Silver: '#CDD1D9',
-      Pewter: '#8E9097',
     },
   },
   {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ArchetypeName } from '../../components/palette/archetype-name';
-import { PaletteStripes } from '../../components/palette/palette-stripes';
+import { PaletteFan } from '../../components/palette/palette-fan';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import type { Option } from '../../components/ui/chip';
@@ -12,13 +12,15 @@ import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
-import { CARD_INSET, RADIUS, SPACE } from '../../constants/tokens';
+import { usePalette } from '../../components/ui/theme';
+import { SPACE } from '../../constants/tokens';
 import { PaletteByRole } from './palette-by-role';
 import { PaletteGuard, type MemberPalette } from './palette-guard';
 import { PickList } from './pick-list';
 import { SharePaletteSheet } from './share-palette-sheet';
 
 const TITLE = 'Color guide';
+const FAN_WIDTH = 232;
 
 type GuideSection = 'picks' | 'palette';
 
@@ -32,6 +34,7 @@ export function ColorGuideScreen(): ReactNode {
 }
 
 function ColorGuide({ traits, archetype }: MemberPalette): ReactNode {
+  const palette = usePalette();
   const [section, setSection] = useState<GuideSection>('picks');
   const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
   const shareButton = (
@@ -41,23 +44,19 @@ function ColorGuide({ traits, archetype }: MemberPalette): ReactNode {
     <Screen header={<NavigationHeader title={TITLE} action={shareButton} />}>
       <Reveal>
         <Card style={styles.card}>
-          <View style={styles.stripes}>
-            <PaletteStripes palette={archetype.palette} stripeCount={10} />
-          </View>
-          <View style={styles.introduction}>
-            <Text role="heading" variant="title">
-              <ArchetypeName name={archetype.name} />
-            </Text>
-            <Text variant="small" color="secondaryText">
-              {archetype.description}
-            </Text>
-            <Button
-              label="Try colors on"
-              icon="color-palette-outline"
-              onPress={() => router.push('/colors/drape')}
-              style={styles.button}
-            />
-          </View>
+          <PaletteFan palette={archetype.palette} width={FAN_WIDTH} backgroundColor={palette.card} />
+          <Text role="heading" variant="title" align="center">
+            <ArchetypeName name={archetype.name} />
+          </Text>
+          <Text variant="small" color="secondaryText" align="center">
+            {archetype.description}
+          </Text>
+          <Button
+            label="Try colors on"
+            icon="color-palette-outline"
+            onPress={() => router.push('/colors/drape')}
+            style={styles.button}
+          />
         </Card>
       </Reveal>
       <SegmentedControl
@@ -78,13 +77,6 @@ function ColorGuide({ traits, archetype }: MemberPalette): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  stripes: {
-    height: 72,
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-    overflow: 'hidden',
-  },
-  introduction: { gap: SPACE.xs, padding: CARD_INSET, paddingTop: SPACE.md },
+  card: { gap: SPACE.xs },
   button: { marginTop: SPACE.md },
 });

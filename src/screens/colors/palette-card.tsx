@@ -3,9 +3,12 @@ import type { Archetype } from '@tonelle/engine/schemas/archetype';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArchetypeName } from '../../components/palette/archetype-name';
-import { getInkColor } from '../../components/palette/ink-color';
+import { PaletteFan } from '../../components/palette/palette-fan';
 import { Text } from '../../components/ui/text';
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { SPACE } from '../../constants/tokens';
+
+const FAN_WIDTH = 248;
+const DOT_SIZE = 14;
 
 /** The image that a member shares. It is the same in both themes and at any text size, and shows nothing personal. */
 export function PaletteCard({ archetype, ref }: { archetype: Archetype; ref: Ref<View> }): ReactNode {
@@ -18,44 +21,52 @@ export function PaletteCard({ archetype, ref }: { archetype: Archetype; ref: Ref
       aria-label={`${archetype.name} palette card`}
       style={styles.card}
     >
-      <Text variant="overline" allowFontScaling={false} align="center" style={styles.brand}>
-        Tonelle · My colors
-      </Text>
-      <Text variant="title" allowFontScaling={false} align="center" style={styles.name}>
+      <PaletteFan palette={archetype.palette} width={FAN_WIDTH} backgroundColor={LIGHT_PALETTE.card} />
+      <Text variant="title" allowFontScaling={false} align="center" style={styles.primaryText}>
         <ArchetypeName name={archetype.name} />
       </Text>
-      <Text variant="small" allowFontScaling={false} align="center" style={styles.brand}>
+      <Text variant="small" allowFontScaling={false} align="center" style={styles.brandText}>
         {archetype.tagline}
       </Text>
-      <View style={styles.grid}>
+      <View style={styles.swatches}>
         {archetype.palette.map((swatch, index) => (
-          <View key={index} style={[styles.swatch, { backgroundColor: swatch.hex }]}>
-            <Text
-              variant="caption"
-              allowFontScaling={false}
-              align="center"
-              style={{ color: getInkColor(swatch.hex) }}
-            >
+          <View key={index} style={styles.swatch}>
+            <View style={[styles.dot, { backgroundColor: swatch.hex }]} />
+            <Text variant="caption" allowFontScaling={false} style={styles.primaryText}>
               {swatch.name}
             </Text>
           </View>
         ))}
       </View>
+      <Text variant="overline" allowFontScaling={false} align="center" style={styles.brandText}>
+        My colors · Tonelle
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.md, paddingTop: SPACE.xl, backgroundColor: LIGHT_PALETTE.card },
-  brand: { color: LIGHT_PALETTE.brand },
-  name: { color: LIGHT_PALETTE.text },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: SPACE.lg },
-  swatch: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    minHeight: 44,
+  card: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxl, backgroundColor: LIGHT_PALETTE.card },
+  primaryText: { color: LIGHT_PALETTE.text },
+  brandText: { color: LIGHT_PALETTE.brand },
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.sm,
+    columnGap: SPACE.md,
+    rowGap: SPACE.sm,
+    marginVertical: SPACE.lg,
+    paddingVertical: SPACE.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: LIGHT_PALETTE.border,
+  },
+  swatch: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 1,
+    borderColor: LIGHT_PALETTE.border,
   },
 });

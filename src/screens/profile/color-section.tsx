@@ -34,7 +34,7 @@ export function ColorSection({ traits, archetype }: { traits: Traits; archetype:
           )
         }
         title="Color guide"
-        detail="Foundation, lip, eye and clothing picks"
+        detail="Makeup and clothing picks"
         onPress={() => router.push('/colors')}
       />
     </>

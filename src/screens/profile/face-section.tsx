@@ -25,7 +25,7 @@ export function FaceSection({ traits }: { traits: Traits }): ReactNode {
           <FaceChart face={getMemberFace(traits)} layers={THUMBNAIL_LAYERS} viewBox={THUMBNAIL_VIEW_BOX} />
         }
         title="Face guide"
-        detail="Where blush, contour and liner go on you"
+        detail="Blush, contour, brows and liner"
         onPress={() => router.push('/face-guide')}
       />
     </>

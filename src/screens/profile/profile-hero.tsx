@@ -13,6 +13,7 @@ import { SettingsButton } from './settings-button';
 
 const CHART_WIDTH_RATIO = 0.5;
 const MAX_CHART_WIDTH = 230;
+const MAX_CHART_SHRINK_FACTOR = 1.4;
 /** A longer word would break in the display size beside the chart. */
 const MAX_DISPLAY_WORD_LENGTH = 7;
 
@@ -23,7 +24,12 @@ interface ProfileHeroProps {
 }
 
 export function ProfileHero({ traits, archetypes, gradient }: ProfileHeroProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  // Larger text takes its room from the chart.
+  const chartWidth = Math.min(
+    MAX_CHART_WIDTH,
+    (width * CHART_WIDTH_RATIO) / Math.min(Math.max(fontScale, 1), MAX_CHART_SHRINK_FACTOR),
+  );
   const name = getArchetypeName(archetypes, traits.archetypeId);
   const tagline = archetypes.find(({ id }) => id === traits.archetypeId)?.tagline;
   const isCompact =
@@ -44,10 +50,10 @@ export function ProfileHero({ traits, archetypes, gradient }: ProfileHeroProps):
             : 'Chosen by you.'}
         </Text>
       </View>
-      <FaceChart
-        face={getMemberFace(traits)}
-        style={[styles.chart, { width: Math.min(MAX_CHART_WIDTH, width * CHART_WIDTH_RATIO) }]}
-      />
+      <View style={[styles.portrait, { width: chartWidth }]}>
+        <View style={styles.arch} />
+        <FaceChart face={getMemberFace(traits)} style={styles.chart} />
+      </View>
       <View style={styles.settings}>
         <SettingsButton />
       </View>
@@ -59,13 +65,25 @@ const styles = StyleSheet.create({
   hero: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingTop: SPACE.xl,
+    paddingTop: SPACE.section,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
     overflow: 'hidden',
   },
   text: { flex: 1, gap: SPACE.xs, paddingLeft: SCREEN_INSET, paddingBottom: SPACE.xl },
   muted: { opacity: 0.82 },
-  chart: { marginLeft: -SPACE.xl, marginRight: SPACE.xs },
+  portrait: { marginLeft: -SPACE.sm, marginRight: SPACE.sm },
+  // Separates dark hair and deep skin from the dark theme's background.
+  arch: {
+    position: 'absolute',
+    top: '3%',
+    right: '7%',
+    bottom: 0,
+    left: '7%',
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    backgroundColor: 'rgba(255, 248, 236, 0.3)',
+  },
+  chart: { width: '100%' },
   settings: { position: 'absolute', top: SPACE.xs, right: SPACE.md },
 });

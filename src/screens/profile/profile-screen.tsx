@@ -10,6 +10,7 @@ import { useIsDark } from '../../components/ui/theme';
 import { useContent } from '../../state/content';
 import { useTraits } from '../../state/member';
 import { MissingPalette } from '../colors/missing-palette';
+import { HairstyleStrip } from '../hairstyles/hairstyle-strip';
 import { StartScanState } from '../shared/start-scan-state';
 import { SyncStatus } from '../shared/sync-status';
 import { DermatologistNotice } from '../traits/dermatologist-notice';
@@ -66,6 +67,11 @@ function ScanResults({ traits }: { traits: Traits }): ReactNode {
       </ListGroup>
       <SkinSection traits={traits} />
       <FaceSection traits={traits} />
+      <SectionTitle
+        title="Hairstyles for you"
+        link={{ label: 'See all', onPress: () => router.push('/hairstyles') }}
+      />
+      <HairstyleStrip traits={traits} />
       {archetype && archetype.celebrityMatches.length > 0 && (
         <>
           <SectionTitle title="Celebrity matches" />

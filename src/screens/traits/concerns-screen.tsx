@@ -1,31 +1,25 @@
 import { isMinor } from '@tonelle/engine/members/age-rules';
 import { findSeverity } from '@tonelle/engine/profile/concerns';
-import { CONCERN_LABELS, SEVERITY_LABELS } from '@tonelle/engine/schemas/labels';
-import { CONCERN_TYPES, SEVERITIES, type Severity } from '@tonelle/engine/schemas/vocabulary';
+import { CONCERN_LABELS } from '@tonelle/engine/schemas/labels';
+import { CONCERN_TYPES } from '@tonelle/engine/schemas/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
-import type { Option } from '../../components/ui/chip';
 import { NavigationHeader, PageTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
-import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
 import { showToast } from '../../components/ui/toast';
 import { SPACE } from '../../constants/tokens';
 import { useCorrections } from '../../state/corrections';
 import { useProfile, useTraits } from '../../state/member';
 import { CONCERN_TEXT } from './concern-text';
+import { ConcernThumbnail } from './concern-thumbnail';
 import { DermatologistNotice } from './dermatologist-notice';
 import { ScanRequiredScreen } from './scan-required-screen';
-import { ConcernThumbnail } from './concern-thumbnail';
+import { SeverityPicker } from './severity-picker';
 
 const TITLE = 'Skin concerns';
-
-const SEVERITY_OPTIONS: Option<Severity | 'none'>[] = [
-  { value: 'none', label: 'None' },
-  ...SEVERITIES.map((value) => ({ value, label: SEVERITY_LABELS[value] })),
-];
 
 export function ConcernsScreen(): ReactNode {
   const traits = useTraits();
@@ -59,12 +53,10 @@ export function ConcernsScreen(): ReactNode {
               </Text>
             </View>
           </View>
-          <SegmentedControl
-            isStretched
+          <SeverityPicker
             label={CONCERN_LABELS[type]}
-            options={SEVERITY_OPTIONS}
-            value={findSeverity(traits.concerns, type) ?? 'none'}
-            onChange={(severity) => setConcern(traits, type, severity === 'none' ? null : severity)}
+            severity={findSeverity(traits.concerns, type)}
+            onChange={(severity) => setConcern(traits, type, severity)}
           />
           <DermatologistNotice concerns={traits.concerns.filter((concern) => concern.type === type)} />
         </Card>

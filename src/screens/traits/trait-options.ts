@@ -51,7 +51,7 @@ export interface TraitOption {
   description: string | undefined;
 }
 
-export function listTraitOptions(name: TraitName, archetypes: readonly Archetype[]): TraitOption[] {
+function listAllOptions(name: TraitName, archetypes: readonly Archetype[]): TraitOption[] {
   if (name === 'archetypeId') {
     return archetypes.map((archetype) => ({
       value: archetype.id,
@@ -75,6 +75,18 @@ export function getRunnerUp(name: TraitName, scan: DoneScan): string | null {
   return name === 'faceShape' ? scan.secondaryFaceShape : null;
 }
 
+/** Lists the scan's result first and its runner-up second. A member's choice does not reorder the list. */
+export function listTraitOptions(
+  name: TraitName,
+  scan: DoneScan,
+  archetypes: readonly Archetype[],
+): TraitOption[] {
+  const leadingValues = [getRunnerUp(name, scan), scan[name]];
+  return listAllOptions(name, archetypes).sort(
+    (first, second) => leadingValues.indexOf(second.value) - leadingValues.indexOf(first.value),
+  );
+}
+
 function explainSkinType({ skinType, answers }: DoneScan): string {
   if (skinType === 'sensitive')
     return `You said that new products ${answers.productReactions} irritate your skin.`;
@@ -84,7 +96,7 @@ function explainSkinType({ skinType, answers }: DoneScan): string {
 function explainScanResult(name: TraitName, scan: DoneScan): string {
   switch (name) {
     case 'archetypeId':
-      return `This palette is the closest to the warmth, depth and clarity of your skin, eyes and ${scan.answers.hair === 'natural' ? 'hair' : 'brows'}.`;
+      return `The closest match to the warmth, depth and clarity of your skin, eyes and ${scan.answers.hair === 'natural' ? 'hair' : 'brows'}.`;
     case 'undertone':
       return UNDERTONE_REASONS[scan.undertone];
     case 'contrast':
@@ -105,5 +117,5 @@ export function explainTrait(name: TraitName, traits: Traits, archetypes: readon
     return `You chose this. Your scan suggested ${getTraitLabel(name, scan[name], archetypes)}.`;
   const runnerUp = getRunnerUp(name, scan);
   const reason = explainScanResult(name, scan);
-  return runnerUp === null ? reason : `${reason} ${getTraitLabel(name, runnerUp, archetypes)} came second.`;
+  return runnerUp === null ? reason : `${reason} Runner-up: ${getTraitLabel(name, runnerUp, archetypes)}.`;
 }

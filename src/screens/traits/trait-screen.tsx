@@ -1,8 +1,12 @@
+import { CHART_VIEW_BOXES } from '@tonelle/engine/face-chart/face-chart';
+import { getPhotoCrop } from '@tonelle/engine/face-chart/photo-overlay';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { TRAIT_NAMES, type TraitName } from '@tonelle/engine/profile/corrections';
+import { Image } from 'expo-image';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import serumSage from '../../../assets/art/serum-sage.webp';
 import { Button } from '../../components/ui/button';
 import { NavigationHeader, PageTitle, SectionTitle } from '../../components/ui/headers';
 import { ChoiceRow, ListGroup } from '../../components/ui/list';
@@ -14,6 +18,7 @@ import { useContent } from '../../state/content';
 import { useTraits } from '../../state/member';
 import { NotFoundScreen } from '../root/not-found-screen';
 import { ContentFallback } from '../shared/content-fallback';
+import { ScanPhoto } from '../shared/scan-photo';
 import { MeasuredColoring } from './measured-coloring';
 import { OutlinedPhoto } from './outlined-photo';
 import { ScanRequiredScreen } from './scan-required-screen';
@@ -42,7 +47,7 @@ export function TraitScreen(): ReactNode {
 function TraitDetail({ name, traits }: { name: TraitName; traits: Traits }): ReactNode {
   const { archetypes } = useContent();
   const { chosenValue, chooseValue } = useTraitChoice(name);
-  const options = listTraitOptions(name, archetypes);
+  const options = listTraitOptions(name, traits.scan, archetypes);
   const title = TRAIT_TITLES[name];
 
   function followScan(): void {
@@ -63,6 +68,12 @@ function TraitDetail({ name, traits }: { name: TraitName; traits: Traits }): Rea
   return (
     <Screen header={<NavigationHeader title={title} />}>
       {name === 'faceShape' && <OutlinedPhoto scan={traits.scan} style={styles.photo} />}
+      {name === 'eyeShape' && (
+        <View style={styles.eyesPhoto}>
+          <ScanPhoto scan={traits.scan} crop={getPhotoCrop(traits.scan, CHART_VIEW_BOXES.eyes)} />
+        </View>
+      )}
+      {name === 'skinType' && <Image source={serumSage} accessibilityLabel="" style={styles.texture} />}
       <PageTitle
         overline={chosenValue === null ? 'From your scan' : 'Your choice'}
         title={getTraitLabel(name, traits[name], archetypes)}
@@ -115,4 +126,6 @@ function TraitDetail({ name, traits }: { name: TraitName; traits: Traits }): Rea
 
 const styles = StyleSheet.create({
   photo: { width: '66%', maxWidth: 280, alignSelf: 'center', borderRadius: RADIUS.xxl },
+  eyesPhoto: { borderRadius: RADIUS.xxl, overflow: 'hidden' },
+  texture: { height: 132, borderRadius: RADIUS.xxl },
 });

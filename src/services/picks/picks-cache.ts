@@ -71,6 +71,8 @@ export async function loadPicksCache({
       if (bundle !== previousState.bundle) void cache.refresh();
     }),
   ];
-  for (const unsubscribe of subscriptions) stopSignal.addEventListener('abort', unsubscribe);
+  stopSignal.addEventListener('abort', () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  });
   return cache;
 }

@@ -46,6 +46,20 @@ export function createPowderPan({ color, accent, seed }: SurfaceOptions): Surfac
   };
 }
 
+/** The same pan, filled with metallic powder. */
+export function createShimmerPan(options: SurfaceOptions): Surface {
+  const samplePan = createPowderPan(options);
+  return (x, y) => {
+    const point = samplePan(x, y);
+    if (point.finish !== FINISHES.powder) return point;
+    return {
+      ...point,
+      height: point.height + 0.001 * sampleGrain(x, y, options.seed),
+      finish: FINISHES.shimmer,
+    };
+  };
+}
+
 /** A broken cake of powder, with crumbs and dust that thin out along a diagonal. */
 export function createCrushedPowder({ color, accent, seed }: SurfaceOptions): Surface {
   function computeDensity(x: number, y: number): number {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { sortSwatchesForDisplay } from './palette-order';
+import { sortSwatchesByHue, sortSwatchesForDisplay } from './palette-order';
 
 it('alternates accents with the most vivid lip colors, and lists the other roles after them', () => {
   const swatches = sortSwatchesForDisplay([
@@ -11,4 +11,14 @@ it('alternates accents with the most vivid lip colors, and lists the other roles
   ]);
 
   expect(swatches.map((swatch) => swatch.name)).toEqual(['Teal', 'Red', 'Nude', 'Peach', 'Gold']);
+});
+
+it('keeps pink beside red although their hue angles lie on both sides of 0', () => {
+  const swatches = sortSwatchesByHue([
+    { name: 'Teal', hex: '#1F7370', role: 'accent' },
+    { name: 'Red', hex: '#D6123A', role: 'lip' },
+    { name: 'Pink', hex: '#C4589A', role: 'accent' },
+  ]);
+
+  expect(swatches.map((swatch) => swatch.name)).toEqual(['Pink', 'Red', 'Teal']);
 });
