@@ -1,6 +1,6 @@
 import { Select, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { SWATCH_ROLE_LABELS, type NamedColor, type Swatch } from '@tonelle/engine/schemas/archetype';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { TitledCard } from '../../components/titled-card';
 import { ColorField } from '../../fields/color-field';
 import { ImageListField } from '../../fields/media-fields';
