@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import type { CaptureKind } from '@tonelle/engine/schemas/vocabulary';
 import sharp from 'sharp';
 import type { CheckAnalysis, CheckInput, PreparedCapture, ScanAnalysis, ScanInput } from './analyzer';
@@ -11,6 +12,8 @@ export type AnalyzerTask =
 
 type TaskResult = PreparedCapture | ScanAnalysis | CheckAnalysis;
 
+// Requests come before analysis. Only Linux sets the priority of one thread rather than the process.
+if (process.platform === 'linux') setPriority(constants.priority.PRIORITY_LOW);
 // No photo is decoded twice, so the operation cache would only hold memory.
 sharp.cache(false);
 const models = await loadModels();
