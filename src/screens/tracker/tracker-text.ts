@@ -41,6 +41,10 @@ const UNCOUNTED_GUIDANCE: Record<BaselineMismatch | 'low_light' | 'blurred' | 'n
     title: 'Part of your face was hidden',
     message: 'Take glasses off, move hair aside, and keep deep shadows off your face.',
   },
+  uncovered: {
+    title: 'Your baseline was partly hidden',
+    message: 'This photo shows more of your skin. Start a new baseline like it.',
+  },
 };
 
 /** Returns why a check is left out of charts and what to change, or null for an `ok` check. */

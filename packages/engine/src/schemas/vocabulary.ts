@@ -85,6 +85,7 @@ export const BASELINE_MISMATCHES = [
   'farther',
   'sharper',
   'covered',
+  'uncovered',
 ] as const;
 export type BaselineMismatch = (typeof BASELINE_MISMATCHES)[number];
 

@@ -47,13 +47,14 @@ export function assessSkin(
   const oiliness = estimateOiliness(sheen, answers);
 
   const features = measureLogFeatures(clearPatches);
-  // An inflamed spot can be dark enough to be masked as an occluder, and countRedSpots ignores hair itself.
+  // Inflamed skin can be dark enough to be masked as an occluder, so breakouts and redness read whole
+  // patches. Hair and dark frames are not red, and raise neither.
   const lowerFace = LOWER_FACE_OUTLINES.map((outline) => extractPatch(face, outline));
   const spotPatches = [...allPatches.forehead, ...allPatches.cheeks, ...lowerFace];
 
   const concerns = gradeConcerns({
     breakouts: sum(spotPatches.map(countRedSpots)),
-    redness: measureExcessRedness(patches, sclera.color),
+    redness: measureExcessRedness({ ...patches, cheeks: allPatches.cheeks }, sclera.color),
     dryness: -averageZones(oiliness),
     shine: oiliness.tZone,
     visible_pores: -computeStandardScore('pores', features, tone),

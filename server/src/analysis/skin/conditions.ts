@@ -1,21 +1,24 @@
 import type { BaselineMismatch, CheckQuality } from '@tonelle/engine/schemas/vocabulary';
-import { mean } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 import { z } from 'zod';
 import { measureSclera } from '../color/eyes';
 import type { FacePhoto } from '../face-photo';
-import { extractPatch, measureLevel, measurePixelsPerMm } from './patch';
+import { extractPatch, getMeasuredFraction, measureLevel, measurePixelsPerMm } from './patch';
 import { filterBand, selectValues } from './plane';
-import { EYE_AND_BROW_OUTLINES } from './regions';
+import { EYE_AND_BROW_OUTLINES, REGION_OUTLINES } from './regions';
 import { measureRootMeanSquare } from './statistics';
-import type { RegionPatches } from './visible-skin';
+import type { VisibleSkin } from './visible-skin';
 
 /** Real selfies in a dim room measured 0.02-0.07; studio photos at -0.6 EV measured 0.10 or more. */
 const MIN_SCLERA_LUMINANCE = 0.08;
 const FINEST_BAND_MM = [0.25, 0.5] as const;
+const SIDE_PATCH_COUNT = REGION_OUTLINES.cheeks.length + REGION_OUTLINES.underEyes.length;
 
-/** Each but `scleraLuminance` is a natural logarithm, so a difference between two photos is a ratio. */
+/** All but the first two are natural logarithms, so a difference between two photos is a ratio. */
 export const photoConditionsSchema = z.object({
   scleraLuminance: z.number(),
+  /** The share of the cheeks and under-eyes that nothing covers. */
+  visibleFraction: z.number(),
   cheekLuminance: z.number(),
   cheekBlueness: z.number(),
   /** Left cheek over right cheek. */
@@ -26,7 +29,7 @@ export const photoConditionsSchema = z.object({
   faceSize: z.number(),
   sharpness: z.number(),
 });
-export type PhotoConditions = z.infer<typeof photoConditionsSchema>;
+type PhotoConditions = z.infer<typeof photoConditionsSchema>;
 
 interface Tolerance {
   condition: keyof PhotoConditions;
@@ -35,7 +38,10 @@ interface Tolerance {
   above: BaselineMismatch;
 }
 
-/** In reporting order. Distance precedes sharpness, because a distant face also has less detail. */
+/**
+ * In reporting order: distance precedes sharpness, because a distant face also has less detail. Each limit
+ * lies just outside what the simulated re-captures of the London Set reach.
+ */
 const BASELINE_TOLERANCES: readonly Tolerance[] = [
   { condition: 'cheekLuminance', maxDifference: 0.72, below: 'darker', above: 'brighter' },
   { condition: 'cheekBlueness', maxDifference: 0.52, below: 'light_color', above: 'light_color' },
@@ -43,6 +49,7 @@ const BASELINE_TOLERANCES: readonly Tolerance[] = [
   { condition: 'topLight', maxDifference: 0.35, below: 'light_direction', above: 'light_direction' },
   { condition: 'faceSize', maxDifference: 0.34, below: 'farther', above: 'closer' },
   { condition: 'sharpness', maxDifference: 0.115, below: 'blurred', above: 'sharper' },
+  { condition: 'visibleFraction', maxDifference: 0.18, below: 'covered', above: 'uncovered' },
 ];
 
 export interface QualityResult {
@@ -64,12 +71,13 @@ function measureSharpness(face: FacePhoto): number {
   return Math.log(mean(ratios));
 }
 
-export function measureConditions(
-  face: FacePhoto,
-  { cheeks, nose, underEyes }: RegionPatches,
-): PhotoConditions {
+/** Light is read from whole patches: a cheek in deep shadow is masked as covered, yet shows side light. */
+export function measureConditions(face: FacePhoto, { allPatches, patches }: VisibleSkin): PhotoConditions {
+  const { cheeks, nose, underEyes } = allPatches;
   return {
     scleraLuminance: measureSclera(face).luminance,
+    visibleFraction:
+      sum([...patches.cheeks, ...patches.underEyes].map(getMeasuredFraction)) / SIDE_PATCH_COUNT,
     cheekLuminance: measureLevel(cheeks, 'logLuminance'),
     cheekBlueness: measureLevel(cheeks, 'blueness'),
     sideLight:

@@ -17,7 +17,9 @@ const impulse = createPlane((index) => (index === CENTER_INDEX ? 1 : 0));
 
 describe('blurPlane', () => {
   it('gives an impulse the peak of a Gaussian, 1 / (2π σ²) at 3 pixels', () => {
-    expect((blurPlane(impulse, 1).values[CENTER_INDEX] ?? 0) / 0.0177).toBeCloseTo(1, 0.7);
+    const peak = blurPlane(impulse, 1).values[CENTER_INDEX] ?? 0;
+
+    expect(Math.abs(peak - 0.0177)).toBeLessThan(0.002);
   });
 
   it('spreads an impulse symmetrically', () => {

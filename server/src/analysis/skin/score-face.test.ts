@@ -4,18 +4,20 @@ import { METRICS, SKIN_DEPTHS } from '@tonelle/engine/schemas/vocabulary';
 import { describe, expect, it } from 'vitest';
 import type { ScoredCheck } from '../analyzer';
 import type { FacePhoto } from '../face-photo';
-import { encodeSrgb, SRGB_TO_LINEAR } from '../image/srgb';
 import { loadModels } from '../models/models';
 import { scoreFace } from './score-face';
 import {
   paintFaceCovering,
   paintFringe,
+  paintGlasses,
   paintLines,
   paintPores,
   paintRoughness,
   paintShine,
 } from './testing/paint-skin';
 import { readPortraitFace } from './testing/portrait-face';
+
+const SRGB_GAMMA = 2.2;
 
 const models = await loadModels();
 const face = await readPortraitFace(models);
@@ -24,10 +26,13 @@ const baseline = scoreFace(face, null);
 /** `getGain` receives the channel index and the horizontal position, 0-1. */
 function relightFace(getGain: (channel: number, position: number) => number): FacePhoto {
   const { width, data } = face.image;
-  const relit = data.map((value, offset) => {
-    const gain = getGain(offset % CHANNEL_COUNT, ((offset / CHANNEL_COUNT) % width) / width);
-    return Math.round(encodeSrgb(gain * (SRGB_TO_LINEAR[value] ?? 0)));
-  });
+  const rowGains = Float32Array.from({ length: width * CHANNEL_COUNT }, (_, offset) =>
+    getGain(offset % CHANNEL_COUNT, offset / CHANNEL_COUNT / width),
+  );
+  const levelGains = rowGains.map((gain) => gain ** (1 / SRGB_GAMMA));
+  const relit = data.map((level, offset) =>
+    Math.min(Math.round(level * (levelGains[offset % levelGains.length] ?? 1)), 255),
+  );
   return { ...face, image: { ...face.image, data: relit } };
 }
 
@@ -69,7 +74,7 @@ describe('scores', () => {
     expect(getLargestShift(scoreFace(paintFringe(face, darkness), baseline.measurements))).toBe(0);
   });
 
-  it.each([0, 1000])('stay valid for a flat image at a gain of %i', (gain) => {
+  it.each([0, 1e6])('stay valid for a flat image at a gain of %i', (gain) => {
     const { scores, measurements } = scoreFace(
       relightFace(() => gain),
       null,
@@ -120,6 +125,13 @@ describe('quality', () => {
 
     expect(scoreFace(blurredFace, baseline.measurements).quality).toBe('blurred');
     expect(scoreFace(face, scoreFace(blurredFace, null).measurements).mismatch).toBe('sharper');
+  });
+
+  it('names glasses in only one of the two photos', () => {
+    const faceWithGlasses = paintGlasses(face);
+
+    expect(scoreFace(faceWithGlasses, baseline.measurements).mismatch).toBe('covered');
+    expect(scoreFace(face, scoreFace(faceWithGlasses, null).measurements).mismatch).toBe('uncovered');
   });
 
   it('is not ok for a first photo with the nose and cheeks covered', () => {

@@ -41,7 +41,7 @@ export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null
   );
 
   const features = measureLogFeatures(patches);
-  const conditions = measureConditions(face, patches);
+  const conditions = measureConditions(face, skin);
   const baselineConditions = baseline ? photoConditionsSchema.parse(baseline) : conditions;
   const result = judgeConditions(conditions, baselineConditions);
   // The tone comes from the baseline, so that a day's exposure does not move the scores.

@@ -24,7 +24,7 @@ interface SkinLevels {
   blueness: number;
 }
 
-interface VisibleSkin {
+export interface VisibleSkin {
   /** Every patch, covered or not. */
   allPatches: RegionPatches;
   /** Without hair, frames and fabric. A patch that is mostly covered is absent. */
