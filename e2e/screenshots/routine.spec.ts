@@ -12,6 +12,8 @@ test('routine, a step and its forms', async ({ page, phone }) => {
   await inspectScreen(page, 'routine-list');
 
   await pressButton(page, 'Add a step');
+  await page.getByRole('button', { name: 'Kind of step' }).click();
+  await inspectScreen(page, 'routine-category');
   await page.getByRole('radio', { name: 'Toner' }).click();
   await inspectScreen(page, 'routine-new');
   await page.getByRole('button', { name: 'Choose a product' }).click();

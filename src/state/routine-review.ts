@@ -43,14 +43,12 @@ export function useProposalReview(): ProposalReview {
   );
 
   function answerProposals(acceptedProposals: readonly RoutineProposal[]): void {
-    // A product that enters both periods starts one switch, and so gets one verdict.
-    const switchedProductIds = new Set<string>();
-    for (const { kind, currentStep, proposedStep } of acceptedProposals) {
+    for (const { kind, currentStep, proposedStep, otherPeriodStep } of acceptedProposals) {
       const step = { ...proposedStep, id: currentStep?.id ?? createUuid() };
       saveStep(step);
+      if (otherPeriodStep) saveStep(otherPeriodStep);
+      if (kind === 'pause') continue;
       const product = products.find(({ id }) => id === step.product?.productId);
-      if (kind === 'pause' || !product || switchedProductIds.has(product.id)) continue;
-      switchedProductIds.add(product.id);
       addSwitch(createProductSwitch(step, currentStep?.product ?? null, suggestTargetMetric(product)));
     }
     if (review) void saveRecord('routineReview', SINGLETON_ID, review);

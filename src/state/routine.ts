@@ -29,6 +29,12 @@ export function useSteps(): StepRecord[] {
   );
 }
 
+/** Still returns a step whose deletion is pending, so that its screen is unchanged while it closes. */
+export function useStep(stepId: string): StepRecord | undefined {
+  const { ageBand } = useProfile();
+  return listVisibleSteps(useRecords('routineSteps'), ageBand).find(({ id }) => id === stepId);
+}
+
 /** Returns the steps of `period` in the member's order, paused ones included. */
 export function usePeriodSteps(period: Period): StepRecord[] {
   const steps = useSteps();

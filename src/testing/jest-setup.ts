@@ -18,3 +18,8 @@ jest.mock('react-native-video', () => ({
   __esModule: true,
   default: jest.requireActual<{ FakeVideo: unknown }>('./fake-video').FakeVideo,
 }));
+
+jest.mock('react-native-sortables', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ FakeSortable: unknown }>('./fake-sortable').FakeSortable,
+}));

@@ -49,10 +49,12 @@ function listProposals(member: RoutineMember, steps: StepRecord[]) {
 }
 
 function acceptProposals(member: RoutineMember, steps: StepRecord[]): StepRecord[] {
-  const proposedSteps = listProposals(member, steps).map(({ currentStep, proposedStep }) => ({
-    ...proposedStep,
-    id: currentStep?.id ?? crypto.randomUUID(),
-  }));
+  const proposedSteps = listProposals(member, steps).flatMap(
+    ({ currentStep, proposedStep, otherPeriodStep }) => [
+      { ...proposedStep, id: currentStep?.id ?? crypto.randomUUID() },
+      ...(otherPeriodStep ? [otherPeriodStep] : []),
+    ],
+  );
   return [...new Map([...steps, ...proposedSteps].map((step) => [step.id, step])).values()];
 }
 

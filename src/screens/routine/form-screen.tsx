@@ -54,7 +54,7 @@ export function FormScreen({
     <>
       {hasErrors && (
         <Text variant="small" color="danger" align="center">
-          Check the marked fields above.
+          Check the marked fields.
         </Text>
       )}
       <Button label={saveLabel} onPress={handleSave} />

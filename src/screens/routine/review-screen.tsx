@@ -29,9 +29,9 @@ interface ProposalCardProps {
 }
 
 function ProposalCard({ proposal, isAccepted, onPress }: ProposalCardProps): ReactNode {
-  const { kind, currentStep, proposedStep, explanation } = proposal;
+  const { kind, currentStep, proposedStep, otherPeriodStep, explanation } = proposal;
   const { products } = useContent();
-  const overline = `${KIND_LABELS[kind]} · ${PERIOD_LABELS[proposedStep.period]}`;
+  const overline = `${KIND_LABELS[kind]} · ${otherPeriodStep ? 'AM and PM' : PERIOD_LABELS[proposedStep.period]}`;
   const name = proposedStep.product?.name ?? proposedStep.title;
   const detail =
     kind === 'replace' && currentStep?.product

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/ui/empty-state';
 import { NavigationHeader, PageTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
+import { Text } from '../../components/ui/text';
 import { useContent } from '../../state/content';
 import { useTraits } from '../../state/member';
 import { usePeriodSteps } from '../../state/routine';
@@ -48,6 +49,9 @@ function PeriodSteps({
     <>
       {overlap && <OverlapNotice overlap={overlap} />}
       <StepList period={period} steps={steps} scrollRef={scrollRef} />
+      <Text variant="caption" color="secondaryText" align="center">
+        Tap a step to change it, or drag its handle to reorder.
+      </Text>
     </>
   );
 }

@@ -13,12 +13,12 @@ import { PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import { MAX_STEPS_PER_PERIOD } from '@tonelle/engine/schemas/routine';
 import { SKINCARE_CATEGORIES, type SkincareCategory } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipGroup } from '../../components/ui/chip';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
 import { TextField } from '../../components/ui/text-field';
 import { useContent } from '../../state/content';
 import { useSteps } from '../../state/routine';
+import { CategoryRow } from './category-row';
 import { FormScreen, FormSection } from './form-screen';
 import { ProductFields } from './product-fields';
 import { PERIOD_OPTIONS } from './routine-text';
@@ -85,17 +85,11 @@ export function StepForm({ title, initialStep, productHint, onSave, children }: 
       hasErrors={hasSubmitted && (!result.success || isPeriodFull)}
       onSave={handleSave}
     >
-      <FormSection title="What kind of step?">
-        <ChipGroup>
-          {[...SKINCARE_CATEGORIES, null].map((category) => (
-            <Chip
-              key={category ?? 'other'}
-              label={PRODUCT_CATEGORY_LABELS[category ?? 'other']}
-              isSelected={category === draft.category}
-              onPress={() => setDraft(applyCategory(draft, category))}
-            />
-          ))}
-        </ChipGroup>
+      <FormSection title="What’s the step?">
+        <CategoryRow
+          category={draft.category}
+          onChange={(category) => setDraft(applyCategory(draft, category))}
+        />
         <TextField
           label="Step name"
           value={draft.title}

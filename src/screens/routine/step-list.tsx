@@ -102,6 +102,7 @@ export function StepList({ period, steps, scrollRef }: StepListProps): ReactNode
       rowGap={SPACE.md}
       customHandle
       dragActivationDelay={0}
+      dragActivationFailOffset={MIN_TOUCH_SIZE}
       activeItemScale={1.02}
       overDrag="vertical"
       itemEntering={null}

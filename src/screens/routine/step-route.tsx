@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/empty-state';
 import { NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
-import { useSteps } from '../../state/routine';
+import { useStep } from '../../state/routine';
 
 /** Renders the step that the route's `id` names, or says that it no longer exists. */
 export function StepRoute({ renderStep }: { renderStep: (step: StepRecord) => ReactNode }): ReactNode {
   const parameters = useLocalSearchParams();
-  const step = useSteps().find(({ id }) => id === parameters.id);
+  const step = useStep(String(parameters.id));
   if (step) return renderStep(step);
   return (
     <Screen header={<NavigationHeader />}>

@@ -4,7 +4,7 @@ import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import type { ProductSwitch } from '@tonelle/engine/schemas/routine';
 import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactNode } from 'react';
-import { Chip, ChipGroup } from '../../components/ui/chip';
+import { ChipRow } from '../../components/ui/chip';
 import { DateTimeRow } from '../../components/ui/date-time-row';
 import { ListGroup } from '../../components/ui/list';
 import { Text } from '../../components/ui/text';
@@ -26,16 +26,15 @@ export function TrialFields({
   const { ageBand } = useProfile();
   return (
     <FormSection title="What should it improve?">
-      <ChipGroup>
-        {getVisibleMetrics(ageBand).map((metric) => (
-          <Chip
-            key={metric}
-            label={METRIC_LABELS[metric]}
-            isSelected={metric === trial.targetMetric}
-            onPress={() => onChange({ ...trial, targetMetric: metric })}
-          />
-        ))}
-      </ChipGroup>
+      <ChipRow
+        label="What it should improve"
+        options={getVisibleMetrics(ageBand).map((metric) => ({
+          value: metric,
+          label: METRIC_LABELS[metric],
+        }))}
+        value={trial.targetMetric}
+        onChange={(targetMetric) => onChange({ ...trial, targetMetric })}
+      />
       <ListGroup>
         <DateTimeRow
           mode="date"

@@ -18,8 +18,8 @@ export function RescanPrompt({ traits }: { traits: Traits }): ReactNode {
   return (
     <MediaCard
       thumbnail={<Image source={silkChampagne} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
-      title="Time for a new scan"
-      detail={`Your last one was ${weekCount} weeks ago. See what has changed.`}
+      title="Time to rescan"
+      detail={`Your last scan was ${weekCount} weeks ago`}
       onPress={() => router.push('/scan')}
     />
   );

@@ -29,9 +29,10 @@ function getGreeting(time: Date): string {
 
 function HeaderTile({ value, label, path }: { value: string; label: string; path: string }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <Touchable label={`${label}, ${value}`} onPress={() => router.navigate(path)} style={styles.tile}>
-      <Text variant="label" color="onHeader">
+      <Text variant={isNarrow ? 'smallLabel' : 'label'} color="onHeader">
         {value}
       </Text>
       <Text variant="caption" color="onHeader">
@@ -111,7 +112,7 @@ const useStyles = createThemedStyles((palette) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACE.sm },
   tile: {
     flexGrow: 1,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.lg,
     borderWidth: 1,

@@ -36,8 +36,8 @@ export function TodayScreen(): ReactNode {
       ) : (
         <StartScanState
           art="hydration"
-          title="Your day starts with a scan"
-          message="It builds your routine, finds your colors and picks your lessons, in about five minutes."
+          title="Begin with a scan"
+          message="About five minutes builds your routine and finds your colors."
         />
       )}
       <Reveal index={1}>

@@ -13,6 +13,8 @@ import { coversTime } from '@tonelle/engine/uv/reading-cache';
 import { formatUvIndex, getSpfAdvice, type SpfAdvice } from '@tonelle/engine/uv/spf-advice';
 import type { UvFailure } from '../../state/uv';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** A reading with what is needed to word it. */
 export interface ReadingView {
   reading: UvReading;
@@ -38,7 +40,9 @@ export const SUNSCREEN_TEXTURES: Record<SkinType, string> = {
 export function formatLocationTime({ reading, timeFormat }: ReadingView, time: Date | string): string {
   const clockTime = toLocationClockTime(reading.hourly, new Date(time));
   if (timeFormat === '24h') return clockTime;
-  return formatTime(new Date(`2000-01-01T${clockTime}:00`), timeFormat).replace(':00', '');
+  return formatTime(new Date(`2000-01-01T${clockTime}:00`), timeFormat)
+    .replace(':00', '')
+    .replace(' ', NO_BREAK_SPACE);
 }
 
 /** Returns the phone's time of the reading, with its date when that is not today. */
@@ -73,5 +77,5 @@ export function describeProtection(view: ReadingView): string {
   if (!window) return 'UV stays low all day';
   const endText = formatLocationTime(view, window.end);
   if (coversTime(view.reading, view.now) && view.now > window.end) return `Strong sun ended at ${endText}`;
-  return `Protect your skin from ${formatLocationTime(view, window.start)} to ${endText}`;
+  return `Protect skin from ${formatLocationTime(view, window.start)} to ${endText}`;
 }

@@ -107,3 +107,25 @@ it('proposes no addition to a period with 20 steps', () => {
 
   expect(listProposals(steps, WITH_REDNESS)).toEqual([]);
 });
+
+it('proposes one change for a product that both periods use', () => {
+  const foam = createCatalogProduct({ id: 'foam', category: 'cleanser', suitsSkinTypes: ['oily'] });
+  const products = [foam, createCatalogProduct({ id: 'milk', category: 'cleanser' })];
+  const steps = generateSteps().map((step) =>
+    step.category === 'cleanser' ? { ...step, product: createProductReference(foam) } : step,
+  );
+
+  const proposals = proposeRoutineChanges({
+    member: createRoutineMember(),
+    products,
+    steps,
+    date: '2027-06-11',
+  });
+
+  expect(proposals).toMatchObject([
+    {
+      proposedStep: { period: 'AM', product: { productId: 'milk' } },
+      otherPeriodStep: { period: 'PM', product: { productId: 'milk' } },
+    },
+  ]);
+});

@@ -14,6 +14,8 @@ export interface RoutineProposal {
   currentStep: StepRecord | null;
   /** The record to write if the member accepts. For `add`, its id is a list key that a new UUID replaces. */
   proposedStep: StepRecord;
+  /** The same change to the other period's step, when that uses the same product. */
+  otherPeriodStep?: StepRecord;
   explanation: string;
 }
 
@@ -46,7 +48,7 @@ function explainMismatch(product: Product, member: RoutineMember): string | null
     case 'harsh_active':
       return 'This product is stronger than your skin needs right now.';
     case 'skin_type':
-      return `Your skin now reads as ${member.skinType}, and your current product is made for other skin types.`;
+      return `Your current product isn’t made for ${member.skinType} skin.`;
     case null:
       return null;
   }
@@ -102,17 +104,34 @@ function proposeAddition(recommendation: RecommendedStep, input: ProposalInput):
   return { kind: 'add', currentStep: null, proposedStep, explanation: recommendation.reason };
 }
 
+function mergeAcrossPeriods(changes: readonly RoutineProposal[]): RoutineProposal[] {
+  const mergedChanges: RoutineProposal[] = [];
+  for (const change of changes) {
+    const match = mergedChanges.find(
+      ({ currentStep, proposedStep, otherPeriodStep }) =>
+        otherPeriodStep === undefined &&
+        proposedStep.period !== change.proposedStep.period &&
+        currentStep?.product?.productId === change.currentStep?.product?.productId &&
+        proposedStep.product?.productId === change.proposedStep.product?.productId,
+    );
+    if (match) match.otherPeriodStep = change.proposedStep;
+    else mergedChanges.push({ ...change });
+  }
+  return mergedChanges;
+}
+
 /**
  * Returns the changes that a rescan or a changed answer suggests for `steps`, each of which can be accepted alone. A paused
  * step and a step with the member's own product are never changed.
  */
 export function proposeRoutineChanges(input: ProposalInput): RoutineProposal[] {
   const recommendations = recommendSteps(input.member, input.products);
-  const proposals = input.steps.flatMap((step) => {
+  const changes = input.steps.flatMap((step) => {
     const recommendation = recommendations.find((candidate) => isSameSlot(step, candidate));
     return proposeChange(step, recommendation, input) ?? [];
   });
 
+  const proposals = mergeAcrossPeriods(changes);
   const plannedSteps = [...input.steps];
   for (const recommendation of recommendations) {
     const addition = proposeAddition(recommendation, input);

@@ -1,0 +1,55 @@
+import { PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
+import { SKINCARE_CATEGORIES, type SkincareCategory } from '@tonelle/engine/schemas/vocabulary';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip, ChipGroup } from '../../components/ui/chip';
+import { ListGroup, ListRow } from '../../components/ui/list';
+import { Sheet } from '../../components/ui/sheet';
+import { Text } from '../../components/ui/text';
+
+interface CategoryRowProps {
+  category: SkincareCategory | null;
+  onChange: (category: SkincareCategory | null) => void;
+}
+
+export function CategoryRow({ category, onChange }: CategoryRowProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectCategory(option: SkincareCategory | null): void {
+    setIsOpen(false);
+    onChange(option);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="layers-outline"
+          title="Kind of step"
+          value={PRODUCT_CATEGORY_LABELS[category ?? 'other']}
+          onPress={openSheet}
+        />
+      </ListGroup>
+      <Sheet title="Kind of step" isVisible={isOpen} onDismiss={() => setIsOpen(false)}>
+        <Text variant="small" color="secondaryText">
+          This puts a new step in the right order, from the lightest layer to the richest.
+        </Text>
+        <ChipGroup>
+          {[...SKINCARE_CATEGORIES, null].map((option) => (
+            <Chip
+              key={option ?? 'other'}
+              label={PRODUCT_CATEGORY_LABELS[option ?? 'other']}
+              isSelected={option === category}
+              onPress={() => selectCategory(option)}
+            />
+          ))}
+        </ChipGroup>
+      </Sheet>
+    </>
+  );
+}
