@@ -114,6 +114,16 @@
 
 .tipArt {
   height: 100%;
-  background: url('../../../assets/art/silk-sage.webp') center / cover;
+  /* A thumbnail shows a small, calm part of the picture, so that its icon stays legible. */
+  background: url('../../../assets/art/silk-sage.webp') center / max(100%, 260px);
   color: var(--mantine-color-white);
+}
+
+.tipArt[data-period='AM'] {
+  background-image: url('../../../assets/art/silk-champagne.webp');
+  color: var(--mantine-color-black);
+}
+
+.tipArt[data-period='PM'] {
+  background-image: url('../../../assets/art/silk-rose.webp');
 }

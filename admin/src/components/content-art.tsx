@@ -81,7 +81,7 @@ export function ContentArt({ item }: { item: ContentItem }): ReactNode {
   }
   const Icon = item.period === null ? IoBulbOutline : PERIOD_ICONS[item.period];
   return (
-    <Center className={classes.tipArt}>
+    <Center className={classes.tipArt} mod={{ period: item.period }}>
       <Icon size="46%" aria-hidden />
     </Center>
   );

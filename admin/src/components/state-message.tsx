@@ -25,7 +25,7 @@ export function StateMessage({ title, message, children }: StateMessageProps): R
       <Title order={2} fz={36}>
         {title}
       </Title>
-      <Text c="dimmed" maw={440}>
+      <Text c="dimmed" maw={440} style={{ textWrap: 'balance' }}>
         {message}
       </Text>
       <Group justify="center" gap="xs" mt="sm">

@@ -118,8 +118,10 @@ export function ArchetypeForm({ form }: FormProps<'archetypes'>): ReactNode {
       <TitledCard title="Celebrity matches" description="Well-known people with similar coloring.">
         <TextListField label="Names" form={form} path="celebrityMatches" />
       </TitledCard>
-      <TitledCard title="Hair">
+      <TitledCard title="Hairstyles">
         <HairstylesField label="Styles to suggest first" {...form.getInputProps('hairStyleIds')} />
+      </TitledCard>
+      <TitledCard title="Hair colors" description="Shades that suit this coloring.">
         <SortableList
           form={form}
           path="hairColors"

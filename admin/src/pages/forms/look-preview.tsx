@@ -14,7 +14,7 @@ import { generateSampleLook, getSampleArchetypeId } from '../../look-chart';
 import classes from './forms.module.css';
 
 /** Keeps typing smooth: each change redraws eight charts. */
-const REDRAW_DELAY_MS = 150;
+const REDRAW_DELAY_MS = 300;
 
 interface FaceProps {
   look: LookTemplate;

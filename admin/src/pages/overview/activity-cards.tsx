@@ -1,6 +1,6 @@
 import { Anchor, Box, Skeleton, Text } from '@mantine/core';
 import type { Overview } from '@tonelle/engine/admin/api';
-import { listCoverageGaps } from '@tonelle/engine/admin/coverage';
+import { listCoverageGaps, type CoverageCell, type CoverageRow } from '@tonelle/engine/admin/coverage';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { Link, type LinkProps } from 'react-router';
@@ -65,12 +65,26 @@ export function RecentEditsCard({ edits }: { edits: Overview['recentEdits'] }): 
   );
 }
 
+function appendToLabels(rows: CoverageRow[], noun: string): CoverageRow[] {
+  return rows.map((row) => ({ ...row, label: `${row.label} ${noun}` }));
+}
+
+function describeGap(cell: CoverageCell): string {
+  const qualifier = 'category' in cell.preset || 'level' in cell.preset ? `${cell.label.toLowerCase()} ` : '';
+  return `No ${qualifier}${getCellSection(cell).noun}s`;
+}
+
 export function GapsCard(): ReactNode {
   const { data: coverage, error, isPending } = useCoverage();
   if (isPending) return <Skeleton h={320} />;
   if (coverage === undefined) return <Notice tone="danger">{describeError(error)}</Notice>;
 
-  const gaps = listCoverageGaps(Object.values(coverage).flat());
+  const gaps = listCoverageGaps([
+    ...coverage.archetypes,
+    ...appendToLabels(coverage.faceShapes, 'faces'),
+    ...appendToLabels(coverage.skinTypes, 'skin'),
+    ...appendToLabels(coverage.undertones, 'undertones'),
+  ]);
   const coverageLink = (
     <Anchor component={Link} to="/coverage" size="sm" fw={600}>
       {gaps.length === 0 ? 'See coverage' : `See ${formatCount(gaps.length, 'gap')}`}
@@ -90,7 +104,7 @@ export function GapsCard(): ReactNode {
               {...getNewItemLink(cell)}
               icon={getCellSection(cell).icon}
               title={row.label}
-              details={`Nothing in ${joinDetails([...new Set([getCellSection(cell).title, cell.label])])}`}
+              details={describeGap(cell)}
               tag={<Tag tone="warning">Add one</Tag>}
             />
           ))}
