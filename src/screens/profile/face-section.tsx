@@ -2,6 +2,7 @@ import { getMemberFace } from '@tonelle/engine/face-chart/face-chart';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ChartBackdrop } from '../../components/face-chart/chart-backdrop';
 import { FaceChart } from '../../components/face-chart/face-chart';
 import { SectionTitle } from '../../components/ui/headers';
 import { ListGroup } from '../../components/ui/list';
@@ -22,7 +23,10 @@ export function FaceSection({ traits }: { traits: Traits }): ReactNode {
       </ListGroup>
       <MediaCard
         thumbnail={
-          <FaceChart face={getMemberFace(traits)} layers={THUMBNAIL_LAYERS} viewBox={THUMBNAIL_VIEW_BOX} />
+          <>
+            <ChartBackdrop />
+            <FaceChart face={getMemberFace(traits)} layers={THUMBNAIL_LAYERS} viewBox={THUMBNAIL_VIEW_BOX} />
+          </>
         }
         title="Face guide"
         detail="Blush, contour, brows and liner"

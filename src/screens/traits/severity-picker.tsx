@@ -1,9 +1,10 @@
 import { SEVERITY_LABELS } from '@tonelle/engine/schemas/labels';
 import { SEVERITIES, type Severity } from '@tonelle/engine/schemas/vocabulary';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, ChipGroup, type Option } from '../../components/ui/chip';
 import { SegmentedControl } from '../../components/ui/segmented-control';
+import { SPACE } from '../../constants/tokens';
 
 type SeverityChoice = Severity | 'none';
 
@@ -12,7 +13,7 @@ const OPTIONS: Option<SeverityChoice>[] = [
   ...SEVERITIES.map((value) => ({ value, label: SEVERITY_LABELS[value] })),
 ];
 /** In points divided by the font scale. Below it four segments do not fit, and chips wrap instead. */
-const MIN_SEGMENTS_WIDTH = 330;
+const MIN_SEGMENTS_WIDTH = 320;
 
 interface SeverityPickerProps {
   label: string;
@@ -26,7 +27,15 @@ export function SeverityPicker({ label, severity, onChange }: SeverityPickerProp
   const selectChoice = (value: SeverityChoice): void => onChange(value === 'none' ? null : value);
   if (width / fontScale >= MIN_SEGMENTS_WIDTH) {
     return (
-      <SegmentedControl isStretched label={label} options={OPTIONS} value={choice} onChange={selectChoice} />
+      <View style={styles.segments}>
+        <SegmentedControl
+          isStretched
+          label={label}
+          options={OPTIONS}
+          value={choice}
+          onChange={selectChoice}
+        />
+      </View>
     );
   }
   return (
@@ -44,3 +53,5 @@ export function SeverityPicker({ label, severity, onChange }: SeverityPickerProp
     </View>
   );
 }
+
+const styles = StyleSheet.create({ segments: { marginHorizontal: -SPACE.xs } });

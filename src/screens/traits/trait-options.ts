@@ -117,5 +117,5 @@ export function explainTrait(name: TraitName, traits: Traits, archetypes: readon
     return `You chose this. Your scan suggested ${getTraitLabel(name, scan[name], archetypes)}.`;
   const runnerUp = getRunnerUp(name, scan);
   const reason = explainScanResult(name, scan);
-  return runnerUp === null ? reason : `${reason} Runner-up: ${getTraitLabel(name, runnerUp, archetypes)}.`;
+  return runnerUp === null ? reason : `${reason}\nRunner-up: ${getTraitLabel(name, runnerUp, archetypes)}.`;
 }

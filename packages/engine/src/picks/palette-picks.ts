@@ -38,7 +38,7 @@ const PALETTE_RULES = {
   eyeshadow: {
     role: 'eye',
     pickCount: 3,
-    lightnessRange: [22, 70],
+    lightnessRange: [34, 74],
     advice: {
       first: 'Shapes your eyes in one sweep.',
       lighter: 'Brightens your lids.',

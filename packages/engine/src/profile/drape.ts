@@ -12,7 +12,6 @@ const PHOTO_VIEW_BOX = { x: -122, y: -152, width: 244, height: 336 };
 /** Face mesh indices from one jaw corner over the chin to the other. */
 const JAW_INDICES = [58, 172, 136, 150, 176, 152, 400, 379, 365, 397, 288];
 const CHIN_INDEX = 152;
-const JAW_CLEARANCE = 1;
 const SHOULDER_DROP = 9;
 
 /** How far each fold hangs below the chin, and how far its lowest point is off center. */
@@ -57,7 +56,7 @@ export function createDrapeGeometry(scan: Pick<ScanResult, 'landmarks' | 'photoS
   const limitToPhoto = (y: number): number => Math.min(y, crop.height * scale);
   const getEdgePoint = (landmarkIndex: number): Point => {
     const [x, y] = getPoint(scan.landmarks, landmarkIndex);
-    return [(x - crop.x) * scale, limitToPhoto((y - crop.y) * scale + JAW_CLEARANCE)];
+    return [(x - crop.x) * scale, limitToPhoto((y - crop.y) * scale)];
   };
 
   const jawline = JAW_INDICES.map(getEdgePoint);
