@@ -3,6 +3,19 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** The omnibox features start two more renderers for each window. The rest are background traffic. */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AutofillServerCommunication',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+];
+
+export const CHROMIUM_ARGUMENTS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`];
+
 /** Returns CHROMIUM_PATH if it is set, and otherwise the first Chromium on PATH. */
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

@@ -6,7 +6,7 @@ import { renderPortrait } from '../../dev/portraits/render-portrait';
 import { FakeAnalyzer } from '../../dev/server/fake-analyzer';
 import { FakeUvSource } from '../../dev/server/fake-uv-source';
 import { startDevServer, type DevServer } from '../../dev/server/start-dev-server';
-import { findChromium } from './chromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 import { PreviewPhone } from './preview-phone';
 import { startPreviewServer } from './preview-server';
 
@@ -49,6 +49,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       provide({
         executablePath: findChromium(),
         args: [
+          ...CHROMIUM_ARGUMENTS,
           '--use-fake-device-for-media-stream=fps=5',
           `--use-file-for-fake-video-capture=${cameraFilePath}`,
         ],
