@@ -28,7 +28,10 @@ test('a look from overview to finish', async ({ page, phone }) => {
   await expect(page.getByText('First, for your skin')).toBeVisible();
   await inspectScreen(page, 'look-overview');
 
-  await pressButton(page, '3. Press on the shimmer');
+  await pressButton(page, 'Start this look');
+  await inspectScreen(page, 'look-base-step');
+
+  for (const label of ['Next: crease', 'Next: lids']) await pressButton(page, label);
   await inspectScreen(page, 'look-eye-step');
 
   await pressButton(page, 'Next: blush');
@@ -58,7 +61,8 @@ test('face guide', async ({ page, phone }) => {
 });
 
 test('hairstyles', async ({ page, phone }) => {
-  await phone.openAsMember({ skinDepth: 'fair', scans: SCANS }, '/hairstyles?styleId=side-swept-waves');
-  await expectHeading(page, 'Side-swept waves');
+  await phone.openAsMember({ skinDepth: 'fair', scans: SCANS }, '/hairstyles?styleId=pixie');
+  await expect(page.getByRole('radio', { name: 'Pixie' })).toBeInViewport();
+  await page.getByRole('radio', { name: 'Honey blond' }).click();
   await inspectScreen(page, 'hairstyles');
 });

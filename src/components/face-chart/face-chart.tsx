@@ -27,10 +27,16 @@ export function FaceChart({
   accessibilityLabel,
   style,
 }: FaceChartProps): ReactElement {
-  const { landmarks, coloring, faceShape, eyeShape, hairStyle } = face;
+  // Callers create `face` on every render, so the memo depends on its values.
+  const { landmarks, faceShape, eyeShape, hairStyle } = face;
+  const { skinHex, hairHex, eyeHex, lipHex } = face.coloring;
   const bareChart = useMemo(
-    () => createBareChart({ landmarks, coloring, faceShape, eyeShape, hairStyle }, { eyes }),
-    [landmarks, coloring, faceShape, eyeShape, hairStyle, eyes],
+    () =>
+      createBareChart(
+        { landmarks, coloring: { skinHex, hairHex, eyeHex, lipHex }, faceShape, eyeShape, hairStyle },
+        { eyes },
+      ),
+    [landmarks, skinHex, hairHex, eyeHex, lipHex, faceShape, eyeShape, hairStyle, eyes],
   );
   const scene = useMemo(
     () => composeChart(bareChart, { layers, markedZone, arrows, viewBox }),

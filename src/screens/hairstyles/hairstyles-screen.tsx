@@ -5,7 +5,7 @@ import type { Traits } from '@tonelle/engine/members/traits';
 import { HAIR_STYLE_IDS, HAIR_STYLE_LABELS } from '@tonelle/engine/schemas/archetype';
 import { FACE_SHAPE_LABELS } from '@tonelle/engine/schemas/labels';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChartBackdrop } from '../../components/face-chart/chart-backdrop';
 import { FaceChart } from '../../components/face-chart/face-chart';
@@ -37,10 +37,9 @@ function HairstylePreview({ traits }: { traits: Traits }): ReactNode {
 
   const face = getMemberFace(traits);
   const ownColors =
-    traits.coloring.hairHex === null ? [] : [{ name: 'Your color', hex: traits.coloring.hairHex }];
+    face.coloring.hairHex === null ? [] : [{ name: 'Your color', hex: face.coloring.hairHex }];
   const colors = [...ownColors, ...(archetype?.hairColors ?? [])];
-  const hairHex = colors[colorIndex]?.hex ?? null;
-  const coloring = useMemo(() => ({ ...traits.coloring, hairHex }), [traits.coloring, hairHex]);
+  const coloring = { ...face.coloring, hairHex: colors[colorIndex]?.hex ?? null };
 
   return (
     <Screen header={<NavigationHeader title={TITLE} />} contentStyle={styles.content}>

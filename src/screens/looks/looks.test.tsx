@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { STARTER_PRODUCTS } from '@tonelle/content/products/index';
 import { createTestLook, createTestLookStep } from '@tonelle/engine/looks/testing/look-fixtures';
-import { router } from 'expo-router';
-import { createErrorResponse, createJsonResponse } from '../../../dev/memory/memory-api';
+import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { FaceChart } from '../../components/face-chart/face-chart';
+import { enableMediaSigning } from '../../testing/media-signing';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import {
   createTestDevice,
@@ -12,14 +12,13 @@ import {
   type TestDeviceOptions,
 } from '../../testing/test-device';
 
-const STEP_IMAGE_KEY = 'uploads/lips.webp';
 const LOOKS = [
   createTestLook({
     id: 'daylight',
     title: 'Daylight',
     steps: [
       createTestLookStep({ title: 'Sweep the blush', zone: 'blush' }),
-      createTestLookStep({ title: 'Paint the lips', zone: 'lips', imageKey: STEP_IMAGE_KEY }),
+      createTestLookStep({ title: 'Paint the lips', zone: 'lips', imageKey: 'uploads/lips.webp' }),
     ],
   }),
   createTestLook({ id: 'neon', title: 'Neon', category: 'creative' }),
@@ -29,10 +28,6 @@ const LOOKS = [
 function createDevice({ scan = {} }: TestDeviceOptions = {}): TestDevice {
   const products = STARTER_PRODUCTS.filter(({ category }) => category === 'blush');
   return createTestDevice({ scan, content: { looks: LOOKS, products } });
-}
-
-function serveMedia({ api }: TestDevice, key: string) {
-  api.setHandler('POST /media/urls', () => createJsonResponse({ urls: { [key]: `/media/${key}` } }));
 }
 
 async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
@@ -126,7 +121,7 @@ describe('step view', () => {
 
   it("shows the editor's image of a step", async () => {
     const device = createDevice();
-    serveMedia(device, STEP_IMAGE_KEY);
+    enableMediaSigning(device.api);
     await renderApp(device, '/look/daylight');
 
     await pressControl('button', '2. Paint the lips');
@@ -136,7 +131,7 @@ describe('step view', () => {
 
   it('stays on the photo from one step to the next', async () => {
     const device = createDevice();
-    serveMedia(device, TEST_SCAN.photoKeys.face_shape);
+    enableMediaSigning(device.api);
     await renderApp(device, '/look/daylight');
     await pressControl('radio', 'My photo');
 
@@ -188,6 +183,17 @@ describe('face guide', () => {
     expect(screen.getByRole('heading', { name: 'Draw with your eyes open' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['covered', 'headscarf'],
+    ['absent', 'none'],
+  ] as const)('draws %s hair as %s', async (hair, expectedHairStyle) => {
+    await renderApp(createDevice({ scan: { answers: { ...TEST_SCAN.answers, hair } } }), '/face-guide');
+
+    expect(screen.UNSAFE_getAllByType(FaceChart).at(-1)?.props).toMatchObject({
+      face: { hairStyle: expectedHairStyle },
+    });
+  });
+
   it('shows the advice for another shape', async () => {
     await renderApp(createDevice(), '/face-guide');
 
@@ -199,11 +205,17 @@ describe('face guide', () => {
 
 describe('hairstyles', () => {
   it('opens the style that the link names', async () => {
-    await renderApp(createDevice(), '/looks');
+    await renderApp(createDevice(), '/hairstyles?styleId=pixie');
 
-    act(() => router.navigate('/hairstyles?styleId=pixie'));
+    expect(screen.getByRole('heading', { name: 'Pixie' })).toBeOnTheScreen();
+  });
 
-    expect(await screen.findByRole('heading', { name: 'Pixie' })).toBeOnTheScreen();
+  it('previews the style that is pressed', async () => {
+    await renderApp(createDevice({ scan: { faceShape: 'square' } }), '/hairstyles');
+
+    await pressControl('radio', 'Curtain bangs');
+
+    expect(screen.getByRole('img', { name: /hairstyle: Curtain bangs$/ })).toBeOnTheScreen();
   });
 
   it('opens a suggested style for an unknown styleId', async () => {

@@ -8,6 +8,7 @@ import { getNoise } from './curves';
 import { createBareChart, createFaceChart, type ChartFace, type FaceChartOptions } from './face-chart';
 import { getZoneStrokes } from './guides';
 import type { MakeupLayer, ZoneTarget } from './makeup/layer';
+import { parsePoints } from './point-list';
 import { REFERENCE_FACES } from './reference-faces';
 import { renderSceneToSvg } from './svg-string';
 
@@ -47,6 +48,18 @@ describe('createFaceChart', () => {
       expect(new Set(drawings).size).toBe(7);
     },
   );
+
+  it.each([
+    ['very_fair', '#6B4A3A'],
+    ['deep', '#FFFFFF'],
+  ] as const)('draws an arrow on %s skin in %s', (skinDepth, expectedHex) => {
+    const svg = renderChart(
+      { coloring: REFERENCE_FACES[skinDepth].coloring },
+      { arrows: [parsePoints('10,60 70,40')] },
+    );
+
+    expect(svg).toContain(`stroke="${expectedHex}"`);
+  });
 
   it('draws nothing for a layer at progress 0', () => {
     const layers = [{ ...createLayer({ zone: 'lips' }), progress: 0 }];

@@ -10,12 +10,12 @@ import { drawEyeball, drawEyelid, drawLashLine } from './features/eyes';
 import { createHeadPath, drawHead, drawNostril } from './features/head';
 import { drawLipColor, drawLipShading } from './features/lips';
 import { createChartGeometry, drawBothHalves } from './geometry';
-import { drawArrow, drawZoneMark } from './guides';
+import { drawArrow, drawZoneMark, selectGuideColor } from './guides';
 import { drawHair, type ChartHairStyle } from './hair/draw-hair';
 import type { MakeupLayer, MakeupSurface, ZoneTarget } from './makeup/layer';
 import { paintLayers } from './makeup/paint-layers';
 import { clipNodes, type Scene, type SceneNode, type ViewBox } from './scene';
-import { createFaceTones, stylizeColoring } from './tones';
+import { createFaceTones, removeHairSheen, stylizeColoring } from './tones';
 
 /** Crops in chart coordinates. `bust` holds every hairstyle; `bust` and `face` are 4:5. */
 export const CHART_VIEW_BOXES = {
@@ -58,6 +58,7 @@ export type FaceChartOptions = BareChartOptions & ChartOverlay;
 /** A face without makeup. It is the costly part of a chart, so lists and videos create it once. */
 export interface BareChart extends MakeupSurface {
   headPath: string;
+  guideHex: string;
   skinNodes: SceneNode[];
   featureNodes: SceneNode[];
   frontHairNodes: SceneNode[];
@@ -71,7 +72,14 @@ export function getMemberFace({ landmarks, coloring, faceShape, eyeShape, scan }
     covered: 'headscarf',
     absent: 'none',
   } as const;
-  return { landmarks, coloring, faceShape, eyeShape, hairStyle: hairStyles[scan.answers.hair] };
+  const hairHex = coloring.hairHex && removeHairSheen(coloring.hairHex);
+  return {
+    landmarks,
+    coloring: { ...coloring, hairHex },
+    faceShape,
+    eyeShape,
+    hairStyle: hairStyles[scan.answers.hair],
+  };
 }
 
 export function createBareChart(face: ChartFace, options: BareChartOptions = {}): BareChart {
@@ -87,6 +95,7 @@ export function createBareChart(face: ChartFace, options: BareChartOptions = {})
     faceShape: face.faceShape,
     eyeShape: face.eyeShape,
     headPath: createHeadPath(geometry),
+    guideHex: selectGuideColor(tones.skin),
     skinNodes: [
       ...hair.behindBody,
       ...drawNeckAndShoulders(geometry, tones),
@@ -120,8 +129,8 @@ export function composeChart(chart: BareChart, overlay: ChartOverlay = {}): Scen
       ...chart.featureNodes,
       clipNodes(chart.headPath, makeup.lashLineNodes),
       ...chart.frontHairNodes,
-      ...(markedZone ? drawZoneMark(chart, markedZone) : []),
-      ...arrows.flatMap(drawArrow),
+      clipNodes(chart.headPath, markedZone ? drawZoneMark(chart, markedZone, chart.guideHex) : []),
+      ...arrows.flatMap((arrow) => drawArrow(arrow, chart.guideHex)),
     ],
   };
 }

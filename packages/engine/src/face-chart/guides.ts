@@ -1,3 +1,4 @@
+import { convertHexToLab } from '../color/color';
 import type { Point } from '../schemas/primitives';
 import {
   createClosedCurvePath,
@@ -17,7 +18,7 @@ import {
 } from './curves';
 import type { FaceHalf } from './face-half';
 import { bendCurve, createEyeGeometry } from './features/eye-geometry';
-import { drawBothHalves, getFullCurve, getOutline, orientCurve, type FaceSide } from './geometry';
+import { drawBothHalves, getFullCurve, orientCurve, type FaceSide } from './geometry';
 import { getEyeshadowEllipse } from './makeup/eyeshadow';
 import { getComplexionEllipses, getShapedBrow } from './makeup/face-placement';
 import { isEyeZone, type MakeupSurface, type ZoneTarget } from './makeup/layer';
@@ -26,13 +27,11 @@ import { fillPath, getEllipseShape, strokePath, type PathNode, type SceneNode } 
 
 type Shape = Pick<PathNode, 'path' | 'transform'>;
 
-const GUIDE_HEX = '#FFFFFF';
-/** Drawn under each white guide, so that it shows on very fair skin. */
-const GUIDE_SHADOW_HEX = '#3A2C25';
-const DOT_SIZE = 1.6;
+const MAX_SKIN_LIGHTNESS_FOR_WHITE = 75;
+const DOT_SIZE = 1.4;
 /** The zones of the eye are small, and shown in close-up. */
-const EYE_DOT_SIZE = 1;
-const ARROWHEAD_LENGTH = 7;
+const EYE_DOT_SIZE = 0.9;
+const ARROWHEAD_LENGTH = 5.5;
 const ARROWHEAD_ANGLE = 148;
 
 function getMajorAxis({ center, radiusX, rotation }: Ellipse): Curve {
@@ -121,50 +120,43 @@ function getHalfShapes(half: FaceHalf, surface: MakeupSurface, target: ZoneTarge
   }
 }
 
-function drawDottedOutline(shape: Shape, dotSize = DOT_SIZE): SceneNode[] {
-  const dashArray = `0.1 ${(dotSize * 2.4).toFixed(1)}`;
-  return [
-    {
-      kind: 'path',
-      ...shape,
-      opacity: 0.25,
-      stroke: { hex: GUIDE_SHADOW_HEX, width: dotSize * 1.5, dashArray },
-    },
-    { kind: 'path', ...shape, opacity: 1, stroke: { hex: GUIDE_HEX, width: dotSize, dashArray } },
-  ];
+function drawDottedLine(shape: Shape, hex: string, dotSize: number): SceneNode {
+  return {
+    kind: 'path',
+    ...shape,
+    opacity: 1,
+    stroke: { hex, width: dotSize, dashArray: `0.1 ${(dotSize * 2.4).toFixed(1)}` },
+  };
 }
 
-function drawScaledOutline(outline: Curve, center: Point, scale: number): SceneNode[] {
-  return drawDottedOutline({
-    path: createClosedCurvePath(outline.map((point) => interpolatePoint(center, point, scale))),
-  });
+function getMouthShape({ geometry }: MakeupSurface): Shape {
+  const lowerEdge = reverseCurve(getFullCurve(geometry, 'lowerLipBottom')).slice(1, -1);
+  const center = getCurvePoint(geometry.right.curves.lowerLipTop, 0);
+  const outline = [...getFullCurve(geometry, 'upperLipTop'), ...lowerEdge];
+  return { path: createClosedCurvePath(outline.map((point) => interpolatePoint(center, point, 1.24))) };
 }
 
-export function drawZoneMark(surface: MakeupSurface, target: ZoneTarget): SceneNode[] {
-  const { geometry } = surface;
-  if (target.zone === 'base') {
-    return drawScaledOutline(getOutline(geometry, 'hairline'), geometry.right.anchors.noseBase, 0.88);
-  }
-  if (target.zone === 'lips') {
-    const lowerEdge = reverseCurve(getFullCurve(geometry, 'lowerLipBottom')).slice(1, -1);
-    const center = getCurvePoint(geometry.right.curves.lowerLipTop, 0);
-    return drawScaledOutline([...getFullCurve(geometry, 'upperLipTop'), ...lowerEdge], center, 1.24);
-  }
+/** Returns the color of marks and arrows: white, except on skin too light to show it. */
+export function selectGuideColor(skinHex: string): string {
+  return convertHexToLab(skinHex).l > MAX_SKIN_LIGHTNESS_FOR_WHITE ? '#6B4A3A' : '#FFFFFF';
+}
+
+/** Marks a zone with dots. Base covers the whole face, so arrows show the way to blend it. */
+export function drawZoneMark(surface: MakeupSurface, target: ZoneTarget, hex: string): SceneNode[] {
+  if (target.zone === 'lips') return [drawDottedLine(getMouthShape(surface), hex, DOT_SIZE)];
   const dotSize = isEyeZone(target.zone) ? EYE_DOT_SIZE : DOT_SIZE;
-  return drawBothHalves(geometry, (half) =>
-    getHalfShapes(half, surface, target).flatMap((shape) => drawDottedOutline(shape, dotSize)),
+  return drawBothHalves(surface.geometry, (half) =>
+    target.zone === 'base'
+      ? getHalfStrokes(half, surface, target).flatMap((stroke) => drawArrow(stroke, hex))
+      : getHalfShapes(half, surface, target).map((shape) => drawDottedLine(shape, hex, dotSize)),
   );
 }
 
 /** Draws an arrow along `curve`, with a dot where the movement starts. */
-export function drawArrow(curve: Curve): SceneNode[] {
+export function drawArrow(curve: Curve, hex: string): SceneNode[] {
   const end = getCurvePoint(curve, 1);
   const formatBarb = (angle: number): string =>
     formatPoint(projectPoint(end, getCurveDirection(curve, 1) + angle, ARROWHEAD_LENGTH));
   const path = `${createCurvePath(curve)}M${formatBarb(ARROWHEAD_ANGLE)}L${formatPoint(end)}L${formatBarb(-ARROWHEAD_ANGLE)}`;
-  return [
-    strokePath(path, GUIDE_SHADOW_HEX, 3.2, 0.2),
-    strokePath(path, GUIDE_HEX, 1.8),
-    fillPath(createEllipsePath(getCurvePoint(curve, 0), 2.8), GUIDE_HEX),
-  ];
+  return [strokePath(path, hex, 1.1), fillPath(createEllipsePath(getCurvePoint(curve, 0), 1.8), hex)];
 }

@@ -14,13 +14,13 @@ import {
   type FaceGeometry,
   type FaceSide,
 } from './geometry';
-import { drawZoneMark } from './guides';
+import { drawZoneMark, selectGuideColor } from './guides';
 import type { MakeupLayer, MakeupSurface } from './makeup/layer';
 import { paintLayers } from './makeup/paint-layers';
 import { clipNodes, transformNodes, type Scene, type ViewBox } from './scene';
 import { clampValue } from './tones';
 
-export type PhotoFace = Pick<ScanResult, 'landmarks' | 'photoSize' | 'faceShape' | 'eyeShape'>;
+export type PhotoFace = Pick<ScanResult, 'landmarks' | 'photoSize' | 'coloring' | 'faceShape' | 'eyeShape'>;
 
 const BRIGHTENING_ZONES: readonly LookZone[] = ['base', 'under_eyes', 'highlight', 'inner_corners'];
 
@@ -95,7 +95,9 @@ export function createPhotoOverlay(face: PhotoFace, overlay: Omit<ChartOverlay, 
     createClosedCurvePath(getOutline(geometry, 'hairline')) +
     createEyeHolePath(geometry, 'left') +
     createEyeHolePath(geometry, 'right');
-  const markNodes = markedZone ? drawZoneMark(surface, markedZone) : [];
+  const markNodes = markedZone
+    ? drawZoneMark(surface, markedZone, selectGuideColor(face.coloring.skinHex))
+    : [];
 
   const { origin, rollRadians, scale } = measureFacePose(face.landmarks);
   const rollDegrees = (rollRadians * 180) / Math.PI;

@@ -28,10 +28,10 @@ export function adjustColor(hex: string, lightnessDelta: number, chromaScale = 1
 }
 
 /** Sheen makes dark hair measure as gray. Hair that is really gray is lighter, and stays as it is. */
-function stylizeHair(hairHex: string): string {
+export function removeHairSheen(hairHex: string): string {
   const { l, c } = convertHexToLch(hairHex);
-  const isDarkAndGray = l < 38 && c < 8;
-  return isDarkAndGray ? convertLchToHex({ l: l * 0.8, c: c + l * 0.2, h: 50 }) : hairHex;
+  const isDarkAndGray = l < 38 && c < 12;
+  return isDarkAndGray ? convertLchToHex({ l: l * 0.75, c: c + l * 0.2, h: 50 }) : hairHex;
 }
 
 /**
@@ -46,7 +46,6 @@ export function stylizeColoring(coloring: Coloring): Coloring {
   const signedLipHue = lip.h > 180 ? lip.h - 360 : lip.h;
   return {
     ...coloring,
-    hairHex: coloring.hairHex && stylizeHair(coloring.hairHex),
     skinHex: convertLchToHex({
       l: lightness,
       c: clampValue(skin.c, minChroma, 36),

@@ -9,12 +9,13 @@ export function createTestPhotoFace({
   rollRadians = 0,
   scale = 1.5,
 }: { origin?: Point; rollRadians?: number; scale?: number } = {}): PhotoFace {
-  const { landmarks, faceShape, eyeShape } = REFERENCE_FACES.medium;
+  const { landmarks, coloring, faceShape, eyeShape } = REFERENCE_FACES.medium;
   return {
     landmarks: normalizeLandmarks(landmarks).map((point) =>
       convertToPhotoPoint(point, { origin, rollRadians, scale }),
     ),
     photoSize: { width: 600, height: 800 },
+    coloring,
     faceShape,
     eyeShape,
   };
