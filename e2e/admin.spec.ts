@@ -1,13 +1,51 @@
 import { readFile } from 'node:fs/promises';
 import {
+  createDraftArchetype,
   createDraftLesson,
   createDraftProduct,
   createDraftTip,
 } from '@tonelle/engine/admin/testing/content-fixtures';
 import { revokeSession } from '@tonelle/server/auth/sessions';
+import { renderPortrait } from '../dev/portraits/render-portrait';
 import { test } from './support/admin-fixtures';
 import { expect } from './support/fixtures';
 import { expectHeading, pressButton } from './support/scan-steps';
+
+test('a member sees a lesson while it is published, and keeps their progress', async ({
+  admin,
+  phone,
+  page,
+}) => {
+  const title = 'Cloud <b>blush</b>';
+  await admin.openAsEditor('/lessons/new');
+  await admin.page.getByLabel('Title').fill(title);
+  await admin.page.getByLabel('Author’s role').fill('Makeup artist');
+  await admin.chooseVideo('h264.mp4');
+  await admin.writeSteps(['Tap it on', 'Blend it up']);
+  await admin.page.getByRole('button', { name: 'Use the video’s position' }).first().click();
+  await admin.page.getByLabel('Chapter starts at').last().fill('0:04');
+  await pressButton(admin.page, 'Publish');
+  await admin.expectText('Members can see it now');
+
+  const [lessonId = ''] = await admin.api.listIds('lessons');
+  await phone.openAsMember({}, `/lesson/${lessonId}`);
+  await expectHeading(page, title);
+  await pressButton(page, 'Start lesson');
+  await expect(page.locator('video')).toHaveJSProperty('duration', 8);
+  await pressButton(page, 'Next step');
+
+  await pressButton(admin.page, 'Unpublish');
+  await admin.expectText('Members no longer see it');
+  await page.reload();
+  await expectHeading(page, 'This lesson isn’t available');
+
+  await admin.openPath('/lessons');
+  const publishSwitch = admin.page.getByRole('switch', { name: `Publish ${title}` });
+  await admin.page.locator('label', { has: publishSwitch }).click();
+  await expect(publishSwitch).toBeChecked();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Finish lesson' })).toBeVisible();
+});
 
 test('a member cannot sign in to the admin page', async ({ admin }) => {
   await admin.openPath('');
@@ -78,11 +116,7 @@ test('an editor publishes a look with reordered steps', async ({ admin }) => {
   await admin.openAsEditor('/looks/new');
   await page.getByLabel('Title').fill('Quartz evening');
   await admin.chooseOption('Zone', 'Lips');
-  await pressButton(page, 'Add step');
-  for (const [index, heading] of ['Color the lips', 'Even the skin'].entries()) {
-    await page.getByLabel('Heading').nth(index).fill(heading);
-    await page.getByLabel('Instructions').nth(index).fill('Use a light hand.');
-  }
+  await admin.writeSteps(['Color the lips', 'Even the skin']);
 
   await pressButton(page, 'Move step 2 up');
   await pressButton(page, 'Publish');
@@ -95,6 +129,20 @@ test('an editor publishes a look with reordered steps', async ({ admin }) => {
       { title: 'Color the lips', zone: 'lips' },
     ],
   });
+});
+
+test('an editor adds two moodboard images at once', async ({ admin }) => {
+  await admin.api.saveItem('archetypes', createDraftArchetype());
+  await admin.openAsEditor('/archetypes/dusk');
+  const { jpeg } = await renderPortrait();
+  const files = ['first.jpg', 'second.jpg'].map((name) => ({ name, mimeType: 'image/jpeg', buffer: jpeg }));
+
+  await admin.getCard('Moodboard').locator('input[type=file]').setInputFiles(files);
+
+  await expect(admin.page.getByRole('img', { name: 'moodboard image 2' })).toHaveJSProperty(
+    'naturalWidth',
+    720,
+  );
 });
 
 test('the look preview redraws when a step changes', async ({ admin }) => {

@@ -39,6 +39,15 @@ export class AdminBrowser {
     await this.page.getByRole('option', { name: option, exact: true }).click();
   }
 
+  /** Fills a new form's first step, and adds one for each further heading. */
+  async writeSteps(headings: string[]): Promise<void> {
+    for (const [index, heading] of headings.entries()) {
+      if (index > 0) await pressButton(this.page, 'Add step');
+      await this.page.getByLabel('Heading').nth(index).fill(heading);
+      await this.page.getByLabel('Instructions').nth(index).fill('Use a light hand.');
+    }
+  }
+
   async chooseVideo(fixtureName: string): Promise<void> {
     await this.getCard('Video').locator('input[type=file]').setInputFiles(getVideoFixturePath(fixtureName));
   }

@@ -24,7 +24,7 @@ function StepTimes({
     <>
       <Group align="flex-start" gap="sm">
         <TimecodeField
-          label={form.values.kind === 'massage' ? 'Timer' : 'Time to practice'}
+          label={form.values.kind === 'massage' ? 'Duration' : 'Time to practice'}
           {...form.getInputProps(`steps.${index}.durationSeconds`)}
         />
         {hasChapter && <TimecodeField label="Chapter starts at" {...form.getInputProps(startPath)} />}
