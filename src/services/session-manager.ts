@@ -1,5 +1,5 @@
 import { sessionSchema, type Session } from '@tonelle/engine/schemas/api';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../platform/adapters';
 import { ApiClient, type ApiFailure } from './api/api-client';

@@ -80,5 +80,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: palette.card, borderColor: palette.border },
+  selected: { backgroundColor: palette.card, borderColor: `${palette.accent}80` },
 }));

@@ -17,7 +17,10 @@ const GUIDE = {
   strokeDasharray: [8, 10],
   strokeLinecap: 'round',
 } as const;
-const SQUARE_GUIDE = { ...GUIDE, width: 74, height: 74, rx: 14 };
+
+function SquareGuide(origin: { x: number; y: number }): ReactNode {
+  return <Rect {...origin} width={74} height={74} rx={14} {...GUIDE} />;
+}
 
 /** A forearm with the palm up: the arm, the thumb, four fingers from the index, and back down. */
 const ARM_PATH = [
@@ -32,8 +35,8 @@ const ILLUSTRATIONS: Record<CaptureKind, { skinDepth: SkinDepth | null; overlay:
   skin: { skinDepth: 'light', overlay: <Ellipse cx={0} cy={16} rx={108} ry={146} {...GUIDE} /> },
   daily_check: { skinDepth: 'medium', overlay: <Ellipse cx={0} cy={16} rx={108} ry={146} {...GUIDE} /> },
   white_balance: { skinDepth: 'tan', overlay: <Path d="M-122 162L120 154L126 240H-126Z" fill="#FFFFFF" /> },
-  cheek: { skinDepth: 'medium', overlay: <Rect x={18} y={16} {...SQUARE_GUIDE} /> },
-  jaw: { skinDepth: 'very_deep', overlay: <Rect x={22} y={72} {...SQUARE_GUIDE} /> },
+  cheek: { skinDepth: 'medium', overlay: <SquareGuide x={18} y={16} /> },
+  jaw: { skinDepth: 'very_deep', overlay: <SquareGuide x={22} y={72} /> },
   wrist: {
     skinDepth: null,
     overlay: (
@@ -47,7 +50,7 @@ const ILLUSTRATIONS: Record<CaptureKind, { skinDepth: SkinDepth | null; overlay:
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        <Rect x={-37} y={98} {...SQUARE_GUIDE} />
+        <SquareGuide x={-37} y={98} />
       </>
     ),
   },

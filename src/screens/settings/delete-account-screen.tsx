@@ -51,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
         <IconLine icon="images-outline" text="Every scan and skin check photo" />
         <IconLine icon="color-palette-outline" text="Your results, scores and verdicts" />
         <IconLine icon="list-outline" text="Your routine, progress and favorites" />
-        <IconLine icon="mail-outline" text="Your email address and sign-in" />
+        <IconLine icon="mail-outline" text="Your email address" />
       </Card>
       <ListGroup title="Keep a copy first">
         <ExportRow />

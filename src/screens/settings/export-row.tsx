@@ -11,7 +11,7 @@ export function ExportRow(): ReactNode {
       <ListRow
         icon="share-outline"
         title="Export my data"
-        detail="One ZIP with your records, scores and photos"
+        detail="Records and photos in one ZIP"
         onPress={startExport}
       />
     );

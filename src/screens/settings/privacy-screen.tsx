@@ -41,10 +41,6 @@ const PRIVACY_TOPICS: readonly Topic[] = [
 
 export function PrivacyScreen(): ReactNode {
   return (
-    <TopicPage
-      title="Privacy"
-      introduction="What Tonelle keeps about you, and who can see it."
-      topics={PRIVACY_TOPICS}
-    />
+    <TopicPage title="Privacy" introduction="What we keep, and who can see it." topics={PRIVACY_TOPICS} />
   );
 }

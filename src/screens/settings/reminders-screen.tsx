@@ -27,14 +27,14 @@ const REMINDER_ROWS: readonly {
     id: 'skin_check',
     icon: 'camera-outline',
     title: 'Skin check',
-    detail: 'Best on clean skin, before your routine',
+    detail: 'Best before your routine',
     timeLabel: 'Check time',
   },
   {
     id: 'uv_reapply',
     icon: 'umbrella-outline',
     title: 'Reapply sunscreen',
-    detail: 'Every 2 hours while UV is 3 or more',
+    detail: 'Every 2 hours from UV 3',
     timeLabel: null,
   },
   {

@@ -4,7 +4,7 @@ const BASE_DELAY_MS = 1000;
 const MAX_DELAY_MS = 60_000;
 const MAX_RETRY_COUNT = 3;
 
-export function isTransientFailure(failure: ApiFailure): boolean {
+function isTransientFailure(failure: ApiFailure): boolean {
   return failure.kind === 'unreachable' || failure.kind === 'retryable';
 }
 
