@@ -39,6 +39,13 @@ export const APPLICATION_ARTICLES: Lesson[] = [
           'Stinging and peeling usually mean too many strong ingredients at once. Put two acids, or an acid and benzoyl peroxide, on different evenings. Niacinamide, hyaluronic acid and ceramides get along with nearly everything, including vitamin C.',
         ],
       },
+      {
+        title: 'Then the makeup',
+        paragraphs: [
+          'Once sunscreen has set, the rule is creams before powders: primer, foundation, concealer, any cream blush or contour, and then powder. Powder blush and bronzer go over that. Cream dragged across powder tends to lift it in patches.',
+          'Concealer follows foundation because you will need less of it by then. Brows, eyes and lips can come in any order, with one exception: do dark or glittery eyes before your base, so that you can wipe away whatever falls.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -77,6 +84,13 @@ export const APPLICATION_ARTICLES: Lesson[] = [
         paragraphs: [
           'Clean fingers are the best tool for nearly all skincare. Cotton pads drink up toner, so save them for removing makeup or sweeping on an exfoliant.',
           'Let drops fall into your palm instead of touching the dropper to your face, and close lids promptly. Air and light weaken ingredients such as vitamin C long before the bottle is empty.',
+        ],
+      },
+      {
+        title: 'Makeup by the same measure',
+        paragraphs: [
+          'Half a pump of foundation evens out most faces, and one pump gives medium coverage. Concealer takes a dot the size of a lentil for each eye. For cream blush, start with three small dots a cheek, or just one of a liquid formula.',
+          'Put color on the back of your hand first and pick it up from there, so that the heaviest deposit never lands on your face. Judge the result from an arm’s length away. A magnifying mirror talks everyone into too much.',
         ],
       },
     ],
@@ -121,6 +135,13 @@ export const APPLICATION_ARTICLES: Lesson[] = [
           'Spots in new places, itching, lasting redness or stinging from plain moisturizer are not a phase to push through. Stop, go back to basics until your skin is calm, and try a lower strength or something else.',
         ],
       },
+      {
+        title: 'Reading the verdict',
+        paragraphs: [
+          'Keep means that the score you chose rose by five points or more, and Change that it fell by five or more. Anything between is No clear effect. Look at the weekly average instead of single days, which jump around with sleep, weather and light.',
+          'The scores are cosmetic estimates from photos, and a before-and-after can’t prove what caused a change. Weigh them with what a camera can’t see: whether your skin feels comfortable, whether you used the product regularly, and whether you would pay for it again.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -159,6 +180,13 @@ export const APPLICATION_ARTICLES: Lesson[] = [
         paragraphs: [
           'Dry skin usually prefers a hydrating or satin formula, and oily skin a soft matte. The sheerer the coverage, the more forgiving the match, so a skin tint is a good first purchase.',
           'Your depth may shift by a shade or two between winter and summer while your undertone stays much the same. Keep both bottles and mix them in the months between.',
+        ],
+      },
+      {
+        title: 'Concealer and powder to match',
+        paragraphs: [
+          'For spots and marks, use a concealer in exactly your foundation shade. A lighter one makes a bump stand out. Under the eyes, go at most one shade lighter. If the shadow then looks gray, tap a peach corrector underneath on light to medium skin, or an orange one on deep skin.',
+          'Translucent powder is not invisible on everyone. White ones can look ashy on deeper skin and pale in flash photos, so try a golden or brown tint, and take a test picture before a big evening.',
         ],
       },
     ],
@@ -207,6 +235,13 @@ export const APPLICATION_ARTICLES: Lesson[] = [
         paragraphs: [
           'The little open-jar symbol on a package gives the months it keeps after opening. As a guide, replace mascara and liquid liner after three months, liquid foundation and cream blush after about a year, and powders and pencils after two.',
           'Throw out anything that has changed in smell or texture, and never revive dry mascara with water. Eye and lip products are best not shared, even with close friends.',
+        ],
+      },
+      {
+        title: 'When fingers are better',
+        paragraphs: [
+          'Warm fingertips melt concealer and cream blush into the skin better than most brushes, and they lay down shimmer shadow with more shine and less fallout. Wash your hands first, and scoop from jars with a spatula.',
+          'To change colors in the middle of a look, swirl the brush on a dry towel until it leaves no mark. A spray cleaner does the same a little better, but neither replaces washing. Retire a brush once it sheds, scratches or won’t return to shape.',
         ],
       },
     ],

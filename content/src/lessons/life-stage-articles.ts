@@ -47,6 +47,13 @@ export const LIFE_STAGE_ARTICLES: Lesson[] = [
           'Many of the faces in your feed are filtered, and many of the recommendations are paid for. Real skin has pores and texture, and a breakout says nothing about how well you look after yourself.',
         ],
       },
+      {
+        title: 'Makeup, shaving and food',
+        paragraphs: [
+          'Covering a spot is fine. Dab concealer on with a clean finger, wash it off at night, and don’t share makeup or brushes. If you shave, soften the hair with warm water, use a sharp blade in the direction it grows, and steer around raised spots.',
+          'No single food causes breakouts. Some studies link them to very sugary diets or a lot of milk, but the effect is small and differs from person to person. You are still growing, so talk to a doctor before you cut anything out.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -93,6 +100,13 @@ export const LIFE_STAGE_ARTICLES: Lesson[] = [
         paragraphs: [
           'Thin, creamy layers settle into lines less than full coverage does. Put concealer only at the inner corner of the eye, and powder only where you shine. A cream blush and a softly filled brow bring back the contrast that faces lose over time.',
           'None of this is a duty. Lines are not a fault, and comfortable, protected skin is a complete goal in itself.',
+        ],
+      },
+      {
+        title: 'Neck, chest and hands',
+        paragraphs: [
+          'These areas get nearly as much sun as your face and have fewer oil glands, so they often change first. Take your moisturizer and sunscreen down to your neckline, and reapply sunscreen to the backs of your hands after washing them.',
+          'A separate neck cream is optional. The neck is easily irritated, though, so use retinol there half as often as on your face, and over moisturizer. Skin also bruises more readily as it thins, so keep massage light and peel off patches and masks slowly.',
         ],
       },
     ],

@@ -6,7 +6,7 @@ export const MASSAGES: Lesson[] = [
     id: 'morning-de-puff',
     title: 'Morning de-puff',
     summary:
-      'Feather-light strokes in the style of lymphatic drainage. They can ease the puffiness that sleep leaves for a few hours. They don’t remove fat or toxins.',
+      'Feather-light strokes in the style of lymphatic drainage. They can ease morning puffiness for a few hours, though they don’t remove fat or toxins.',
     result: 'A face that looks a little less puffy and feels awake.',
     caution:
       'Swelling that is sudden, painful or on one side needs a doctor. Skip this when you have a fever or swollen glands.',

@@ -42,6 +42,13 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
           'If a product that used to feel fine begins to sting, pause your acids and other treatments. Use only cleanser, cream and sunscreen until it stops.',
         ],
       },
+      {
+        title: 'Makeup over dry patches',
+        paragraphs: [
+          'Pigment collects on flakes, so the work is in the preparation. Moisturize ten minutes ahead, then press a hydrating base on with a damp sponge. Buffing with a brush lifts the very edges that you want to lie flat.',
+          'Choose cream blush, and keep powder to the sides of the nose, if you use it at all. When a patch appears during the day, tap a trace of moisturizer over it. More foundation only outlines it.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -89,6 +96,13 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
           'With makeup, thin layers outlast thick ones. The word noncomedogenic is a helpful hint on a label, but there is no standard test behind it, so trust what your own skin does over a few weeks.',
         ],
       },
+      {
+        title: 'Finding a sunscreen you can stand',
+        paragraphs: [
+          'Greasy sunscreen is the usual reason that oily skin goes without. Look for the words fluid, gel or dry touch, and for silica or starch among the ingredients, which absorb oil as the day goes on.',
+          'Apply it in two thin coats and let each one set. If you still shine, dust powder over it instead of using less. Water-resistant formulas cling, so loosen them with a balm or micellar water before your evening wash. A cleansing oil that rinses off milky won’t make you oilier.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -129,6 +143,13 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
         paragraphs: [
           'The oily zone widens in summer and shrinks in winter, and it can shift over a menstrual cycle. Adjust how much you apply before you replace anything.',
           'If an area is shiny and tight at once, it is probably oily skin that has been over-cleansed or over-exfoliated. Take a week off from treatments and see whether it settles.',
+        ],
+      },
+      {
+        title: 'A week, mapped out',
+        paragraphs: [
+          'Every morning: a rinse or a mild cleanse, light moisturizer and sunscreen. Every evening: cleanser, light moisturizer all over and a little extra on the cheeks. That is the base, and on most days it is all you do.',
+          'On Monday and Thursday evenings, sweep salicylic acid over the T-zone before you moisturize. On Sunday, if you enjoy it, use clay in the center and a hydrating mask at the sides. Should the corners of your nose start to flake, drop one of the acid nights.',
         ],
       },
     ],
@@ -172,6 +193,13 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
           'Change the one step that answers the problem and leave the rest alone. A rescan every month or two helps you catch a slow drift that the mirror hides.',
         ],
       },
+      {
+        title: 'When life knocks it off balance',
+        paragraphs: [
+          'A long flight, a head cold or a week of short nights can make easy skin act like someone else’s. It usually recovers by itself, so treat the moment and keep your routine. Take your own cleanser when you travel, and put ointment around a sore nose before it chaps.',
+          'For a single spot, use a hydrocolloid patch and leave the rest of your face as it is. After swimming, rinse off the salt or chlorine and moisturize. If something hasn’t settled within a few weeks, that is the time to look into it.',
+        ],
+      },
     ],
   }),
   createArticle({
@@ -212,6 +240,13 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
         paragraphs: [
           'Not every flare comes from a product. Heat, wind, sun, spicy food and stress are common triggers, as are shampoo and hair dye that touch the face. Note what happened in the two days before a flare, because allergic reactions are often delayed.',
           'Before a new product goes on your face, try it on the inside of your elbow for seven to ten days. If it itches or leaves a mark, wash it off and let it go.',
+        ],
+      },
+      {
+        title: 'On the day of a flare',
+        paragraphs: [
+          'Rinse off whatever you last applied with cool water. Hold a clean, cool, damp cloth on the area for five to ten minutes, then put on a plain moisturizer that you already trust. Never put ice straight on the skin.',
+          'For the next few days, leave out treatments, massage and hot showers, and skip makeup if you can. Use a hat and shade if even sunscreen stings. Keep the suspect product or a photo of its label: a dermatologist can patch test its ingredients to find the one responsible.',
         ],
       },
     ],

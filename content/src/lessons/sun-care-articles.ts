@@ -37,7 +37,14 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
         title: 'The small print',
         paragraphs: [
           'Water resistant means that the product kept its protection through 40 or 80 minutes in water. Nothing is waterproof, and a towel removes most of what is left.',
-          'Mind the expiry date, and keep the bottle out of hot cars and direct sun. If it has separated or smells different, replace it. Used daily on face and neck, a 50 ml bottle lasts about three weeks, so one that has seen you through a whole summer is telling you something.',
+          'Mind the expiry date, and keep the bottle out of hot cars and direct sun. If it has separated or smells different, replace it. Used daily on face and neck, a typical tube of face sunscreen lasts about three weeks, so one that has seen you through a whole summer is telling you something.',
+        ],
+      },
+      {
+        title: 'Lotion, stick or spray',
+        paragraphs: [
+          'Lotions and fluids make it easiest to see that you have used enough, so choose one for the first coat of the day. A stick is handy around the eyes and for top-ups. Go back and forth four times over each area, then smooth it in.',
+          'Don’t aim a spray at your face, where you would breathe it in. Spray it into your hands and apply it from there. If you also need insect repellent, put sunscreen on first and let it dry.',
         ],
       },
     ],
@@ -69,7 +76,7 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
       {
         title: 'Places that add to it',
         paragraphs: [
-          'UV rises by roughly a tenth with every 1000 m of altitude. Fresh snow can reflect up to 80% of it back at you, sea foam about a quarter and dry sand about 15%. Reflected light reaches under a hat, so cover the underside of your chin and nose.',
+          'UV rises by roughly a tenth with every kilometer (3,300 feet) of altitude. Fresh snow can reflect up to 80% of it back at you, sea foam about a quarter and dry sand about 15%. Reflected light reaches under a hat, so cover the underside of your chin and nose.',
           'Ordinary windows stop most UVB but much less UVA. That matters if you drive for hours or work right beside a sunny one.',
         ],
       },
@@ -78,6 +85,13 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
         paragraphs: [
           'The two-hour rule is for time outdoors. After a day inside and away from windows, top up before you head out again. Over makeup, press a fluid sunscreen on with a sponge in two thin coats. Powders and mists are better than nothing, but rarely go on thickly enough.',
           'Shade, sunglasses and a hat with a brim of 7.5 cm or more never wear off. On very high days, make them the plan and sunscreen the backup.',
+        ],
+      },
+      {
+        title: 'If you do burn',
+        paragraphs: [
+          'Sunburn takes a few hours to show and peaks about a day later, so go inside at the first hint of heat or tenderness. On deep skin you may feel it without seeing any redness. Cool the area with water, moisturize, drink plenty, and keep it covered until it has healed.',
+          'Pause acids and massage, and let peeling skin come away by itself. Get medical advice for blisters or swelling, or if you feel feverish, dizzy or sick. A tan is no shield for next time: it is worth about SPF 3.',
         ],
       },
     ],
