@@ -12,7 +12,7 @@ import { useDownloadActions, useDownloadState } from '../../state/downloads';
 /** Starts, cancels or removes the download of a lesson's video, according to its state. */
 export function DownloadButton({
   lesson,
-  removeIcon = 'checkmark-done',
+  removeIcon = 'checkmark-circle',
 }: {
   lesson: Lesson;
   removeIcon?: IconName;

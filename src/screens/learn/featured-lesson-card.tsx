@@ -12,9 +12,18 @@ import { MediaImage } from '../shared/media-image';
 import type { LessonCardProps } from './lesson-card';
 import { useLessonStatus } from './use-lesson-status';
 
-/** From the middle stop on, white text has a contrast of 4.5 or more even over a white cover. */
-const SCRIM_COLORS = ['rgba(30, 18, 12, 0)', 'rgba(30, 18, 12, 0.62)', 'rgba(30, 18, 12, 0.84)'] as const;
-const SCRIM_LOCATIONS = [0, 0.45, 1] as const;
+const SCRIM_HEX = '#341A0E';
+/** The opacities follow an ease-in-out curve, so the fade has no visible edge on a pale cover. */
+const FADE_COLORS = [
+  `${SCRIM_HEX}00`,
+  `${SCRIM_HEX}0F`,
+  `${SCRIM_HEX}33`,
+  `${SCRIM_HEX}61`,
+  `${SCRIM_HEX}8C`,
+  `${SCRIM_HEX}A6`,
+] as const;
+/** White text has a contrast of 4.5 or more on these, even over a white cover. */
+const CAPTION_COLORS = [`${SCRIM_HEX}A6`, `${SCRIM_HEX}E0`] as const;
 
 export function FeaturedLessonCard({
   rankedLesson,
@@ -32,8 +41,9 @@ export function FeaturedLessonCard({
   const detail = [statusText, ...(isResumable ? [] : matchDetails)].join(' · ');
   return (
     <Touchable label={`${overline}: ${lesson.title}, ${detail}`} onPress={onPress} style={styles.card}>
-      <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" />
-      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.caption}>
+      {lesson.coverKey !== null && <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" />}
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+      <LinearGradient colors={CAPTION_COLORS} style={styles.caption}>
         <View style={styles.text}>
           <Text variant="overline" color="onHeader">
             {overline}
@@ -54,13 +64,19 @@ export function FeaturedLessonCard({
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 236, justifyContent: 'flex-end', borderRadius: RADIUS.xl, overflow: 'hidden' },
+  card: {
+    minHeight: 236,
+    borderRadius: RADIUS.xl,
+    overflow: 'hidden',
+    backgroundColor: LIGHT_PALETTE.accent,
+  },
+  fade: { flexGrow: 1, minHeight: 72 },
   caption: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACE.md,
     padding: CARD_INSET,
-    paddingTop: 72,
+    paddingTop: 0,
   },
   text: { flex: 1 },
   playMark: {

@@ -15,7 +15,6 @@ import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useContentStatus } from '../../state/content';
 import { useLibrary, type Library } from '../../state/learn';
 import { ContentFallback } from '../shared/content-fallback';
-import { StartScanState } from '../shared/start-scan-state';
 import { LibraryList } from './library-list';
 import { createLessonRows, createPathRows, type LibraryRow } from './library-rows';
 
@@ -40,14 +39,14 @@ function useLibraryRows(
   level: LevelFilter,
   query: string | null,
 ): LibraryRow[] {
-  const { rankedLessons, path } = library;
+  const { rankedLessons } = library;
   const isSearching = query !== null;
   const searchIndex = useMemo(
     () => (isSearching ? createSearchIndex(rankedLessons) : []),
     [isSearching, rankedLessons],
   );
   return useMemo(() => {
-    if (query === null && kind === 'all') return path === null ? [] : createPathRows(library, path);
+    if (query === null && kind === 'all') return createPathRows(library);
     const candidates = query === null ? rankedLessons : searchLessons(searchIndex, query);
     return createLessonRows(
       candidates.filter(
@@ -55,7 +54,7 @@ function useLibraryRows(
           (kind === 'all' || lesson.kind === kind) && (level === 'all' || lesson.level === level),
       ),
     );
-  }, [library, rankedLessons, path, searchIndex, kind, level, query]);
+  }, [library, rankedLessons, searchIndex, kind, level, query]);
 }
 
 export function LearnScreen(): ReactNode {
@@ -92,15 +91,6 @@ export function LearnScreen(): ReactNode {
           action={
             kind === 'all' ? undefined : { label: 'Search everything', onPress: () => selectKind('all') }
           }
-        />
-      );
-    }
-    if (kind === 'all' && library.path === null) {
-      return (
-        <StartScanState
-          art="skincare"
-          title="A path made for you"
-          message="Your scan puts lessons in order for your coloring, level and goals. Massage and articles are open to you now."
         />
       );
     }

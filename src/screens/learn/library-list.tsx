@@ -8,6 +8,7 @@ import { usePalette } from '../../components/ui/theme';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import type { Library } from '../../state/learn';
 import { useRefresh } from '../../state/sync';
+import { StartScanState } from '../shared/start-scan-state';
 import { FeaturedLessonCard } from './featured-lesson-card';
 import { LessonCard } from './lesson-card';
 import type { LibraryRow } from './library-rows';
@@ -16,6 +17,15 @@ import { StageHeading } from './stage-heading';
 function RowContent({ row, library }: { row: LibraryRow; library: Library }): ReactNode {
   if (row.type === 'heading') return <SectionTitle title={row.title} />;
   if (row.type === 'stage') return <StageHeading stage={row.stage} />;
+  if (row.type === 'start_scan') {
+    return (
+      <StartScanState
+        art="skincare"
+        title="A path made for you"
+        message="One scan matches lessons to your coloring, level and goals."
+      />
+    );
+  }
   if (row.type === 'path_complete') {
     return (
       <Notice

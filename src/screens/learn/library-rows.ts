@@ -1,16 +1,15 @@
-import type { LearningPath, PathStage } from '@tonelle/engine/learn/path';
+import type { PathStage } from '@tonelle/engine/learn/path';
 import { isLessonCompleted } from '@tonelle/engine/learn/progress';
 import type { RankedLesson } from '@tonelle/engine/learn/ranking';
 import type { LessonKind } from '@tonelle/engine/schemas/vocabulary';
 import type { Library } from '../../state/learn';
-
-const MATCHED_KINDS: LessonKind[] = ['epic', 'massage', 'article'];
 
 export type LibraryRow = { key: string } & (
   | { type: 'lesson' | 'featured'; rankedLesson: RankedLesson }
   | { type: 'heading'; title: string }
   | { type: 'stage'; stage: PathStage }
   | { type: 'path_complete' }
+  | { type: 'start_scan' }
 );
 
 export function createLessonRows(rankedLessons: readonly RankedLesson[], keyPrefix = 'lesson'): LibraryRow[] {
@@ -36,29 +35,33 @@ export function findSuggestion(
   );
 }
 
-/** Returns the rows of "For you": the lesson to take now, one suggestion of each kind, and the whole path. */
-export function createPathRows(library: Library, path: LearningPath): LibraryRow[] {
-  const featured =
-    library.rankedLessons.find(({ lesson }) => lesson.id === library.resumableLessonId) ?? path.nextLesson;
-  const suggestions = MATCHED_KINDS.flatMap(
-    (kind) => findSuggestion(library, kind, featured?.lesson.id) ?? [],
-  );
-  const hasStages = path.stages.length > 0;
+function createSection(title: string, rows: LibraryRow[]): LibraryRow[] {
+  return rows.length === 0 ? [] : [{ type: 'heading', key: title, title }, ...rows];
+}
 
-  const rows: LibraryRow[] = [];
-  if (featured !== null) rows.push({ type: 'featured', key: 'featured', rankedLesson: featured });
-  else if (hasStages) rows.push({ type: 'path_complete', key: 'path-complete' });
-  if (suggestions.length > 0) {
-    rows.push(
-      { type: 'heading', key: 'suggestions', title: 'Matched to you' },
-      ...createLessonRows(suggestions, 'suggestion'),
-    );
+function createSuggestionRows(library: Library, kinds: LessonKind[], excludedId?: string): LibraryRow[] {
+  const suggestions = kinds.flatMap((kind) => findSuggestion(library, kind, excludedId) ?? []);
+  return createLessonRows(suggestions, 'suggestion');
+}
+
+/** Returns the rows of "For you": the lesson to take now, one suggestion of each kind, and the whole path. */
+export function createPathRows(library: Library): LibraryRow[] {
+  const { path, rankedLessons, resumableLessonId } = library;
+  if (path === null) {
+    const suggestionRows = createSuggestionRows(library, ['massage', 'article']);
+    return [{ type: 'start_scan', key: 'start-scan' }, ...createSection('No scan needed', suggestionRows)];
   }
-  if (hasStages) rows.push({ type: 'heading', key: 'path', title: 'Your path' });
-  return rows.concat(
-    path.stages.flatMap((stage) => [
-      { type: 'stage', key: stage.level, stage },
-      ...createLessonRows(stage.lessons),
-    ]),
-  );
+
+  const featured = rankedLessons.find(({ lesson }) => lesson.id === resumableLessonId) ?? path.nextLesson;
+  const suggestionRows = createSuggestionRows(library, ['epic', 'massage', 'article'], featured?.lesson.id);
+  const stageRows = path.stages.flatMap((stage): LibraryRow[] => [
+    { type: 'stage', key: stage.level, stage },
+    ...createLessonRows(stage.lessons),
+  ]);
+  const sections = [
+    ...createSection('Matched to you', suggestionRows),
+    ...createSection('Your path', stageRows),
+  ];
+  if (featured !== null) return [{ type: 'featured', key: 'featured', rankedLesson: featured }, ...sections];
+  return stageRows.length === 0 ? sections : [{ type: 'path_complete', key: 'path-complete' }, ...sections];
 }

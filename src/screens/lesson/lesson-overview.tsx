@@ -1,8 +1,10 @@
 import { isLessonCompleted } from '@tonelle/engine/learn/progress';
+import type { Lesson } from '@tonelle/engine/schemas/lesson';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/ui/button';
 import { NavigationHeader, SectionTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
+import { Text } from '../../components/ui/text';
 import { DownloadButton } from '../downloads/download-button';
 import {
   CautionNotice,
@@ -12,6 +14,12 @@ import {
   type LessonPageProps,
 } from './lesson-sections';
 import { StepList } from './step-list';
+
+/** The start button is always visible, while the full caution can be below the fold. */
+function getCautionReminder({ kind, caution }: Lesson): string | null {
+  if (kind === 'massage') return 'Not for broken or inflamed skin, or after recent injections.';
+  return caution === '' ? null : 'Read “Take care” before you start.';
+}
 
 export function LessonOverview({
   rankedLesson,
@@ -23,10 +31,20 @@ export function LessonOverview({
   const startLabel = isLessonCompleted(library.progressIndex.get(lesson.id))
     ? 'Start again'
     : firstStartLabel;
+  const cautionReminder = getCautionReminder(lesson);
   return (
     <Screen
       header={<NavigationHeader action={<DownloadButton lesson={lesson} />} />}
-      footer={<Button label={startLabel} icon="play" onPress={onStart} />}
+      footer={
+        <>
+          {cautionReminder !== null && (
+            <Text variant="caption" color="secondaryText" align="center">
+              {cautionReminder}
+            </Text>
+          )}
+          <Button label={startLabel} icon="play" onPress={onStart} />
+        </>
+      }
     >
       <LessonIntroduction rankedLesson={rankedLesson} library={library} />
       <CautionNotice lesson={lesson} />

@@ -10,7 +10,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { FakeVideoProps } from '../../testing/fake-video';
 import { enableMediaSigning } from '../../testing/media-signing';
 import { advanceTime, renderApp } from '../../testing/render-app';
-import { createTestDevice, type TestDevice } from '../../testing/test-device';
+import { createTestDevice } from '../../testing/test-device';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual<object>('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -26,7 +26,7 @@ const LESSON = createTestLesson({
   ],
 });
 
-async function openLesson(overrides: Partial<Lesson> = {}, device: TestDevice = createTestDevice()) {
+async function openLesson(overrides: Partial<Lesson> = {}, device = createTestDevice()) {
   device.api.content = { ...device.api.content, lessons: [{ ...LESSON, ...overrides }] };
   enableMediaSigning(device.api);
   await renderApp(device, '/lesson/lesson');
@@ -181,6 +181,18 @@ describe('Epic player', () => {
 
     expect(jest.mocked(getVideoProps().commands.seek).mock.calls).toEqual([[500], [500]]);
     expect(getVideoProps().commands.resume).toHaveBeenCalled();
+  });
+
+  it.each([
+    [200, false],
+    [1000, true],
+  ])('after buffering for %d ms shows a spinner: %s', async (durationMs, isExpected) => {
+    await startPlayer();
+
+    fireVideoEvent('buffer', { isBuffering: true });
+    await advanceTime(durationMs);
+
+    expect(screen.queryByLabelText('Loading the video') !== null).toBe(isExpected);
   });
 
   it('advances through the steps after the video fails', async () => {

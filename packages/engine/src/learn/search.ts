@@ -2,7 +2,7 @@ import { GOAL_LABELS, LESSON_KIND_LABELS, SKILL_LEVEL_LABELS, SKIN_TYPE_LABELS }
 import type { Lesson } from '../schemas/lesson';
 import { foldText } from '../text/fold-text';
 
-export const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 100;
 
 /** Shorter terms match across word boundaries by accident, such as "aha" in "a half". */
 const MIN_COMPOUND_TERM_LENGTH = 5;

@@ -1,13 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Video, { type OnLoadData } from 'react-native-video';
 import { Button } from '../../../components/ui/button';
 import { Icon } from '../../../components/ui/icon';
 import { Text } from '../../../components/ui/text';
-import { createThemedStyles, usePalette } from '../../../components/ui/theme';
+import { createThemedStyles } from '../../../components/ui/theme';
 import { RADIUS, SPACE } from '../../../constants/tokens';
 import { useVideoSource } from '../../../state/downloads';
 import { MediaImage } from '../../shared/media-image';
+import { BufferingIndicator } from './buffering-indicator';
 import type { ChapterPlayback } from './use-chapter-playback';
 
 const PROGRESS_INTERVAL_MS = 150;
@@ -33,11 +34,11 @@ export function VideoSurface({
   onRetry,
 }: VideoSurfaceProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const source = useVideoSource(lessonId, videoKey);
   const uri = source.status === 'ready' ? source.uri : null;
   const videoSource = useMemo(() => (uri === null ? null : { uri }), [uri]);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [isBuffering, setIsBuffering] = useState(false);
   const { videoRef, isPaused, handleEnd } = playback;
 
   function handleLoad({ duration, naturalSize }: OnLoadData): void {
@@ -84,6 +85,7 @@ export function VideoSurface({
           disableFocus
           onLoad={handleLoad}
           onError={handleError}
+          onBuffer={(event) => setIsBuffering(event.isBuffering)}
           onProgress={({ currentTime }) => playback.handleProgress(currentTime)}
           onSeek={({ seekTime }) => playback.handleSeekEnd(seekTime)}
           onEnd={handleEnd}
@@ -92,7 +94,7 @@ export function VideoSurface({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {status === 'loading' && <ActivityIndicator aria-label="Loading the video" color={palette.brand} />}
+      {(status === 'loading' || isBuffering) && <BufferingIndicator />}
     </View>
   );
 }
