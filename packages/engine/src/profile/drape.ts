@@ -12,6 +12,8 @@ const PHOTO_VIEW_BOX = { x: -122, y: -152, width: 244, height: 336 };
 /** Face mesh indices from one jaw corner over the chin to the other. */
 const JAW_INDICES = [58, 172, 136, 150, 176, 152, 400, 379, 365, 397, 288];
 const CHIN_INDEX = 152;
+/** The cloth overlaps the sides of the jaw slightly, so that no background shows between them. */
+const JAW_OVERLAP_RATIO = 0.05;
 const SHOULDER_DROP = 9;
 
 /** How far each fold hangs below the chin, and how far its lowest point is off center. */
@@ -59,7 +61,11 @@ export function createDrapeGeometry(scan: Pick<ScanResult, 'landmarks' | 'photoS
     return [(x - crop.x) * scale, limitToPhoto((y - crop.y) * scale)];
   };
 
-  const jawline = JAW_INDICES.map(getEdgePoint);
+  const chin = getEdgePoint(CHIN_INDEX);
+  const jawline = JAW_INDICES.map(getEdgePoint).map(([x, y]): Point => [
+    x + (chin[0] - x) * JAW_OVERLAP_RATIO,
+    y,
+  ]);
   const leftCorner = getPoint(jawline, 0);
   const rightCorner = getPoint(jawline, jawline.length - 1);
   const leftShoulder: Point = [Math.min(0, leftCorner[0]), limitToPhoto(leftCorner[1] + SHOULDER_DROP)];
@@ -67,7 +73,6 @@ export function createDrapeGeometry(scan: Pick<ScanResult, 'landmarks' | 'photoS
     Math.max(width, rightCorner[0]),
     limitToPhoto(rightCorner[1] + SHOULDER_DROP),
   ];
-  const chin = getEdgePoint(CHIN_INDEX);
   return {
     crop,
     clothPath: joinCurves([[0, height], leftShoulder], jawline, [rightShoulder, [width, height]]),
