@@ -14,6 +14,8 @@ import { findVisibleSkin, mapRegions } from './visible-skin';
 
 /** The median of the London Set, on which the tone slopes were fitted. */
 const CALIBRATION_SCLERA_LUMINANCE = 0.32;
+/** Below 1, because the whites of the eyes also differ between people in the same light. */
+const EXPOSURE_CORRECTION_EXPONENT = 0.9;
 /** Skin between dense freckles or beside a frame still reads rough, so such a patch raises no concern. */
 const MIN_CLEAR_FRACTION = 0.8;
 /** `sheenSd` is the between-person SD of the zone's share of the hydration standard score. */
@@ -34,14 +36,14 @@ export function assessSkin(
       .filter((patch) => getMeasuredFraction(patch) >= MIN_CLEAR_FRACTION),
   );
   const sclera = measureSclera(face);
-  // A scan has no baseline, so the whites of the eyes separate the skin's depth from the exposure.
-  const cheekLuminance = Math.exp(measureLevel(allPatches.cheeks, 'logLuminance'));
-  const tone = (cheekLuminance * CALIBRATION_SCLERA_LUMINANCE) / sclera.luminance;
+  const tone = Math.exp(measureLevel(allPatches.cheeks, 'logLuminance'));
+  // The skin type must hold from scan to scan, so the whites of the eyes take the exposure out of its tone.
+  const sheenTone = tone * (CALIBRATION_SCLERA_LUMINANCE / sclera.luminance) ** EXPOSURE_CORRECTION_EXPONENT;
 
   const measureZoneSheen = (zone: keyof Oiliness): number => {
     const { regions, sheenSd } = ZONES[zone];
     const zonePatches = mapRegions((region) => (regions.includes(region) ? clearPatches[region] : []));
-    return computeStandardScore('hydration', measureLogFeatures(zonePatches), tone) / sheenSd;
+    return computeStandardScore('hydration', measureLogFeatures(zonePatches), sheenTone) / sheenSd;
   };
   const sheen = { tZone: measureZoneSheen('tZone'), cheeks: measureZoneSheen('cheeks') };
   const oiliness = estimateOiliness(sheen, answers);
@@ -60,7 +62,7 @@ export function assessSkin(
     visible_pores: -computeStandardScore('pores', features, tone),
     uneven_texture: -computeStandardScore('texture', features, tone),
     uneven_tone: measureBlotchiness(clearPatches),
-    dark_circles: measureUnderEyeDarkness(clearPatches),
+    dark_circles: measureUnderEyeDarkness(allPatches),
     fine_lines: -computeStandardScore('aging', features, tone),
   });
   return { skinType: classifySkinType(oiliness, concerns, answers), concerns };

@@ -9,7 +9,7 @@ const SEVERITY_THRESHOLDS: Record<ConcernType, readonly number[]> = {
   // A count of spots.
   breakouts: [2, 5, 10],
   // Natural logarithms of color and luminance ratios.
-  redness: [0.11, 0.17, 0.25],
+  redness: [0.11, 0.17, 0.23],
   uneven_tone: [0.027, 0.04],
   dark_circles: [0.24, 0.38],
   // Between-person standard deviations.

@@ -12,14 +12,11 @@ const TYPICAL_SCLERA_REDNESS = 0.13;
 const BLOTCH_BAND_MM = [2, 5] as const;
 const BLOTCH_QUANTILE = 0.2;
 
-// Each function returns 0, which is no concern, when the regions that it reads are covered.
-
 /** Returns how much redder the cheeks are than the rest of the face or, if it is more, than typical skin. */
 export function measureExcessRedness(
   { cheeks, forehead, underEyes }: RegionPatches,
   [scleraRed, scleraGreen, scleraBlue]: LinearRgb,
 ): number {
-  if (cheeks.length === 0) return 0;
   // A magenta light reddens the whites of the eyes as much as the skin.
   const scleraRedness = scleraGreen > 0 ? Math.log((scleraRed * scleraBlue) / scleraGreen ** 2) : 0;
   const typicalRedness = TYPICAL_CHEEK_REDNESS + Math.max(scleraRedness - TYPICAL_SCLERA_REDNESS, 0);
@@ -31,11 +28,10 @@ export function measureExcessRedness(
 }
 
 export function measureUnderEyeDarkness({ cheeks, underEyes }: RegionPatches): number {
-  if (cheeks.length === 0 || underEyes.length === 0) return 0;
   return measureLevel(cheeks, 'logLuminance') - measureLevel(underEyes, 'logLuminance');
 }
 
-/** Measures browner areas about a centimeter wide on the cheeks and forehead. */
+/** Measures browner areas about a centimeter wide on the cheeks and forehead. Returns 0 without a cheek. */
 export function measureBlotchiness({ cheeks, forehead }: RegionPatches): number {
   if (cheeks.length === 0) return 0;
   return mean(

@@ -1,8 +1,9 @@
 import { SHADING_SIGMA_MM, type Patch } from './patch';
-import { blurPlane, filterBand, selectValues, type Plane } from './plane';
+import { blurPlane, filterBand, selectValues, subtractPlanes, type Plane } from './plane';
 import { estimateQuantile, measureAmplitude } from './statistics';
 
 const ROUGHNESS_BAND_MM = [0.7, 1.4] as const;
+const CURVATURE_SIGMA_MM = 3;
 /** A blur along a line keeps it, and averages pores and noise away. */
 const ALONG_LINE_SIGMA_MM = 1.5;
 const ACROSS_LINE_SIGMA_MM = 0.17;
@@ -23,8 +24,15 @@ export function measureSheen({ shading, blueness, pixelIndices }: Patch): number
   return SHEEN_OFFSET + measureHighlight(shading) + SHEEN_COLOR_WEIGHT * colorHighlight;
 }
 
+/** A band also responds to the curve of a smiling cheek or an eye socket, which varies slowly. */
+function removeCurvature(band: Plane): Plane {
+  return subtractPlanes(band, blurPlane(band, CURVATURE_SIGMA_MM));
+}
+
 export function measureRoughness({ logLuminance, pixelIndices }: Patch): number {
-  return measureAmplitude(selectValues(filterBand(logLuminance, ROUGHNESS_BAND_MM), pixelIndices));
+  return measureAmplitude(
+    selectValues(removeCurvature(filterBand(logLuminance, ROUGHNESS_BAND_MM)), pixelIndices),
+  );
 }
 
 export function measurePores({ detail, pixelIndices }: Patch): number {
@@ -32,9 +40,8 @@ export function measurePores({ detail, pixelIndices }: Patch): number {
 }
 
 export function measureHorizontalLines({ detail, pixelIndices }: Patch): number {
-  return measureAmplitude(
-    selectValues(blurPlane(detail, ALONG_LINE_SIGMA_MM, ACROSS_LINE_SIGMA_MM), pixelIndices),
-  );
+  const lines = blurPlane(detail, ALONG_LINE_SIGMA_MM, ACROSS_LINE_SIGMA_MM);
+  return measureAmplitude(selectValues(removeCurvature(lines), pixelIndices));
 }
 
 export function measureVerticalLines({ detail, pixelIndices }: Patch): number {

@@ -34,16 +34,14 @@ function describeGeometry({ image, landmarks }: FacePhoto, patches: RegionPatche
 /** Scores a daily check, and judges whether it compares with `baseline`. With null, it is its own baseline. */
 export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null): ScoredCheck {
   const skin = findVisibleSkin(face);
-  // A check with a covered region does not count, but is stored with the scores of what the photo shows.
-  const coveredRegions = REQUIRED_REGIONS.filter((region) => skin.patches[region].length === 0);
-  const patches = mapRegions(
-    (region) => (coveredRegions.includes(region) ? skin.allPatches : skin.patches)[region],
-  );
-
-  const features = measureLogFeatures(patches);
   const conditions = measureConditions(face, skin);
   const baselineConditions = baseline ? photoConditionsSchema.parse(baseline) : conditions;
   const result = judgeConditions(conditions, baselineConditions);
+  const isCovered =
+    result.mismatch === 'covered' || REQUIRED_REGIONS.some((region) => skin.patches[region].length === 0);
+
+  // A covered check does not count, but is stored with the scores of whatever the photo shows.
+  const features = measureLogFeatures(isCovered ? skin.allPatches : skin.patches);
   // The tone comes from the baseline, so that a day's exposure does not move the scores.
   const tone = Math.exp(baselineConditions.cheekLuminance);
   const baselineFeatures = baseline ?? features;
@@ -61,7 +59,7 @@ export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null
       pores: computeScore('pores'),
       aging: computeScore('aging'),
     },
-    ...(result.quality === 'ok' && coveredRegions.length > 0 ? COVERED_RESULT : result),
+    ...(result.quality === 'ok' && isCovered ? COVERED_RESULT : result),
     geometry: describeGeometry(face, skin.patches),
     measurements: { ...features, ...conditions },
   };

@@ -30,41 +30,41 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
     direction: 1,
     regions: {
       cheeks: { weight: 0.2, typicalValue: -0.59 },
-      forehead: { weight: 0.35, typicalValue: -0.59 },
+      forehead: { weight: 0.35, typicalValue: -0.6 },
       nose: { weight: 0.45, typicalValue: -0.31 },
     },
     toneSlope: -1.81,
-    betweenPersonSd: 0.126,
+    betweenPersonSd: 0.125,
   },
   texture: {
     measureFeature: measureRoughness,
     direction: -1,
-    regions: { cheeks: { weight: 1, typicalValue: -4.5 } },
-    toneSlope: -2.06,
-    betweenPersonSd: 0.18,
+    regions: { cheeks: { weight: 1, typicalValue: -4.58 } },
+    toneSlope: -2.07,
+    betweenPersonSd: 0.187,
   },
   pores: {
     measureFeature: measurePores,
     direction: -1,
-    regions: { nose: { weight: 0.65, typicalValue: -4.27 }, cheeks: { weight: 0.35, typicalValue: -4.58 } },
+    regions: { nose: { weight: 0.65, typicalValue: -4.27 }, cheeks: { weight: 0.35, typicalValue: -4.57 } },
     toneSlope: -1.49,
-    betweenPersonSd: 0.153,
+    betweenPersonSd: 0.152,
   },
   aging: {
     measureFeature: measureHorizontalLines,
     direction: -1,
     regions: {
-      underEyes: { weight: 0.75, typicalValue: -4.84 },
-      forehead: { weight: 0.25, typicalValue: -5.23 },
+      underEyes: { weight: 0.75, typicalValue: -5.01 },
+      forehead: { weight: 0.25, typicalValue: -5.3 },
     },
-    toneSlope: -2.29,
-    betweenPersonSd: 0.18,
+    toneSlope: -2.42,
+    betweenPersonSd: 0.208,
   },
 };
 
-/** A logistic scale: typical skin scores 63, one SD is about 13 points, and no camera reaches 0 or 100. */
-const TYPICAL_LOGIT = 0.53;
-const LOGIT_PER_SD = 0.58;
+/** Typical skin scores 61, and one standard deviation is about 13 points. */
+const SCALE_OFFSET = 0.36;
+const SCALE_GAIN = 0.48;
 
 export function measureLogFeatures(patches: RegionPatches): LogFeatures {
   const features: LogFeatures = {};
@@ -111,7 +111,7 @@ export function computeStandardChange(metric: Metric, features: LogFeatures, bas
   return (direction * change) / totalWeight / betweenPersonSd;
 }
 
-/** Converts a standard score to an integer, 0-100. */
+/** Converts a standard score to an integer, 0-100. The long tails of the arctangent leave room for any camera. */
 export function convertToScore(standardScore: number): number {
-  return Math.round(100 / (1 + Math.exp(-TYPICAL_LOGIT - LOGIT_PER_SD * standardScore)));
+  return Math.round(50 + (100 / Math.PI) * Math.atan(SCALE_OFFSET + SCALE_GAIN * standardScore));
 }
