@@ -10,7 +10,7 @@ import type { CaptureKind, SkinDepth } from '@tonelle/engine/schemas/vocabulary'
 import sharp from 'sharp';
 import { addSkinTexture } from './skin-texture';
 
-export interface PortraitOptions extends Partial<Pick<ChartFace, 'coloring' | 'hairStyle'>> {
+interface PortraitOptions extends Partial<Pick<ChartFace, 'coloring' | 'hairStyle'>> {
   /** Selects the reference face. The default is `medium`. */
   skinDepth?: SkinDepth;
   /** Selects the framing. The default framing passes the checks of every kind. */

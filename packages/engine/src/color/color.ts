@@ -33,7 +33,7 @@ export interface Lab {
 }
 
 /** Polar CIELAB under D65; `h` is in degrees, and 0 for a gray. */
-export interface Lch {
+interface Lch {
   l: number;
   c: number;
   h: number;

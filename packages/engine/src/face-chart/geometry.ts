@@ -13,7 +13,7 @@ import { createFaceHalf, type AnchorName, type CurveName, type FaceHalf } from '
 import { transformNodes, type SceneNode } from './scene';
 
 /** The cheekbone width of every face in chart coordinates, whose origin lies between the level eyes. */
-export const FACE_WIDTH = 180;
+const FACE_WIDTH = 180;
 
 /** A side of the image, not of the person. */
 export type FaceSide = 'left' | 'right';

@@ -1,7 +1,7 @@
 import type { HairStyleId } from '../schemas/archetype';
 import type { FaceShape } from '../schemas/vocabulary';
 
-export interface HairSuggestion {
+interface HairSuggestion {
   styleId: HairStyleId;
   reason: string;
 }

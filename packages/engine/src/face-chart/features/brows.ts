@@ -15,7 +15,7 @@ import { createLinearGradient, fillPath, type SceneNode } from '../scene';
 const BROW_WIDTHS = [6.6, 7.4, 7.3, 7, 6.6, 6.2, 5.6, 4.5, 2.8, 0.3];
 const BROW_HAIR_COUNT = 54;
 
-export function createBrowPath(brow: Curve, extraWidth = 0): string {
+function createBrowPath(brow: Curve, extraWidth = 0): string {
   return createTaperedPath(
     brow,
     BROW_WIDTHS.map((width) => width + extraWidth),
