@@ -20,8 +20,8 @@ const MIN_FACE_WIDTH_FRACTION = 0.35;
 /** A face narrower than this fraction of the member's belongs to someone in the background. */
 const MIN_SECOND_FACE_WIDTH_RATIO = 0.55;
 const FACE_CENTER_SCALE = 0.8;
-/** Phone selfies measure 0.08-0.28, studio portraits 0.23 and up, and most of them under 0.06 once visibly blurred. */
-const MIN_SHARPNESS = 0.06;
+/** Lit phone selfies measure 0.08-0.18 and studio portraits 0.19 and up; blurred by 4 px, 0.01-0.06. */
+const MIN_SHARPNESS = 0.05;
 const MIN_COLOR_SATURATION = 0.06;
 const MIN_COLOR_COVERAGE = 0.2;
 const MAX_SKIN_SATURATION = 0.85;

@@ -5,6 +5,8 @@ import { CHANNEL_COUNT, getLuma, getPixel, resampleImage, type RgbaImage } from 
 const FRAME_GRID_SIZE = { width: 48, height: 48 };
 const AREA_GRID_SIZE = { width: 24, height: 24 };
 const SHARPNESS_PATCH_SIZE_PX = 96;
+/** Rounding and JPEG noise, in luma levels. On a dark face they would otherwise pass for detail. */
+const LAPLACIAN_NOISE_FLOOR = 4;
 
 /** Returns the mean luma of the whole frame, 0-255. */
 export function measureBrightness(image: RgbaImage): number {
@@ -49,7 +51,7 @@ export function measureSharpness(image: RgbaImage, area: Rectangle): number {
         (lumas[index + size] ?? 0);
       lumaSum += luma;
       lumaSquareSum += luma * luma;
-      laplacianSquareSum += (neighborSum - 4 * luma) ** 2;
+      laplacianSquareSum += Math.max(Math.abs(neighborSum - 4 * luma) - LAPLACIAN_NOISE_FLOOR, 0) ** 2;
     }
   }
   const pixelCount = (size - 2) ** 2;
