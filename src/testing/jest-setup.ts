@@ -23,3 +23,6 @@ jest.mock('react-native-sortables', () => ({
   __esModule: true,
   default: jest.requireActual<{ FakeSortable: unknown }>('./fake-sortable').FakeSortable,
 }));
+
+// The Android entry point requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
