@@ -1,11 +1,12 @@
 import path from 'node:path';
 import { listAppArt } from './app-art/app-art-files';
+import { listCovers } from './covers/cover-files';
 import { listMoodboardTiles } from './moodboards/moodboard-files';
 import { listProductTiles } from './product-tiles/product-tile-files';
 import { writeImage } from './write-image';
 
 const pathFilters = process.argv.slice(2);
-const artFiles = [...listAppArt(), ...listMoodboardTiles(), ...listProductTiles()]
+const artFiles = [...listAppArt(), ...listMoodboardTiles(), ...listProductTiles(), ...listCovers()]
   .map((file) => ({ ...file, relativePath: path.relative(process.cwd(), file.filePath) }))
   .filter(
     ({ relativePath }) =>

@@ -12,7 +12,7 @@ import {
 import { drawBrush, drawWand } from './brushes';
 import { drawHand } from './hands';
 
-export interface ToolColors {
+interface ToolColors {
   skinHex: string;
   productHex: string;
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { STARTER_MEDIA_DIRECTORY } from '../../src/starter-content';
+import type { ArtFile } from '../art-file';
 import { renderMaterial, type MaterialSpec } from '../materials/render-material';
-import { writeImage } from '../write-image';
 
 const COVER_SIZE = { width: 840, height: 630 };
 
@@ -52,9 +52,9 @@ const COVERS: [lessonId: string, spec: MaterialSpec][] = [
   ['mature-skin', { material: 'pearls', colorHex: '#CDB594', seed: 38 }],
 ];
 
-export async function renderCovers(): Promise<void> {
-  for (const [lessonId, spec] of COVERS) {
-    const filePath = path.join(STARTER_MEDIA_DIRECTORY, 'covers', `${lessonId}.webp`);
-    await writeImage(renderMaterial(spec, COVER_SIZE), filePath);
-  }
+export function listCovers(): ArtFile[] {
+  return COVERS.map(([lessonId, spec]) => ({
+    filePath: path.join(STARTER_MEDIA_DIRECTORY, 'covers', `${lessonId}.webp`),
+    renderImage: () => renderMaterial(spec, COVER_SIZE),
+  }));
 }
