@@ -88,6 +88,17 @@ test('tapping a day on the chart opens its check', async ({ page, phone }) => {
   await expect(page.getByRole('radio', { name: 'Hydration, 60' })).toBeVisible();
 });
 
+test('dragging the comparison moves its divider', async ({ page, phone }) => {
+  await phone.openAsMember(createSwitchHistory(5), '/check/compare');
+  const slider = page.getByRole('slider');
+
+  await slider.hover();
+  await page.mouse.down();
+  for (const x of [150, 110, 70]) await slider.hover({ position: { x, y: 196 } });
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '20');
+});
+
 test.describe('with the real analyzer', () => {
   test.use({ hasRealAnalyzer: true });
 

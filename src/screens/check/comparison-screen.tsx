@@ -1,5 +1,5 @@
 import { formatLocalDate, formatRelativeDate } from '@tonelle/engine/dates/format';
-import { getLocalMonth } from '@tonelle/engine/dates/local-date';
+import { countCalendarDays, getLocalMonth } from '@tonelle/engine/dates/local-date';
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
 import { compareChecks, isSameSeries, listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
@@ -22,6 +22,8 @@ import { METRIC_EXPLANATIONS } from '../tracker/tracker-text';
 import { AlignedPhoto } from './aligned-photo';
 import { BeforeAfterSlider } from './before-after-slider';
 import { CheckPickerSheet } from './check-picker-sheet';
+
+const DAYS_PER_YEAR = 365;
 
 type CheckPair = Record<'before' | 'after', CheckRecord>;
 
@@ -93,10 +95,11 @@ function Comparison({ initialPair }: { initialPair: CheckPair }): ReactNode {
       <View style={styles.dates}>
         {(['before', 'after'] as const).map((side) => {
           const date = formatRelativeDate(pair[side].date, today);
+          const isRecent = countCalendarDays(pair[side].date, today) < DAYS_PER_YEAR;
           return (
             <Button
               key={side}
-              label={formatLocalDate(pair[side].date, 'short')}
+              label={isRecent ? formatLocalDate(pair[side].date, 'short') : date}
               accessibilityLabel={`Change the ${side} photo, ${date}`}
               icon="calendar-outline"
               variant="outline"

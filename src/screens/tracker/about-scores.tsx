@@ -64,6 +64,10 @@ export function AboutScores(): ReactNode {
           text="A few points from day to day is normal. Trust the 7-day average."
         />
         <IconLine
+          icon="person-outline"
+          text="Freckles, stubble and your camera all shift where a score sits, so compare only with yourself."
+        />
+        <IconLine
           icon="flask-outline"
           text={`A verdict compares the two weeks before a switch with the third and fourth week after it. It takes ${VERDICT_THRESHOLD_POINTS} points to call.`}
         />

@@ -111,6 +111,17 @@ describe('the verdict card', () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('shows a decimal when whole means would suggest five points', async () => {
+    const afterChecks = [
+      ...createChecks({ startDate: '2027-03-29', count: 4, hydration: 65 }),
+      createCheck({ date: '2027-04-03', hydration: 63 }),
+    ];
+
+    await openTracker([...beforeChecks, ...afterChecks], [SERUM_SWITCH]);
+
+    expect(screen.getByText('64.6')).toBeOnTheScreen();
+  });
+
   it('is provisional before day 28', async () => {
     await openTracker(keepChecks, [SERUM_SWITCH]);
 

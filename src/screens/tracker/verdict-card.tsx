@@ -15,7 +15,13 @@ import { SPACE } from '../../constants/tokens';
 import { useToday } from '../../state/clock';
 import { useAdherence, useProductSwitches, useVerdict, useVisibleMetrics } from '../../state/tracker';
 import { DeltaText } from './delta-text';
-import { describeEvidence, describeMissingData, getVerdictHeadline, OUTCOME_TAGS } from './verdict-text';
+import {
+  countMeanFractionDigits,
+  describeEvidence,
+  describeMissingData,
+  getVerdictHeadline,
+  OUTCOME_TAGS,
+} from './verdict-text';
 
 const BAR_LABEL_WIDTH = 44;
 
@@ -25,13 +31,15 @@ interface WindowBarProps {
   window: VerdictWindow;
   /** Undefined until there is enough data; the bar then shows the count of checks. */
   mean: number | undefined;
+  fractionDigitCount: number;
 }
 
-function WindowBar({ label, color, window, mean }: WindowBarProps): ReactNode {
+function WindowBar({ label, color, window, mean, fractionDigitCount }: WindowBarProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const checkCount = MIN_WINDOW_CHECK_COUNT - window.missingCheckCount;
-  const value = mean === undefined ? `${checkCount} of ${MIN_WINDOW_CHECK_COUNT}` : String(Math.round(mean));
+  const value =
+    mean === undefined ? `${checkCount} of ${MIN_WINDOW_CHECK_COUNT}` : mean.toFixed(fractionDigitCount);
   return (
     <View accessible style={styles.barRow}>
       <Text variant="small" color="secondaryText" style={{ minWidth: BAR_LABEL_WIDTH * fontScale }}>
@@ -79,6 +87,7 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
   if (verdict === null) return <SkeletonBlock style={styles.skeleton} />;
 
   const { target, before, after } = verdict;
+  const fractionDigitCount = target ? countMeanFractionDigits(target) : 0;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -97,8 +106,20 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
           </Text>
         )}
       </View>
-      <WindowBar label="Before" color={`${color}73`} window={before} mean={target?.beforeMean} />
-      <WindowBar label="After" color={color} window={after} mean={target?.afterMean} />
+      <WindowBar
+        label="Before"
+        color={`${color}73`}
+        window={before}
+        mean={target?.beforeMean}
+        fractionDigitCount={fractionDigitCount}
+      />
+      <WindowBar
+        label="After"
+        color={color}
+        window={after}
+        mean={target?.afterMean}
+        fractionDigitCount={fractionDigitCount}
+      />
       <Text variant="small" color="secondaryText">
         {target ? describeEvidence(verdict, target, adherence) : describeMissingData(verdict, today)}
       </Text>

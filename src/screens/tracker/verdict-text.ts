@@ -37,6 +37,16 @@ export function getVerdictHeadline({ target, outcome, before, after, dueDate }: 
   return `${name} is ${target.change > 0 ? 'up' : 'down'} ${Math.round(Math.abs(target.change))} points`;
 }
 
+/** Returns 1 when whole numbers would contradict the headline, as 64 and 69 do for a change of 4.6. */
+export function countMeanFractionDigits({ beforeMean, afterMean, change }: MetricChange): number {
+  const apparentChange = Math.abs(Math.round(afterMean) - Math.round(beforeMean));
+  const isConsistent =
+    Math.abs(change) < VERDICT_THRESHOLD_POINTS
+      ? apparentChange < VERDICT_THRESHOLD_POINTS
+      : apparentChange === Math.round(Math.abs(change));
+  return isConsistent ? 0 : 1;
+}
+
 export function describeEvidence(
   { before, after }: Verdict,
   { likelyRange }: MetricChange,

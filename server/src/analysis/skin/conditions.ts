@@ -39,8 +39,8 @@ interface Tolerance {
 }
 
 /**
- * In reporting order: distance precedes sharpness, because a distant face also has less detail. Each limit
- * lies just outside what the simulated re-captures of the London Set reach.
+ * In reporting order: distance precedes sharpness, because a distant face also has less detail. The limits
+ * admit the simulated re-captures of the London Set, and refuse a blur of one pixel.
  */
 const BASELINE_TOLERANCES: readonly Tolerance[] = [
   { condition: 'cheekLuminance', maxDifference: 0.72, below: 'darker', above: 'brighter' },

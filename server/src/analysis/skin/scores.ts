@@ -14,7 +14,8 @@ interface MetricModel {
   direction: 1 | -1;
   /** `typicalValue` is the mean log feature at `REFERENCE_TONE`. */
   regions: Partial<Record<SkinRegion, { weight: number; typicalValue: number }>>;
-  /** Per unit of tone. The same relief and gloss have more contrast on deeper skin. */
+  /** The same relief and gloss have more contrast on deeper skin, by `toneSlope * tone ** toneExponent`. */
+  toneExponent: number;
   toneSlope: number;
   betweenPersonSd: number;
 }
@@ -23,23 +24,25 @@ interface MetricModel {
 const REFERENCE_TONE = 0.33;
 const MAX_CALIBRATED_TONE = 0.52;
 
-/** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. The weights are chosen. */
+/** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. Weights and exponents are chosen. */
 const METRIC_MODELS: Record<Metric, MetricModel> = {
   hydration: {
     measureFeature: measureSheen,
     direction: 1,
     regions: {
-      cheeks: { weight: 0.2, typicalValue: -0.59 },
-      forehead: { weight: 0.35, typicalValue: -0.6 },
-      nose: { weight: 0.45, typicalValue: -0.31 },
+      cheeks: { weight: 0.2, typicalValue: -0.61 },
+      forehead: { weight: 0.35, typicalValue: -0.62 },
+      nose: { weight: 0.45, typicalValue: -0.33 },
     },
-    toneSlope: -1.81,
-    betweenPersonSd: 0.125,
+    toneExponent: 0.5,
+    toneSlope: -1.86,
+    betweenPersonSd: 0.119,
   },
   texture: {
     measureFeature: measureRoughness,
     direction: -1,
     regions: { cheeks: { weight: 1, typicalValue: -4.58 } },
+    toneExponent: 1,
     toneSlope: -2.07,
     betweenPersonSd: 0.187,
   },
@@ -47,6 +50,7 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
     measureFeature: measurePores,
     direction: -1,
     regions: { nose: { weight: 0.65, typicalValue: -4.27 }, cheeks: { weight: 0.35, typicalValue: -4.57 } },
+    toneExponent: 1,
     toneSlope: -1.49,
     betweenPersonSd: 0.152,
   },
@@ -57,6 +61,7 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
       underEyes: { weight: 0.75, typicalValue: -5.01 },
       forehead: { weight: 0.25, typicalValue: -5.3 },
     },
+    toneExponent: 1,
     toneSlope: -2.42,
     betweenPersonSd: 0.208,
   },
@@ -64,7 +69,7 @@ const METRIC_MODELS: Record<Metric, MetricModel> = {
 
 /** Typical skin scores 61, and one standard deviation is about 13 points. */
 const SCALE_OFFSET = 0.36;
-const SCALE_GAIN = 0.48;
+const SCALE_GAIN = 0.52;
 
 export function measureLogFeatures(patches: RegionPatches): LogFeatures {
   const features: LogFeatures = {};
@@ -81,8 +86,9 @@ export function measureLogFeatures(patches: RegionPatches): LogFeatures {
 
 /** Returns the standard deviations by which `features` are better than typical skin of `tone`. */
 export function computeStandardScore(metric: Metric, features: LogFeatures, tone: number): number {
-  const { direction, regions, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
-  const toneOffset = toneSlope * (Math.min(tone, MAX_CALIBRATED_TONE) - REFERENCE_TONE);
+  const { direction, regions, toneExponent, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
+  const toneOffset =
+    toneSlope * (Math.min(tone, MAX_CALIBRATED_TONE) ** toneExponent - REFERENCE_TONE ** toneExponent);
   let deviation = 0;
   for (const [region, { weight, typicalValue }] of Object.entries(regions)) {
     const value = features[`${metric}.${region}`];
