@@ -1,3 +1,4 @@
+import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import { createDemoHistory } from '../../dev/demo/demo-history';
 import { expect, test } from '../support/fixtures';
 import { expectHeading } from '../support/scan-steps';
@@ -24,12 +25,24 @@ test('Today finished and offline, with a rescan due and a long name', async ({ p
     checks: [{ date: SUMMER_DATE }],
   });
   await expect(page.getByText('A tip for tonight')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByRole('checkbox').locator('img')).toHaveCount(4);
   await phone.goOffline();
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
   await expect(page.getByText('All done. Sleep well.')).toBeVisible();
   await page.getByText('Good evening').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'today-evening');
+});
+
+test('Today early, before the UV peak', async ({ page, phone, server }) => {
+  await setSummerTime(page, server, '07:10');
+  const json = await new ClearSkyUvSource().getReading({
+    ...MUNICH_PHONE.geolocation,
+    time: server.clock.now(),
+  });
+  await page.route('**/uv?*', (route) => route.fulfill({ json }));
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] });
+  await expect(page.getByText('so wear SPF 30–50')).toBeVisible();
+  await inspectScreen(page, 'today-early');
 });
 
 test('Today before the first scan', async ({ page, phone, context }) => {

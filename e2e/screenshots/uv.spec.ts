@@ -27,7 +27,7 @@ test('UV from choosing a city to going offline', async ({ page, phone, server })
 
   await phone.goOffline();
   await setSummerTime(page, server, '15:10');
-  await page.reload();
+  await page.goto('/uv');
   await expect(page.getByText('your last saved reading')).toBeVisible();
   await inspectScreen(page, 'uv-cached');
 

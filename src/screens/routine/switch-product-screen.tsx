@@ -43,7 +43,7 @@ function SwitchForm({ step }: { step: StepRecord }): ReactNode {
     // Choosing the step's own product records when the member began to use what the routine recommended.
     const oldProduct = isSameProduct(step.product, newProduct) ? null : step.product;
     addSwitch(createProductSwitch(switchedStep, oldProduct, trial.targetMetric));
-    showToast('Switch saved. Your tracker will show how it goes.');
+    showToast('Saved. Follow it in your tracker.');
     return true;
   }
 

@@ -6,6 +6,7 @@ import {
 } from '@tonelle/engine/learn/testing/lesson-fixtures';
 import { createDatedId, parseDatedId } from '@tonelle/engine/schemas/primitives';
 import type { SkinCheck } from '@tonelle/engine/schemas/skin-check';
+import { createCheck } from '@tonelle/engine/tracker/testing/checks';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../testing/test-device';
@@ -190,27 +191,8 @@ describe('the rescan prompt, for a scan on February 1 and an interval of 8 weeks
 describe('the skin check', () => {
   async function renderWithCheck(quality: SkinCheck['quality'], options?: TestDeviceOptions) {
     const device = createDeviceAt('2027-06-11T07:30', options);
-    device.api.putRecord('skinChecks', createDatedId('2027-06-11', device.adapters.createUuid()), {
-      date: '2027-06-11',
-      capturedAt: '2027-06-11T05:00:00Z',
-      photoKey: 'photos/check.jpg',
-      quality,
-      mismatch: null,
-      analyzerVersion: 1,
-      baselineId: null,
-      hydration: 72,
-      texture: 68,
-      pores: 61,
-      aging: 84,
-      geometry: {
-        photoSize: { width: 720, height: 960 },
-        eyeCenters: [
-          [280, 400],
-          [440, 400],
-        ],
-        regions: { forehead: [], cheeks: [], nose: [], underEyes: [] },
-      },
-    });
+    const check = createCheck({ date: '2027-06-11', quality, hydration: 72, texture: 68, pores: 61 });
+    device.api.putRecord('skinChecks', check.id, check);
     await renderApp(device);
   }
 

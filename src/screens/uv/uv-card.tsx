@@ -14,7 +14,13 @@ import { usePreferences } from '../../state/member';
 import { useUv, useUvLocation } from '../../state/uv';
 import { computeCurveLayout } from './curve-layout';
 import { UvCurve } from './uv-curve';
-import { describePeak, describeProtection, FAILURE_MESSAGES, formatUpdateTime } from './uv-text';
+import {
+  describePeak,
+  describeProtection,
+  FAILURE_MESSAGES,
+  formatUpdateTime,
+  getDayAdvice,
+} from './uv-text';
 
 const CARD_HEIGHT = 126;
 const CURVE_HEIGHT = 64;
@@ -42,7 +48,14 @@ function ReadingCard({ reading }: { reading: UvReading }): ReactNode {
           <Text variant="overline" color="brand">
             {indexText}
           </Text>
-          <Text variant="heading">{advice.label}</Text>
+          <View style={styles.advice}>
+            <Text variant="heading">{advice.label}</Text>
+            {getDayAdvice(view).label !== advice.label && (
+              <Text variant="small" color="secondaryText">
+                for now
+              </Text>
+            )}
+          </View>
           <Text variant="small">{outlookText}</Text>
         </View>
         <UvCurve layout={computeCurveLayout(reading.hourly, now, curveWidth, CURVE_HEIGHT)} />
@@ -93,6 +106,7 @@ export function UvCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, paddingVertical: SPACE.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  advice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   fill: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
   button: { flexGrow: 1 },

@@ -4,7 +4,7 @@ import { DEFAULT_PREFERENCES } from '@tonelle/engine/schemas/profile';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { createUvDevice } from '../../services/uv/testing/uv-device';
-import { launchApp, renderApp } from '../../testing/render-app';
+import { advanceTime, launchApp, renderApp } from '../../testing/render-app';
 import { restoreTimeZone, setTimeZone } from '../../testing/time-zone';
 import { pressControl } from '../routine/testing/routine-device';
 
@@ -111,6 +111,7 @@ describe('city search', () => {
     await renderApp(createUvDevice(), '/uv/city');
 
     fireEvent.changeText(screen.getByLabelText('Search for a city'), text);
+    await advanceTime(0);
 
     expect(screen.getByRole('heading', { name: 'No city found' })).toBeOnTheScreen();
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
