@@ -66,7 +66,7 @@ export function PriceField({
   function parseAmount(text: string): number {
     try {
       const parsed = parsePrice(text, currency, null);
-      return parsed.currency === currency ? parsed.price : NaN;
+      return (parsed.currency ?? currency) === currency ? parsed.price : NaN;
     } catch (error) {
       if (error instanceof CellError) return NaN;
       throw error;

@@ -132,6 +132,12 @@ describe('planImport for existing products', () => {
     ]);
   });
 
+  it('keeps the currency when a price names none', () => {
+    const { plannedRows } = planCell('Price', '12', [{ ...existing, currency: 'EUR' }]);
+
+    expect(plannedRows[0]?.product.currency).toBe('EUR');
+  });
+
   it('keeps a value whose cell is empty', () => {
     expect(planCell('Description', '', [existing]).plannedRows[0]?.action).toBe('keep');
   });

@@ -51,10 +51,11 @@ const CURRENCIES_BY_SHARED_SYMBOL = new Map([
 
 interface Price {
   price: number;
-  currency: string;
+  /** Absent when the cell has no symbol or code. */
+  currency?: string;
 }
 
-/** Reads a price such as "12.50", "1.299,00 €" or "$12". A symbol or code in the cell replaces `currency`. */
+/** Reads a price such as "12.50", "1.299,00 €" or "$12". `currency` decides what a shared symbol means. */
 export function parsePrice(cell: string, currency: string, decimalSeparator: DecimalSeparator | null): Price {
   const match = cell.length > MAX_PRICE_LENGTH ? null : PRICE_PATTERN.exec(cell.normalize('NFKC'));
   const example = `12${decimalSeparator ?? '.'}50`;
@@ -71,8 +72,8 @@ export function parsePrice(cell: string, currency: string, decimalSeparator: Dec
   }
 
   const symbol = suffix || prefix;
-  if (symbol === '' || CURRENCIES_BY_SHARED_SYMBOL.get(symbol)?.includes(currency))
-    return { price, currency };
+  if (symbol === '') return { price };
+  if (CURRENCIES_BY_SHARED_SYMBOL.get(symbol)?.includes(currency)) return { price, currency };
   const symbolCurrency = findCurrency(symbol);
   if (symbolCurrency === undefined) {
     throw new CellError(cell, `isn’t in ${currency}. Choose its currency, or write a code such as 12 CAD.`);

@@ -66,7 +66,7 @@ export function parseProductRow(cells: string[], mapping: ColumnMapping, options
   const currency = readField('currency', parseCurrency);
   const price = readField('price', (cell) => {
     const parsed = parsePrice(cell, currency ?? options.defaults.currency, options.decimalSeparator);
-    if (currency === undefined || parsed.currency === currency) return parsed;
+    if (currency === undefined || (parsed.currency ?? currency) === currency) return parsed;
     throw new CellError(cell, `doesn’t agree with the currency ${currency}.`);
   });
 
