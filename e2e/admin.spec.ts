@@ -28,7 +28,8 @@ test('a member sees a lesson while it is published, and keeps their progress', a
   await admin.expectText('Members can see it now');
 
   const [lessonId = ''] = await admin.api.listIds('lessons');
-  await phone.openAsMember({}, `/lesson/${lessonId}`);
+  const lessonPath = `/lesson/${lessonId}`;
+  await phone.openAsMember({}, lessonPath);
   await expectHeading(page, title);
   await pressButton(page, 'Start lesson');
   await expect(page.locator('video')).toHaveJSProperty('duration', 8);
@@ -36,14 +37,14 @@ test('a member sees a lesson while it is published, and keeps their progress', a
 
   await pressButton(admin.page, 'Unpublish');
   await admin.expectText('Members no longer see it');
-  await page.reload();
+  await page.goto(lessonPath);
   await expectHeading(page, 'This lesson isn’t available');
 
   await admin.openPath('/lessons');
   const publishSwitch = admin.page.getByRole('switch', { name: `Publish ${title}` });
   await admin.page.locator('label', { has: publishSwitch }).click();
   await expect(publishSwitch).toBeChecked();
-  await page.reload();
+  await page.goto(lessonPath);
   await expect(page.getByRole('button', { name: 'Finish lesson' })).toBeVisible();
 });
 
