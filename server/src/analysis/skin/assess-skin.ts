@@ -7,15 +7,15 @@ import { gradeConcerns } from './concerns';
 import { measureBlotchiness, measureExcessRedness, measureUnderEyeDarkness } from './discoloration';
 import { extractPatch, getMeasuredFraction, measureLevel } from './patch';
 import { LOWER_FACE_OUTLINES } from './regions';
-import { computeStandardScore, measureLogFeatures } from './scores';
+import { computeStandardScore, measureLogFeatures, REFERENCE_TONE } from './scores';
 import { averageZones, classifySkinType, estimateOiliness, type Oiliness } from './skin-type';
 import { countRedSpots, excludePigmentSpots } from './spots';
 import { findVisibleSkin, mapRegions } from './visible-skin';
 
-/** The median of the London Set, on which the tone slopes were fitted. */
-const CALIBRATION_SCLERA_LUMINANCE = 0.32;
-/** Below 1, because the whites of the eyes also differ between people in the same light. */
-const EXPOSURE_CORRECTION_EXPONENT = 0.9;
+/** Of the cheeks' luminance to that of the whites of the eyes, at `REFERENCE_TONE` in the London Set. */
+const TYPICAL_SCLERA_RATIO = 1.03;
+/** The whites of the eyes are slightly darker with deeper skin, so the ratio spans less than the tone. */
+const SCLERA_RATIO_EXPONENT = 1.2;
 /** Skin between dense freckles or beside a frame still reads rough, so such a patch raises no concern. */
 const MIN_CLEAR_FRACTION = 0.8;
 /** `sheenSd` is the between-person SD of the zone's share of the hydration standard score. */
@@ -38,7 +38,8 @@ export function assessSkin(
   const sclera = measureSclera(face);
   const tone = Math.exp(measureLevel(allPatches.cheeks, 'logLuminance'));
   // The skin type must hold from scan to scan, so the whites of the eyes take the exposure out of its tone.
-  const sheenTone = tone * (CALIBRATION_SCLERA_LUMINANCE / sclera.luminance) ** EXPOSURE_CORRECTION_EXPONENT;
+  const sheenTone =
+    REFERENCE_TONE * (tone / sclera.luminance / TYPICAL_SCLERA_RATIO) ** SCLERA_RATIO_EXPONENT;
 
   const measureZoneSheen = (zone: keyof Oiliness): number => {
     const { regions, sheenSd } = ZONES[zone];

@@ -14,7 +14,7 @@ const SEVERITY_THRESHOLDS: Record<ConcernType, readonly number[]> = {
   dark_circles: [0.24, 0.38],
   // Between-person standard deviations.
   dryness: [1.2, 2],
-  shine: [1.3, 2.2],
+  shine: [1.4, 2.2],
   visible_pores: [1, 2],
   uneven_texture: [1, 2],
   fine_lines: [1, 2],

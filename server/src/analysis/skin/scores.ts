@@ -21,7 +21,7 @@ interface MetricModel {
 }
 
 /** A tone is the linear luminance of the cheeks, 0-1. */
-const REFERENCE_TONE = 0.33;
+export const REFERENCE_TONE = 0.33;
 const MAX_CALIBRATED_TONE = 0.52;
 
 /** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. Weights and exponents are chosen. */

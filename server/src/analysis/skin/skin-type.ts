@@ -7,8 +7,8 @@ export interface Oiliness {
   cheeks: number;
 }
 
-const OILY_THRESHOLD = 0.6;
-const DRY_THRESHOLD = -0.9;
+const OILY_THRESHOLD = 0.7;
+const DRY_THRESHOLD = -1;
 /** One photo shows one moment under one light, so the member's answers outweigh it. */
 const PHOTO_WEIGHT = 0.4;
 const MAX_PHOTO_CONTRIBUTION = 0.55;
@@ -16,11 +16,11 @@ const MAX_PHOTO_CONTRIBUTION = 0.55;
 const FEEL_OILINESS: Record<ScanAnswers['feelAfterCleansing'], Oiliness> = {
   tight: { tZone: -0.5, cheeks: -1.7 },
   comfortable: { tZone: 0, cheeks: 0 },
-  oily: { tZone: 0.8, cheeks: 0.6 },
+  oily: { tZone: 0.9, cheeks: 0.6 },
 };
 const SHINE_OILINESS: Record<ScanAnswers['middayShine'], Oiliness> = {
   none: { tZone: -0.5, cheeks: -0.1 },
-  t_zone: { tZone: 1.2, cheeks: -0.3 },
+  t_zone: { tZone: 1.3, cheeks: -0.3 },
   all_over: { tZone: 1.5, cheeks: 1.5 },
 };
 

@@ -8,7 +8,10 @@ const MIN_REDNESS_PER_LUMINANCE = 0.5;
 
 const PIGMENT_SPOT_BAND_MM = [0.6, 2] as const;
 const MIN_PIGMENT_SPOT_CONTRAST = 0.05;
-const PIGMENT_SPOT_MARGIN_MM = 2.7;
+const MIN_MOLE_DARKENING = 0.4;
+const FRECKLE_MARGIN_MM = 2.7;
+/** The filters spread a darker spot farther. */
+const MOLE_MARGIN_MM = 5;
 
 /** Color noise grows as pixels darken. The contrasts above hold at this log luminance. */
 const REFERENCE_LOG_LUMINANCE = -1;
@@ -39,8 +42,10 @@ export function countRedSpots(patch: Patch): number {
 export function excludePigmentSpots(patch: Patch): Patch {
   const blueness = filterBand(patch.blueness, PIGMENT_SPOT_BAND_MM).values;
   const luminance = filterBand(patch.logLuminance, PIGMENT_SPOT_BAND_MM).values;
-  return excludePixels(patch, PIGMENT_SPOT_MARGIN_MM, (index) => {
-    const contrast = -Math.max(blueness[index] ?? 0, luminance[index] ?? 0);
-    return contrast > MIN_PIGMENT_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0);
-  });
+  const isPigmented = (index: number): boolean =>
+    -Math.max(blueness[index] ?? 0, luminance[index] ?? 0) >
+    MIN_PIGMENT_SPOT_CONTRAST * getColorNoiseFactor(patch.shading.values[index] ?? 0);
+  const isMole = (index: number): boolean =>
+    (luminance[index] ?? 0) < -MIN_MOLE_DARKENING && isPigmented(index);
+  return excludePixels(excludePixels(patch, FRECKLE_MARGIN_MM, isPigmented), MOLE_MARGIN_MM, isMole);
 }

@@ -3,12 +3,14 @@ import type { Point } from '@tonelle/engine/schemas/primitives';
 import { randomLcg } from 'd3-random';
 import type { FacePhoto } from '../../face-photo';
 import { listPolygonPixels } from '../../image/polygon';
-import { getPolygon } from '../../landmarks/landmark';
+import { getPoint, getPolygon } from '../../landmarks/landmark';
 import { measurePixelsPerMm } from '../patch';
 import type { Outline } from '../regions';
 
 const RANDOM_SEED = 0.42;
-const MM2_PER_CM2 = 100;
+const MM_PER_CM = 10;
+const GRID_SIZE_MM = 220;
+const NOSE_TIP_INDEX = 4;
 
 export interface Brush {
   /** Where the opacity is one half. */
@@ -50,14 +52,31 @@ export function paintMarks(face: FacePhoto, centers: readonly Point[], brush: Br
   return { ...face, image: { width, height, data: new Uint8Array(painted.buffer) } };
 }
 
-/** Returns seeded random points inside `outlines`. */
-export function scatterPoints(face: FacePhoto, outlines: readonly Outline[], countPerCm2: number): Point[] {
+/**
+ * Returns seeded random points inside `outlines`: one in each cell of a grid that is anchored to the face,
+ * so that a small shift of the landmarks leaves the pattern as it is.
+ */
+export function scatterPoints(
+  { image, landmarks }: FacePhoto,
+  outlines: readonly Outline[],
+  countPerCm2: number,
+): Point[] {
   const random = randomLcg(RANDOM_SEED);
-  const probability = countPerCm2 / MM2_PER_CM2 / measurePixelsPerMm(face.landmarks) ** 2;
-  return outlines
-    .flatMap((outline) => listPolygonPixels(getPolygon(face.landmarks, outline), face.image))
-    .filter(() => random() < probability)
-    .map((index) => [index % face.image.width, Math.floor(index / face.image.width)]);
+  const cellSizeMm = MM_PER_CM / Math.sqrt(countPerCm2);
+  const cellSizePx = cellSizeMm * measurePixelsPerMm(landmarks);
+  const sideCellCount = Math.ceil(GRID_SIZE_MM / cellSizeMm);
+  const [centerX, centerY] = getPoint(landmarks, NOSE_TIP_INDEX);
+  const drawOffset = (cellIndex: number): number => (cellIndex + random() - sideCellCount / 2) * cellSizePx;
+
+  const insidePixels = new Set(
+    outlines.flatMap((outline) => listPolygonPixels(getPolygon(landmarks, outline), image)),
+  );
+  return Array.from({ length: sideCellCount ** 2 }, (_, index): Point => [
+    centerX + drawOffset(index % sideCellCount),
+    centerY + drawOffset(Math.floor(index / sideCellCount)),
+  ]).filter(
+    ([x, y]) => x >= 0 && x < image.width && insidePixels.has(Math.floor(y) * image.width + Math.floor(x)),
+  );
 }
 
 /** Returns points about one pixel apart along the straight segments between `vertices`. */

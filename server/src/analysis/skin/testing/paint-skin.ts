@@ -92,8 +92,8 @@ export function paintRedness(face: FacePhoto): FacePhoto {
 }
 
 export function paintBlotches(face: FacePhoto): FacePhoto {
-  const centers = scatterPoints(face, [FOREHEAD, ...CHEEKS], 0.5);
-  return paintMarks(face, centers, { radiusMm: 6, absorption: [0.1, 0.17, 0.25] });
+  const centers = getPolygon(face.landmarks, [108, 337, 50, 280]);
+  return paintMarks(face, centers, { radiusMm: 9, absorption: [0.12, 0.21, 0.3] });
 }
 
 export function paintDarkCircles(face: FacePhoto): FacePhoto {
