@@ -4,6 +4,7 @@ import { getContentTitle } from '@tonelle/engine/admin/content-items';
 import type { ContentKind } from '@tonelle/engine/schemas/content';
 import type { Database } from '../database/database';
 import { contentRevision } from '../database/schema';
+import { mapInBatches } from '../map-in-batches';
 import { readRecords } from './content-store';
 
 type SortOrder = ListQuery['sort'];
@@ -22,15 +23,17 @@ interface KindIndex {
 
 const TITLE_COLLATOR = new Intl.Collator('en', { numeric: true });
 
-function sortEntries(records: ContentRecord[]): KindIndex['entries'] {
-  const byTitle = records
-    .map((record) => ({
-      record,
-      title: getContentTitle(record.item),
-      searchText: getSearchText(record.item),
-      updatedAtMs: Date.parse(record.updatedAt),
-    }))
-    .sort((first, second) => TITLE_COLLATOR.compare(first.title, second.title));
+function createEntry(record: ContentRecord): IndexEntry {
+  return {
+    record,
+    title: getContentTitle(record.item),
+    searchText: getSearchText(record.item),
+    updatedAtMs: Date.parse(record.updatedAt),
+  };
+}
+
+function sortEntries(entries: IndexEntry[]): KindIndex['entries'] {
+  const byTitle = [...entries].sort((first, second) => TITLE_COLLATOR.compare(first.title, second.title));
   return {
     title: byTitle,
     updated: [...byTitle].sort((first, second) => second.updatedAtMs - first.updatedAtMs),
@@ -56,7 +59,8 @@ export class ContentIndex {
     const cachedIndex = this.indexes.get(kind);
     if (cachedIndex !== undefined && cachedIndex.revision === row?.revision) return cachedIndex;
 
-    const index = { revision: row?.revision, entries: sortEntries(await readRecords(this.database, kind)) };
+    const entries = await mapInBatches(await readRecords(this.database, kind), createEntry);
+    const index = { revision: row?.revision, entries: sortEntries(entries) };
     this.indexes.set(kind, index);
     return index;
   }

@@ -6,6 +6,7 @@ import { splitIntoBatches } from '../database/batches';
 import type { Queryable } from '../database/database';
 import { contentItems, users } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
+import { mapInBatches } from '../map-in-batches';
 
 /** One editor's transaction, during which nobody else changes content. */
 export interface ContentEdit {
@@ -43,7 +44,7 @@ export async function readRecords<Kind extends ContentKind>(
     .leftJoin(users, eq(users.id, contentItems.updatedBy))
     .where(matchItems(kind, ids))
     .orderBy(contentItems.sequenceNumber);
-  return rows.map((row) => ({
+  return mapInBatches(rows, (row) => ({
     item: CONTENT_SCHEMAS[kind].parse(row.data),
     version: row.version,
     updatedAt: row.updatedAt.toISOString(),

@@ -22,7 +22,10 @@ export const productCsvRoutes: RoutePlugin = (app, dependencies, done) => {
   app.post(
     '/products/import-preview',
     { ...importRoute, schema: { ...importSchema, summary: 'Report what importing a CSV file would do' } },
-    async (request) => prepareImport(request.body, (await contentCache.getAllContent()).products).report,
+    async (request) => {
+      const { products } = await contentCache.getAllContent();
+      return (await prepareImport(request.body, products)).report;
+    },
   );
 
   app.post(
@@ -30,10 +33,8 @@ export const productCsvRoutes: RoutePlugin = (app, dependencies, done) => {
     { ...importRoute, schema: { ...importSchema, summary: 'Import the valid rows of a CSV file' } },
     (request) =>
       runContentEdit(dependencies, getCaller(request).userId, async (edit) => {
-        const { report, changedProducts } = prepareImport(
-          request.body,
-          await readItems(edit.transaction, 'products'),
-        );
+        const products = await readItems(edit.transaction, 'products');
+        const { report, changedProducts } = await prepareImport(request.body, products);
         await writeItems(edit, 'products', changedProducts);
         return report;
       }),
@@ -45,8 +46,8 @@ export const productCsvRoutes: RoutePlugin = (app, dependencies, done) => {
     async (request, reply) => {
       const isMatch = createContentMatcher(request.query);
       const { products } = await contentCache.getAllContent();
-      const csv = exportProducts(products.filter((product) => isMatch(product, getSearchText(product))));
-      return reply.type('text/csv; charset=utf-8').send(csv);
+      const matches = products.filter((product) => isMatch(product, getSearchText(product)));
+      return reply.type('text/csv; charset=utf-8').send(await exportProducts(matches));
     },
   );
 

@@ -8,7 +8,7 @@ import {
   UNDERTONES,
 } from '@tonelle/engine/schemas/vocabulary';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { exportProducts, prepareImport } from './product-csv';
 
 const PLAIN_CSV = 'name,brand,category,price\n"Gel, mild",Oak,cleanser,12.50\nCrème,Ash,moisturizer,8\n';
@@ -32,8 +32,8 @@ describe('prepareImport', () => {
     ['other letter case', PLAIN_CSV.replace('name,brand', 'NAME, Brand ').replace('cleanser', 'CLEANSER')],
     ['a repeated header', PLAIN_CSV.replace('Crème', 'name,brand,category,price\nCrème')],
     ['trailing separators', PLAIN_CSV.replaceAll('\n', ',\n')],
-  ])('reads a file with %s', (_description, csv) => {
-    expect(importCsv(csv)).toMatchObject({
+  ])('reads a file with %s', async (_description, csv) => {
+    expect(await importCsv(csv)).toMatchObject({
       changedProducts: [
         { name: 'Gel, mild', brand: 'Oak', category: 'cleanser', price: 12.5, published: false },
         { name: 'Crème', brand: 'Ash', category: 'moisturizer', price: 8, published: false },
@@ -42,16 +42,35 @@ describe('prepareImport', () => {
     });
   });
 
-  it('reads unknown headings through an explicit mapping', () => {
+  it('reads unknown headings through an explicit mapping', async () => {
     const csv = 'Preisliste\nArtikel;Gruppe\nGel, mild, 200 ml;cleanser\nCreme;mask\nTonic;toner\n';
 
-    const { changedProducts } = importCsv(csv, [], { mapping: ['name', 'category'] });
+    const { changedProducts } = await importCsv(csv, [], { mapping: ['name', 'category'] });
 
     expect(changedProducts.map((product) => product.name)).toEqual(['Gel, mild, 200 ml', 'Creme', 'Tonic']);
   });
 
-  it('numbers rejected rows as a spreadsheet does', () => {
-    const { report } = importCsv('Range\n\nname,category\n"Two\nlines",mask\nMist,perfume\n');
+  it('reads multibyte characters across the chunks of a large file', async () => {
+    const rows = Array.from({ length: 1000 }, (_, index) => `Gel ${index},cleanser,涼しいジェル洗顔料`);
+
+    const { changedProducts } = await importCsv(`name,category,description\r\n${rows.join('\r\n')}`);
+
+    expect(changedProducts.filter((product) => product.description === '涼しいジェル洗顔料')).toHaveLength(
+      1000,
+    );
+  });
+
+  it('runs a pending callback while it parses', async () => {
+    const callback = vi.fn();
+    setImmediate(callback);
+
+    await importCsv(PLAIN_CSV);
+
+    expect(callback).toHaveBeenCalledOnce();
+  });
+
+  it('numbers rejected rows as a spreadsheet does', async () => {
+    const { report } = await importCsv('Range\n\nname,category\n"Two\nlines",mask\nMist,perfume\n');
 
     expect(report.rejectedRows).toMatchObject([{ rowNumber: 5, name: 'Mist' }]);
   });
@@ -63,8 +82,8 @@ describe('prepareImport', () => {
     ['Row 2 is too long.', `name,brand\n${'a'.repeat(200_000)},Oak\n`],
     ['more than 20,000 rows', `name,brand\n${'Gel,Oak\n'.repeat(20_001)}`],
     ['more than 250 columns', `name,brand${',extra'.repeat(300)}\nGel,Oak\n`],
-  ])('refuses a file with the message "%s"', (expectedMessage, csv) => {
-    expect(() => importCsv(csv)).toThrow(expectedMessage);
+  ])('refuses a file with the message "%s"', async (expectedMessage, csv) => {
+    await expect(importCsv(csv)).rejects.toThrow(expectedMessage);
   });
 });
 
@@ -100,19 +119,20 @@ describe('exportProducts', () => {
     minLength: 1,
   });
 
-  it('imports into an empty catalog without loss', () => {
-    fc.assert(
-      fc.property(catalogArbitrary, (products) => {
-        expect(importCsv(exportProducts(products)).changedProducts).toEqual(products);
+  it('imports into an empty catalog without loss', async () => {
+    await fc.assert(
+      fc.asyncProperty(catalogArbitrary, async (products) => {
+        const { changedProducts } = await importCsv(await exportProducts(products));
+        expect(changedProducts).toEqual(products);
       }),
       { seed: 8 },
     );
   });
 
-  it('imports into the same catalog without changes', () => {
-    fc.assert(
-      fc.property(catalogArbitrary, (products) => {
-        const { report } = importCsv(exportProducts(products), products);
+  it('imports into the same catalog without changes', async () => {
+    await fc.assert(
+      fc.asyncProperty(catalogArbitrary, async (products) => {
+        const { report } = await importCsv(await exportProducts(products), products);
 
         expect(report.counts).toEqual({ create: 0, update: 0, keep: products.length });
       }),
@@ -120,7 +140,7 @@ describe('exportProducts', () => {
     );
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('writes the formula %s as text', (name) => {
-    expect(exportProducts([createDraftProduct({ name })])).toContain(`\r\n"'${name}",`);
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('writes the formula %s as text', async (name) => {
+    expect(await exportProducts([createDraftProduct({ name })])).toContain(`\r\n"'${name}",`);
   });
 });

@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { CsvTable } from '@tonelle/engine/admin/csv/header-row';
 import type { ImportReport, ImportRequest } from '@tonelle/engine/admin/csv/import-api';
 import { suggestMapping } from '@tonelle/engine/admin/csv/import-fields';
-import { planImport } from '@tonelle/engine/admin/csv/import-plan';
-import { createExportRows } from '@tonelle/engine/admin/csv/product-export';
+import { attachNaturalKey, createRowPlanner, partitionOutcomes } from '@tonelle/engine/admin/csv/import-plan';
+import { createExportRow, EXPORT_HEADER } from '@tonelle/engine/admin/csv/product-export';
 import type { Product } from '@tonelle/engine/schemas/product';
 import { stringify } from 'csv-stringify/sync';
+import { mapInBatches } from '../map-in-batches';
 import { readCsvTable } from './read-csv-table';
 
 const SAMPLE_ROW_COUNT = 10;
 const SAMPLE_CELL_COUNT = 3;
 const SAMPLE_CELL_LENGTH = 80;
+const EXPORT_OPTIONS = { quoted: true, record_delimiter: 'windows' };
 
 function describeColumns({ header, rows }: CsvTable): ImportReport['columns'] {
   return header.cells.map((heading, columnIndex) => {
@@ -30,17 +32,20 @@ interface PreparedImport {
 }
 
 /** Returns the products to write and the report for the editor. A preview and an import both run this. */
-export function prepareImport({ csv, options }: ImportRequest, existingProducts: Product[]): PreparedImport {
-  const table = readCsvTable(csv, options.headerRowNumber);
+export async function prepareImport(
+  { csv, options }: ImportRequest,
+  products: Product[],
+): Promise<PreparedImport> {
+  const table = await readCsvTable(csv, options.headerRowNumber);
   const mapping = options.mapping ?? suggestMapping(table.header.cells);
-  const { plannedRows, rejectedRows } = planImport({
-    table,
+  const planRow = createRowPlanner({
+    header: table.header,
     mapping,
     options,
-    existingProducts,
+    existingProducts: await mapInBatches(products, attachNaturalKey),
     createId: randomUUID,
   });
-
+  const { plannedRows, rejectedRows } = partitionOutcomes(await mapInBatches(table.rows, planRow));
   const createdRows = plannedRows.filter((row) => row.action === 'create');
   const updatedRows = plannedRows.filter((row) => row.action === 'update');
   const keptRows = plannedRows.filter((row) => row.action === 'keep');
@@ -56,6 +61,9 @@ export function prepareImport({ csv, options }: ImportRequest, existingProducts:
 }
 
 /** The byte-order mark makes Excel read the file as UTF-8. */
-export function exportProducts(products: Product[]): string {
-  return stringify(createExportRows(products), { bom: true, quoted: true, record_delimiter: 'windows' });
+export async function exportProducts(products: Product[]): Promise<string> {
+  const lines = await mapInBatches(products, (product) =>
+    stringify([createExportRow(product)], EXPORT_OPTIONS),
+  );
+  return stringify([EXPORT_HEADER], { ...EXPORT_OPTIONS, bom: true }) + lines.join('');
 }

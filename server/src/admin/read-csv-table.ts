@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import {
   findHeaderRow,
   scoreHeaderRow,
@@ -9,12 +11,14 @@ import {
   MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_ROW_COUNT,
 } from '@tonelle/engine/admin/csv/import-api';
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse';
 import { ApiError } from '../http/api-error';
 
 const DELIMITERS = [',', ';', '\t'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const MAX_ROW_LENGTH = 100_000;
+/** Parsing this much takes a few milliseconds. */
+const CHUNK_BYTES = 8 * 1024;
 
 const PARSER_OPTIONS = {
   bom: true,
@@ -32,33 +36,48 @@ function createFileError(message: string): ApiError {
   return new ApiError(422, 'unreadable_csv', message);
 }
 
-function parseRows(text: string, options: Options): CsvRow[] {
-  const records: string[][] = parse(text, { ...PARSER_OPTIONS, ...options });
-  return records.map((cells, index) => ({ rowNumber: index + 1, cells }));
+/** Yields to the event loop before each chunk, so that other requests are served while a file is parsed. */
+async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    await setImmediate();
+    yield bytes.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
+
+async function parseRows(text: string, maxRowCount: number, options: Options): Promise<CsvRow[]> {
+  const chunks = Readable.from(splitIntoChunks(Buffer.from(text)));
+  const records: AsyncIterable<string[]> = chunks.pipe(parse({ ...PARSER_OPTIONS, ...options }));
+  const rows: CsvRow[] = [];
+  for await (const cells of records) {
+    rows.push({ rowNumber: rows.length + 1, cells });
+    if (rows.length === maxRowCount) break;
+  }
+  return rows;
 }
 
 function isFilled(row: CsvRow): boolean {
   return row.cells.some((cell) => cell !== '');
 }
 
-/** Returns the delimiter that yields the best header, weighted by the rows that have as many cells as it. */
-function findDelimiter(text: string): string | undefined {
-  const scores = DELIMITERS.map((delimiter) => {
-    const options = { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
-    const rows = parseRows(text.slice(0, DELIMITER_SAMPLE_LENGTH), options);
-    const header = findHeaderRow(rows);
-    if (header === undefined || header.cells.length === 1) return 0;
-    return scoreHeaderRow(header) + rows.filter((row) => row.cells.length === header.cells.length).length;
-  });
+/** Returns the score of the header that `delimiter` yields, plus the number of rows with as many cells. */
+async function scoreDelimiter(sampleText: string, delimiter: string): Promise<number> {
+  const options = { delimiter, skip_records_with_error: true };
+  const rows = await parseRows(sampleText, HEADER_SEARCH_ROW_COUNT, options);
+  const header = findHeaderRow(rows);
+  if (header === undefined || header.cells.length === 1) return 0;
+  return scoreHeaderRow(header) + rows.filter((row) => row.cells.length === header.cells.length).length;
+}
+
+async function findDelimiter(text: string): Promise<string | undefined> {
+  const sampleText = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  const scores = await Promise.all(DELIMITERS.map((delimiter) => scoreDelimiter(sampleText, delimiter)));
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-function parseFile(text: string): CsvRow[] {
+async function parseFile(text: string): Promise<CsvRow[]> {
   try {
-    return parseRows(text, {
-      delimiter: findDelimiter(text),
-      to: HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1,
-    });
+    const delimiter = await findDelimiter(text);
+    return await parseRows(text, HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1, { delimiter });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;
@@ -70,8 +89,8 @@ function parseFile(text: string): CsvRow[] {
 }
 
 /** Splits `text` into its header and the filled rows below it. A null `headerRowNumber` finds the header. */
-export function readCsvTable(text: string, headerRowNumber: number | null): CsvTable {
-  const rows = parseFile(text);
+export async function readCsvTable(text: string, headerRowNumber: number | null): Promise<CsvTable> {
+  const rows = await parseFile(text);
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT).filter(isFilled);
   if (topRows.some((row) => row.cells.length > MAX_IMPORT_COLUMN_COUNT)) {
     throw createFileError(
@@ -89,7 +108,7 @@ export function readCsvTable(text: string, headerRowNumber: number | null): CsvT
   const dataRows = rows.slice(header.rowNumber);
   if (dataRows.length > MAX_IMPORT_ROW_COUNT) {
     throw createFileError(
-      `This file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows. Split it into smaller files.`,
+      `This file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows, counting empty ones. Delete those, or split it into smaller files.`,
     );
   }
   const isRepeatedHeader = (row: CsvRow): boolean =>

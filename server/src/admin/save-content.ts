@@ -4,6 +4,7 @@ import { CONTENT_SCHEMAS, isContentMediaKey, listMediaKeys } from '@tonelle/engi
 import type { ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/api-error';
+import { mapInBatches } from '../map-in-batches';
 import type { MediaStore } from '../media/media-store';
 import { readItems, readRecords, writeItems, type ContentEdit } from './content-store';
 
@@ -59,19 +60,20 @@ export async function updateItems(
   kind: ContentKind,
   { ids, changes }: BulkUpdate,
 ): Promise<BulkResult> {
+  const updates = await mapInBatches(await readItems(edit.transaction, kind, ids), (item) => {
+    const result = CONTENT_SCHEMAS[kind].safeParse({ ...item, ...changes });
+    return { result, isChanged: !isDeepStrictEqual(result.data, item) };
+  });
   const changedItems: ContentItem[] = [];
   const refusalCounts = new Map<string, number>();
-
-  for (const item of await readItems(edit.transaction, kind, ids)) {
-    const result = CONTENT_SCHEMAS[kind].safeParse({ ...item, ...changes });
+  for (const { result, isChanged } of updates) {
     if (!result.success) {
       const reason = result.error.issues.map((issue) => issue.message).join('. ');
       refusalCounts.set(reason, (refusalCounts.get(reason) ?? 0) + 1);
-    } else if (!isDeepStrictEqual(result.data, item)) {
+    } else if (isChanged) {
       changedItems.push(result.data);
     }
   }
-
   await writeItems(edit, kind, changedItems);
   const refusals = [...refusalCounts].map(([reason, count]) => ({ reason, count }));
   return { changedCount: changedItems.length, refusals };

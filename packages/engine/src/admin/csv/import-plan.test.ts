@@ -4,8 +4,12 @@ import type { Product } from '../../schemas/product';
 import { createDraftProduct } from '../testing/content-fixtures';
 import { importOptionsSchema } from './import-api';
 import { suggestMapping } from './import-fields';
-import { planImport } from './import-plan';
-import { createExportRows } from './product-export';
+import { attachNaturalKey, createRowPlanner, partitionOutcomes } from './import-plan';
+import { createExportRow, EXPORT_HEADER } from './product-export';
+
+function createExportRows(products: Product[]): string[][] {
+  return [EXPORT_HEADER, ...products.map(createExportRow)];
+}
 
 function planRows(
   [headers = [], ...rows]: string[][],
@@ -13,16 +17,14 @@ function planRows(
   options: z.input<typeof importOptionsSchema> = { defaults: { category: 'serum' } },
 ) {
   let idCount = 0;
-  return planImport({
-    table: {
-      header: { rowNumber: 1, cells: headers },
-      rows: rows.map((cells, index) => ({ rowNumber: index + 2, cells })),
-    },
+  const planRow = createRowPlanner({
+    header: { rowNumber: 1, cells: headers },
     mapping: suggestMapping(headers),
     options: importOptionsSchema.parse(options),
-    existingProducts,
+    existingProducts: existingProducts.map(attachNaturalKey),
     createId: () => `new-${(idCount += 1)}`,
   });
+  return partitionOutcomes(rows.map((cells, index) => planRow({ rowNumber: index + 2, cells })));
 }
 
 function planCell(header: string, cell: string, existingProducts: Product[] = []) {
@@ -35,7 +37,7 @@ function planCell(header: string, cell: string, existingProducts: Product[] = []
   );
 }
 
-describe('planImport for new products', () => {
+describe('createRowPlanner for new products', () => {
   it.each([
     ['CATEGORY', 'Lip_Balm', { category: 'lip_care' }],
     ['Product type', 'moisturisers.', { category: 'moisturizer' }],
@@ -118,7 +120,7 @@ describe('planImport for new products', () => {
   });
 });
 
-describe('planImport for existing products', () => {
+describe('createRowPlanner for existing products', () => {
   const existing = createDraftProduct({
     price: 10,
     description: 'Mild.',

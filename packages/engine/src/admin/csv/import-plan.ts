@@ -1,7 +1,7 @@
 import { productSchema, type Product } from '../../schemas/product';
 import { foldText } from '../../text/fold-text';
 import { cleanCell, escapeFormula, foldKeyword } from './cell-text';
-import type { CsvRow, CsvTable } from './header-row';
+import type { CsvRow } from './header-row';
 import type { ImportDefaults, ImportOptions, PlannedRow, RejectedRow } from './import-api';
 import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ColumnMapping, type ExportField } from './import-fields';
 import { formatProductCells } from './product-export';
@@ -25,23 +25,30 @@ const EMPTY_VALUES = {
   imageKey: null,
 } satisfies Partial<Product>;
 
-export interface ImportPlan {
-  plannedRows: PlannedRow[];
-  rejectedRows: RejectedRow[];
+/** A stored product with its natural key computed once. */
+interface KeyedProduct {
+  product: Product;
+  naturalKey: string;
 }
 
-interface ImportInput {
-  table: CsvTable;
+interface ImportContext {
+  header: CsvRow;
   mapping: ColumnMapping;
   options: ImportOptions;
-  existingProducts: Product[];
+  existingProducts: KeyedProduct[];
   createId: () => string;
 }
+
+type RowOutcome = PlannedRow | RejectedRow;
 
 /** Two rows or products with the same brand, name and shade are the same product. */
 function getNaturalKey({ brand = '', name = '', shadeHex }: Partial<Product>): string {
   // foldText drops punctuation, but "SPF 50+" is not "SPF 50".
   return [brand, name, shadeHex ?? ''].map((text) => foldText(text.replaceAll('+', ' plus '))).join('\n');
+}
+
+export function attachNaturalKey(product: Product): KeyedProduct {
+  return { product, naturalKey: getNaturalKey(product) };
 }
 
 function pickFields(values: Partial<Product>, fields: readonly (string | null)[]): Partial<Product> {
@@ -92,10 +99,14 @@ function describeIssue(issue: { path: PropertyKey[]; message: string }, values: 
   return `${IMPORT_FIELD_LABELS[field]}: ${issue.message}.`;
 }
 
-/** Decides for each row whether it creates, updates or keeps a product, or is rejected. Writes nothing. */
-export function planImport({ table, mapping, options, existingProducts, createId }: ImportInput): ImportPlan {
-  const productsById = new Map(existingProducts.map((product) => [product.id, product]));
-  const productsByKey = new Map(existingProducts.map((product) => [getNaturalKey(product), product]));
+/**
+ * Returns a function that decides whether a row creates, updates or keeps a product, or is rejected. It
+ * writes nothing. Call it once per row in file order: it rejects a row that repeats an earlier one.
+ */
+export function createRowPlanner(context: ImportContext): (row: CsvRow) => RowOutcome {
+  const { header, mapping, options, existingProducts, createId } = context;
+  const productsById = new Map(existingProducts.map(({ product }) => [product.id, product]));
+  const productsByKey = new Map(existingProducts.map(({ product, naturalKey }) => [naturalKey, product]));
   /** The row that first used each product id and natural key. */
   const rowNumbersByIdentity = new Map<string, number>();
 
@@ -127,16 +138,21 @@ export function planImport({ table, mapping, options, existingProducts, createId
     return { rowNumber, action: existing ? existingAction : 'create', product: result.data, changedFields };
   }
 
-  const plan: ImportPlan = { plannedRows: [], rejectedRows: [] };
-  for (const row of table.rows) {
-    const shapeProblem = findShapeProblem(row, table.header);
-    const outcome = shapeProblem === null ? planRow(row) : [shapeProblem];
-    if (Array.isArray(outcome)) {
-      const name = cleanCell(row.cells[mapping.indexOf('name')] ?? '').slice(0, MAX_REPORTED_NAME_LENGTH);
-      plan.rejectedRows.push({ rowNumber: row.rowNumber, name, messages: outcome });
-    } else {
-      plan.plannedRows.push(outcome);
-    }
-  }
-  return plan;
+  return (row) => {
+    const shapeProblem = findShapeProblem(row, header);
+    const result = shapeProblem === null ? planRow(row) : [shapeProblem];
+    if (!Array.isArray(result)) return result;
+    const name = cleanCell(row.cells[mapping.indexOf('name')] ?? '').slice(0, MAX_REPORTED_NAME_LENGTH);
+    return { rowNumber: row.rowNumber, name, messages: result };
+  };
+}
+
+export function partitionOutcomes(outcomes: RowOutcome[]): {
+  plannedRows: PlannedRow[];
+  rejectedRows: RejectedRow[];
+} {
+  return {
+    plannedRows: outcomes.filter((outcome) => 'action' in outcome),
+    rejectedRows: outcomes.filter((outcome) => 'messages' in outcome),
+  };
 }

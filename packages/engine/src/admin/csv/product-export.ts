@@ -38,12 +38,10 @@ export function formatProductCells(product: Product): Record<ExportField, string
   };
 }
 
-/** Returns the header and one row per product. An import ignores the last column, "Published". */
-export function createExportRows(products: Product[]): string[][] {
-  const header = [...EXPORT_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]), 'Published'];
-  const rows = products.map((product) => {
-    const cells = formatProductCells(product);
-    return [...EXPORT_FIELDS.map((field) => escapeFormula(cells[field])), formatBoolean(product.published)];
-  });
-  return [header, ...rows];
+/** An import ignores the last column. */
+export const EXPORT_HEADER = [...EXPORT_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]), 'Published'];
+
+export function createExportRow(product: Product): string[] {
+  const cells = formatProductCells(product);
+  return [...EXPORT_FIELDS.map((field) => escapeFormula(cells[field])), formatBoolean(product.published)];
 }
