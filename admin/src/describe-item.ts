@@ -5,11 +5,12 @@ import {
   SKILL_LEVEL_LABELS,
 } from '@tonelle/engine/schemas/labels';
 import type { Product } from '@tonelle/engine/schemas/product';
-import { formatCount, joinDetails } from './format';
+import { formatCount, formatPrice } from '@tonelle/engine/text/format-number';
+import { joinDetails } from './format';
 
-function describeProduct({ brand, category, price, currency, description }: Product): string {
-  const priceText = price === null ? null : price.toLocaleString('en-US', { style: 'currency', currency });
-  return joinDetails([brand, PRODUCT_CATEGORY_LABELS[category], priceText, description]);
+function describeProduct(product: Product): string {
+  const { brand, category, description } = product;
+  return joinDetails([brand, PRODUCT_CATEGORY_LABELS[category], formatPrice(product), description]);
 }
 
 /** Returns the line of details that is shown under an item's title. */

@@ -5,15 +5,6 @@ export function formatList(entries: string[]): string {
   return LIST_FORMAT.format(entries);
 }
 
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
-/** Returns, for example, "1 look" or "6,390 products". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function formatDateTime(timestamp: string): string {
   return DATE_TIME_FORMAT.format(new Date(timestamp));
 }

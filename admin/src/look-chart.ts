@@ -3,6 +3,7 @@ import { generateLook, type GeneratedLook } from '@tonelle/engine/looks/generate
 import type { Archetype } from '@tonelle/engine/schemas/archetype';
 import type { LookTemplate } from '@tonelle/engine/schemas/look-template';
 import { SKIN_DEPTHS, type SeasonalArchetypeId, type SkinDepth } from '@tonelle/engine/schemas/vocabulary';
+import { computeChecksum } from '@tonelle/engine/text/checksum';
 
 /** The archetype that suits each reference face's coloring. */
 const REFERENCE_ARCHETYPE_IDS: Record<SkinDepth, SeasonalArchetypeId> = {
@@ -17,8 +18,7 @@ const REFERENCE_ARCHETYPE_IDS: Record<SkinDepth, SeasonalArchetypeId> = {
 
 /** Spreads items over the reference faces; an item always gets the same one. */
 export function getSampleSkinDepth(itemId: string): SkinDepth {
-  const checksum = new TextEncoder().encode(itemId).reduce((sum, byte) => sum + byte, 0);
-  return SKIN_DEPTHS[checksum % SKIN_DEPTHS.length] ?? 'medium';
+  return SKIN_DEPTHS[computeChecksum(itemId) % SKIN_DEPTHS.length] ?? 'medium';
 }
 
 /** Returns the reference face's own archetype if the look is shown to it, otherwise the look's first. */

@@ -1,10 +1,10 @@
 import { Anchor, Button, Group, List, Modal, Skeleton, Stack, Text } from '@mantine/core';
 import type { Usages } from '@tonelle/engine/admin/api';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { deleteItems, useContentMutation, useUsages } from '../api/content';
 import { describeError } from '../api/request';
-import { formatCount } from '../format';
 import { getSection, type Section } from '../sections';
 import { showSuccess } from './toasts';
 import { Notice } from './tones';

@@ -1,4 +1,5 @@
-import { clampUnit, GOLDEN_ANGLE, interpolate, normalizeVector, smoothstep, type Vector3 } from './math';
+import { clampValue, interpolateValue } from '@tonelle/engine/math/scalar';
+import { clampUnit, GOLDEN_ANGLE, normalizeVector, smoothstep, type Vector3 } from './math';
 
 const LIGHT_SAMPLE_COUNT = 20;
 const LIGHT_RADIUS = 0.2;
@@ -71,9 +72,9 @@ export function computeShadows(field: HeightField, lightDirection: Vector3): Flo
     for (let row = 1; row < rowCount; row += 1) {
       for (let column = 0; column < columnCount; column += 1) {
         const index = row * columnCount + column;
-        const source = Math.min(columnCount - 2, Math.max(0, column + wholeShift));
+        const source = clampValue(column + wholeShift, 0, columnCount - 2);
         const shadowHeight =
-          interpolate(shadowLine[source] ?? 0, shadowLine[source + 1] ?? 0, columnShift - wholeShift) -
+          interpolateValue(shadowLine[source] ?? 0, shadowLine[source + 1] ?? 0, columnShift - wholeShift) -
           dropPerRow;
         const height = heights[index] ?? 0;
         nextShadowLine[column] = Math.max(height, shadowHeight);

@@ -1,5 +1,6 @@
+import { interpolateValue } from '@tonelle/engine/math/scalar';
 import { thickenColor, type LinearRgb } from './linear-color';
-import { computeDotProduct, interpolate, normalizeVector, smoothstep, type Vector3 } from './math';
+import { computeDotProduct, normalizeVector, smoothstep, type Vector3 } from './math';
 import type { SurfacePoint } from './surface';
 
 /** Points to the key light, at the upper left. */
@@ -26,7 +27,7 @@ function sampleStudio([normalX, normalY]: Vector3): number {
 /** Returns the light that leaves a lens-shaped body: bright opposite the light, and dark along the rim. */
 function computeTransmission([normalX, normalY, normalZ]: Vector3): number {
   const facing = normalX * LIGHT_DIRECTION[0] + normalY * LIGHT_DIRECTION[1];
-  return (1.04 - 1.05 * facing) * interpolate(0.62, 1, smoothstep(0.15, 0.6, normalZ));
+  return (1.04 - 1.05 * facing) * interpolateValue(0.62, 1, smoothstep(0.15, 0.6, normalZ));
 }
 
 function computeReflection(normal: Vector3): number {
@@ -45,8 +46,8 @@ export function shadePoint({ color, finish }: SurfacePoint, exposure: Exposure):
   const ambient = AMBIENT_SHARE * (1 - 0.8 * occlusion) * (0.7 + 0.3 * normal[2]);
   const direct = (Math.max(0, computeDotProduct(normal, LIGHT_DIRECTION)) / LIGHT_DIRECTION[2]) * visibility;
   const scattered = ambient + (1 - AMBIENT_SHARE) * direct;
-  const transmitted = interpolate(scattered, computeTransmission(normal), finish.translucency);
-  const light = interpolate(transmitted, sampleStudio(normal) * (1 - 0.5 * occlusion), finish.metalness);
+  const transmitted = interpolateValue(scattered, computeTransmission(normal), finish.translucency);
+  const light = interpolateValue(transmitted, sampleStudio(normal) * (1 - 0.5 * occlusion), finish.metalness);
 
   const alignment = Math.max(0, computeDotProduct(normal, HALF_VECTOR));
   const fillAlignment = Math.max(0, computeDotProduct(normal, FILL_HALF_VECTOR));

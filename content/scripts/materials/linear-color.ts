@@ -1,5 +1,6 @@
 import { convertHexToRgb } from '@tonelle/engine/color/color';
-import { interpolate, type Vector3 } from './math';
+import { interpolateValue } from '@tonelle/engine/math/scalar';
+import { type Vector3 } from './math';
 
 const GAMMA = 2.2;
 
@@ -20,9 +21,9 @@ export function encodeChannel(intensity: number): number {
 
 export function blendColors(start: LinearRgb, end: LinearRgb, ratio: number): LinearRgb {
   return [
-    interpolate(start[0], end[0], ratio),
-    interpolate(start[1], end[1], ratio),
-    interpolate(start[2], end[2], ratio),
+    interpolateValue(start[0], end[0], ratio),
+    interpolateValue(start[1], end[1], ratio),
+    interpolateValue(start[2], end[2], ratio),
   ];
 }
 

@@ -1,14 +1,12 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
+
 export type Vector3 = readonly [number, number, number];
 
 export const FULL_TURN = 2 * Math.PI;
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 export function clampUnit(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
-
-export function interpolate(start: number, end: number, ratio: number): number {
-  return start + (end - start) * ratio;
+  return clampValue(value, 0, 1);
 }
 
 /** As in GLSL: 0 at `startEdge`, 1 at `endEdge` and a Hermite curve between them. */

@@ -1,4 +1,5 @@
-import { computeLength, interpolate } from './math';
+import { interpolateValue } from '@tonelle/engine/math/scalar';
+import { computeLength } from './math';
 
 const UINT32_RANGE = 2 ** 32;
 
@@ -28,13 +29,13 @@ export function sampleNoise(x: number, y: number, seed: number): number {
   const column = Math.floor(x);
   const row = Math.floor(y);
   const ratioX = applyQuinticFade(x - column);
-  return interpolate(
-    interpolate(
+  return interpolateValue(
+    interpolateValue(
       projectGradient(column, row, x, y, seed),
       projectGradient(column + 1, row, x, y, seed),
       ratioX,
     ),
-    interpolate(
+    interpolateValue(
       projectGradient(column, row + 1, x, y, seed),
       projectGradient(column + 1, row + 1, x, y, seed),
       ratioX,

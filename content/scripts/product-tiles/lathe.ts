@@ -1,5 +1,6 @@
+import { interpolateValue } from '@tonelle/engine/math/scalar';
 import { blendColors, decodeHex, scaleColor, thickenColor, type LinearRgb } from '../materials/linear-color';
-import { computeDomeHeight, interpolate } from '../materials/math';
+import { computeDomeHeight } from '../materials/math';
 import { sampleNoise } from '../materials/noise';
 import { FINISHES, type SurfacePoint } from '../materials/surface';
 
@@ -64,12 +65,12 @@ function samplePart(part: Part, tint: LinearRgb, x: number, y: number): SurfaceP
   if (y <= top || y >= bottom) return null;
   const progress = (y - top) / (bottom - top);
   const radius =
-    interpolate(topRadius, bottomRadius, progress) -
+    interpolateValue(topRadius, bottomRadius, progress) -
     computeCornerInset(y - top, corners[0]) -
     computeCornerInset(bottom - y, corners[1]);
   if (Math.abs(x) >= radius) return null;
 
-  const height = 0.02 + computeDomeHeight(x, radius) * interpolate(topFlatness, 1, progress ** 0.7);
+  const height = 0.02 + computeDomeHeight(x, radius) * interpolateValue(topFlatness, 1, progress ** 0.7);
   const { labelRange } = part;
   if (labelRange && y > labelRange[0] && y < labelRange[1] && Math.abs(x) < radius * LABEL_HALF_WIDTH_RATIO) {
     return { height, color: IVORY, finish: FINISHES.matte };
@@ -77,7 +78,7 @@ function samplePart(part: Part, tint: LinearRgb, x: number, y: number): SurfaceP
   const { color, finish } = getAppearance(part.material, tint);
   if (part.material !== 'bristles') return { height, color, finish };
 
-  const strand = sampleNoise((22 * x) / interpolate(topRadius, bottomRadius, progress), y * 4, 1);
+  const strand = sampleNoise((22 * x) / interpolateValue(topRadius, bottomRadius, progress), y * 4, 1);
   return {
     height,
     color: scaleColor(blendColors(color, BRISTLE_TIP, (1 - progress) ** 2), 1 + 0.6 * strand),

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { convertHexToLab } from '@tonelle/engine/color/color';
 import type { Product } from '@tonelle/engine/schemas/product';
 import type { ProductCategory } from '@tonelle/engine/schemas/vocabulary';
+import { computeChecksum } from '@tonelle/engine/text/checksum';
 import type { Sharp } from 'sharp';
 import { STARTER_PRODUCTS } from '../../src/products';
 import { STARTER_MEDIA_DIRECTORY } from '../../src/starter-content';
@@ -40,13 +41,9 @@ const POWDER_HEX_BY_PRODUCT_ID: Record<string, string> = {
   'deep-powder': '#94603C',
 };
 
-/** Derives the seed from the id, so that adding a product does not change the other tiles. */
-function computeSeed(productId: string): number {
-  return Buffer.from(productId).reduce((sum, byte) => sum + byte, 0);
-}
-
 async function renderProductTile(product: Product): Promise<Sharp> {
-  const seed = computeSeed(product.id);
+  // The seed derives from the id, so that adding a product does not change the other tiles.
+  const seed = computeChecksum(product.id);
   const packaging = PACKAGING_BY_PRODUCT_ID[product.id];
   if (packaging) return renderSurface(await createContainerSurface(packaging, seed), TILE_SIZE);
 

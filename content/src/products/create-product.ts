@@ -1,8 +1,7 @@
 import type { NamedColor } from '@tonelle/engine/schemas/archetype';
 import type { Product } from '@tonelle/engine/schemas/product';
 import type { ColorCategory, Undertone } from '@tonelle/engine/schemas/vocabulary';
-
-const WEB_SEARCH_URL = 'https://duckduckgo.com/?q=';
+import { createSearchUrl } from '@tonelle/engine/text/search-url';
 
 type ProductDefinition = Pick<Product, 'id' | 'name' | 'category' | 'description'> & Partial<Product>;
 
@@ -14,7 +13,7 @@ export function createProduct(definition: ProductDefinition): Product {
     shadeHex: null,
     price: null,
     currency: 'USD',
-    linkUrl: WEB_SEARCH_URL + encodeURIComponent(definition.name),
+    linkUrl: createSearchUrl(definition.name),
     imageKey: `products/${definition.id}.webp`,
     suitsSkinTypes: [],
     suitsUndertones: [],

@@ -1,3 +1,5 @@
+import { interpolateValue } from '@tonelle/engine/math/scalar';
+
 const LATITUDE_STEP_DEGREES = 10;
 
 /**
@@ -25,7 +27,7 @@ function interpolateCyclic(values: readonly number[], index: number): number {
   const lowerValue = values.at(lowerIndex % values.length);
   const upperValue = values.at((lowerIndex + 1) % values.length);
   if (lowerValue === undefined || upperValue === undefined) throw new RangeError('values must not be empty');
-  return lowerValue + (upperValue - lowerValue) * (index - lowerIndex);
+  return interpolateValue(lowerValue, upperValue, index - lowerIndex);
 }
 
 /** Returns the mean ozone column in Dobson units, where `yearFraction` is 0 at the start of January 1. */

@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { ListedCity } from '@tonelle/engine/cities/city-list-format';
+import { convertToRadians } from '@tonelle/engine/math/scalar';
 import type { Coordinates } from '@tonelle/engine/schemas/uv';
 
 /** Covers the eight 0.1-degree cells around a city. */
@@ -8,7 +9,7 @@ const CITY_RADIUS_DEGREES = 0.15;
 /** Returns the equirectangular distance in degrees of latitude, the short way around the date line. */
 function computeDistance(origin: Coordinates, target: Coordinates): number {
   const longitudeDifference = Math.abs(target.longitude - origin.longitude);
-  const longitudeScale = Math.cos((origin.latitude * Math.PI) / 180);
+  const longitudeScale = Math.cos(convertToRadians(origin.latitude));
   const eastWestDegrees = Math.min(longitudeDifference, 360 - longitudeDifference) * longitudeScale;
   return Math.hypot(target.latitude - origin.latitude, eastWestDegrees);
 }

@@ -1,3 +1,4 @@
+import { convertToRadians } from '@tonelle/engine/math/scalar';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getPosition } from 'suncalc';
 import { estimateOzone } from './ozone';
@@ -19,7 +20,7 @@ interface UvIndexInput {
 /** Returns the clear-sky UV index, unrounded. The numeric coefficients are those of KNMI's TEMIS formula. */
 export function computeUvIndex({ latitude, longitude, elevationMeters, time }: UvIndexInput): number {
   const altitudeDegrees = getPosition(time, latitude, longitude).altitude;
-  const altitudeSine = Math.sin((altitudeDegrees * Math.PI) / 180);
+  const altitudeSine = Math.sin(convertToRadians(altitudeDegrees));
   if (altitudeSine <= 0) return 0;
 
   const dayOfYear = 1 + (time.getTime() - Date.UTC(time.getUTCFullYear(), 0, 1)) / millisecondsInDay;

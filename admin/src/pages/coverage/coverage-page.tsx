@@ -1,5 +1,6 @@
 import { Box, Skeleton, Stack } from '@mantine/core';
 import { listCoverageGaps, type CoverageCell, type CoverageRow } from '@tonelle/engine/admin/coverage';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { IoAdd } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -9,7 +10,6 @@ import { PageHeader } from '../../components/page-header';
 import { LoadError } from '../../components/state-message';
 import { TitledCard } from '../../components/titled-card';
 import { Tag } from '../../components/tones';
-import { formatCount, formatNumber } from '../../format';
 import { getNewItemLink } from './cell-links';
 import classes from './coverage.module.css';
 

@@ -1,5 +1,10 @@
 import { Select, SimpleGrid, Textarea, TextInput } from '@mantine/core';
-import { SWATCH_ROLE_LABELS, type NamedColor, type Swatch } from '@tonelle/engine/schemas/archetype';
+import {
+  MAX_MOODBOARD_IMAGE_COUNT,
+  SWATCH_ROLE_LABELS,
+  type NamedColor,
+  type Swatch,
+} from '@tonelle/engine/schemas/archetype';
 import { memo, type ReactNode } from 'react';
 import { TitledCard } from '../../components/titled-card';
 import { ColorField } from '../../fields/color-field';
@@ -12,7 +17,6 @@ import { FormLayout, type FormProps } from './form-layout';
 import classes from './forms.module.css';
 import { HairstylesField } from './hairstyles-field';
 
-const MAX_MOODBOARD_IMAGE_COUNT = 12;
 const BLANK_HAIR_COLOR: NamedColor = { name: '', hex: '#5A4030' };
 const BLANK_SWATCH: Swatch = { name: '', hex: '#B5705F', role: 'lip' };
 

@@ -1,5 +1,6 @@
 import { NumberInput, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { GOAL_LABELS, SKILL_LEVEL_LABELS, SKIN_TYPE_LABELS } from '@tonelle/engine/schemas/labels';
+import { MAX_LESSON_PRODUCT_COUNT } from '@tonelle/engine/schemas/lesson';
 import { useState, type ReactNode } from 'react';
 import { TitledCard } from '../../components/titled-card';
 import {
@@ -17,8 +18,6 @@ import { CardPreview } from './card-preview';
 import { FormLayout, type FormProps } from './form-layout';
 import { LessonSteps } from './lesson-steps';
 import { VideoCard } from './video-card';
-
-const MAX_PRODUCT_COUNT = 20;
 
 /** The form of an Epic, a massage or an article. */
 export function LessonForm({ form }: FormProps<'lessons'>): ReactNode {
@@ -67,7 +66,7 @@ export function LessonForm({ form }: FormProps<'lessons'>): ReactNode {
         <RelatedField
           kind="products"
           label="Add a product"
-          maxCount={MAX_PRODUCT_COUNT}
+          maxCount={MAX_LESSON_PRODUCT_COUNT}
           {...form.getInputProps('productIds')}
         />
       </TitledCard>

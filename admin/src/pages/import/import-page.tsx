@@ -5,6 +5,7 @@ import {
   MAX_IMPORT_ROW_COUNT,
   type ImportReport,
 } from '@tonelle/engine/admin/csv/import-api';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import { useState, type ReactNode } from 'react';
 import { IoDocumentTextOutline, IoEyeOffOutline, IoGitCompareOutline, IoSyncOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -15,7 +16,7 @@ import { IconTile } from '../../components/icon-tile';
 import { PageHeader } from '../../components/page-header';
 import { StateMessage } from '../../components/state-message';
 import { Notice } from '../../components/tones';
-import { formatCount, formatNumber, joinDetails } from '../../format';
+import { joinDetails } from '../../format';
 import { ImportSetup } from './import-setup';
 import { RejectedRows } from './import-rows';
 

@@ -1,13 +1,13 @@
 import { Box, Group, Stack, Text } from '@mantine/core';
 import type { ImportReport, PlannedRow, RejectedRow } from '@tonelle/engine/admin/csv/import-api';
 import { IMPORT_FIELD_LABELS } from '@tonelle/engine/admin/csv/import-fields';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import { useState, type ReactNode } from 'react';
 import { ItemSummary } from '../../components/item-summary';
 import { Overline } from '../../components/overline';
 import { Pager } from '../../components/pager';
 import { TitledCard } from '../../components/titled-card';
 import { Tag } from '../../components/tones';
-import { formatCount, formatNumber } from '../../format';
 
 const REJECTED_ROWS_PER_PAGE = 8;
 

@@ -1,12 +1,13 @@
 import { ActionIcon, Button, Group, Menu, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { BulkResult, BulkUpdate } from '@tonelle/engine/admin/api';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { IoChevronUp, IoClose } from 'react-icons/io5';
 import { updateItems, useContentMutation } from '../../api/content';
 import { DeleteDialog } from '../../components/delete-dialog';
 import { showError, showProblem, showSuccess } from '../../components/toasts';
-import { formatCount, formatNumber } from '../../format';
+import { ANTI_AGING_OPTIONS } from '../../fields/chip-fields';
 import type { Section } from '../../sections';
 import classes from './list.module.css';
 
@@ -58,12 +59,11 @@ export function BulkBar({ section, ids, onClear }: BulkBarProps): ReactNode {
             </Button>
           </Menu.Target>
           <Menu.Dropdown>
-            <Menu.Item onClick={() => applyChanges({ isAntiAging: true }, 'Updated')}>
-              Yes, hide from under-18s
-            </Menu.Item>
-            <Menu.Item onClick={() => applyChanges({ isAntiAging: false }, 'Updated')}>
-              No, for all ages
-            </Menu.Item>
+            {ANTI_AGING_OPTIONS.map(({ value, label }) => (
+              <Menu.Item key={label} onClick={() => applyChanges({ isAntiAging: value }, 'Updated')}>
+                {label}
+              </Menu.Item>
+            ))}
           </Menu.Dropdown>
         </Menu>
       )}

@@ -1,10 +1,10 @@
 import { Button, Checkbox, Group, Paper } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { MAX_SELECTION_COUNT, type ContentFilter, type ContentPage } from '@tonelle/engine/admin/api';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import { useState, type ReactNode } from 'react';
 import { fetchMatchingIds } from '../../api/content';
 import { showError } from '../../components/toasts';
-import { formatCount, formatNumber } from '../../format';
 import type { Section } from '../../sections';
 import { BulkBar } from './bulk-bar';
 import { ListRow, ListTile } from './list-entry';

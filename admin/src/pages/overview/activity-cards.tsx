@@ -1,6 +1,7 @@
 import { Anchor, Box, Skeleton, Text } from '@mantine/core';
 import type { Overview } from '@tonelle/engine/admin/api';
 import { listCoverageGaps, type CoverageCell, type CoverageRow } from '@tonelle/engine/admin/coverage';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { Link, type LinkProps } from 'react-router';
@@ -9,7 +10,7 @@ import { describeError } from '../../api/request';
 import { IconTile } from '../../components/icon-tile';
 import { TitledCard } from '../../components/titled-card';
 import { Notice, StatusTag, Tag } from '../../components/tones';
-import { formatCount, formatDateTime, joinDetails } from '../../format';
+import { formatDateTime, joinDetails } from '../../format';
 import { getSection } from '../../sections';
 import { getCellSection, getNewItemLink } from '../coverage/cell-links';
 import classes from './overview.module.css';

@@ -1,5 +1,6 @@
 import { Box, Button, Group, Paper, SimpleGrid, Skeleton, Stack, Text, Title } from '@mantine/core';
 import type { Overview } from '@tonelle/engine/admin/api';
+import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { IoAdd, IoCloudUploadOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -9,7 +10,7 @@ import { ContentArt } from '../../components/content-art';
 import { Overline } from '../../components/overline';
 import { DocumentTitle } from '../../components/page-header';
 import { LoadError } from '../../components/state-message';
-import { formatCount, formatNumber, joinDetails } from '../../format';
+import { joinDetails } from '../../format';
 import { getSection, SECTIONS, type Section } from '../../sections';
 import { GapsCard, RecentEditsCard } from './activity-cards';
 import classes from './overview.module.css';

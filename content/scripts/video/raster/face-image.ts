@@ -6,9 +6,9 @@ import {
   type ViewBox,
 } from '@tonelle/engine/face-chart/scene';
 import { renderSceneToSvg } from '@tonelle/engine/face-chart/svg-string';
+import { interpolateValue } from '@tonelle/engine/math/scalar';
 import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 import sharp from 'sharp';
-import { interpolate } from '../../materials/math';
 import type { Layers, Storyboard } from '../storyboard';
 import { FRAME_SIZE, getPixelsPerUnit } from '../views';
 import { RGB_CHANNEL_COUNT, type Frame } from './frame';
@@ -51,8 +51,8 @@ export async function createZoomRenderer(
       .extract({
         left: Math.floor((closeView.x - wideView.x) * scale * ratio),
         top: Math.floor((closeView.y - wideView.y) * scale * ratio),
-        width: Math.floor(interpolate(size.width, FRAME_SIZE.width, ratio)),
-        height: Math.floor(interpolate(size.height, FRAME_SIZE.height, ratio)),
+        width: Math.floor(interpolateValue(size.width, FRAME_SIZE.width, ratio)),
+        height: Math.floor(interpolateValue(size.height, FRAME_SIZE.height, ratio)),
       })
       .resize({ ...FRAME_SIZE, fit: 'fill', kernel: 'cubic' })
       .raw()

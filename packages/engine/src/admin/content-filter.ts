@@ -1,3 +1,4 @@
+import { matchesAudience } from '../members/audience';
 import type { ContentItem } from '../schemas/content';
 import { foldText } from '../text/fold-text';
 import type { ContentFilter } from './api';
@@ -52,9 +53,6 @@ export function createContentMatcher({
   return (item, searchText) => {
     if (!searchWords.every((word) => searchText.includes(word))) return false;
     const facets: Partial<Record<string, readonly string[]>> = getFacets(item);
-    return facetEntries.every(([name, value]) => {
-      const values = facets[name] ?? [];
-      return values.length === 0 || values.includes(value);
-    });
+    return facetEntries.every(([name, value]) => matchesAudience(facets[name] ?? [], value));
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { matchesAudience } from '../members/audience';
 import type { ContentBundle } from '../schemas/content';
 import {
   FACE_SHAPE_LABELS,
@@ -56,16 +57,13 @@ export type Coverage = z.infer<typeof coverageSchema>;
 
 type Preset = CoverageCell['preset'];
 
-/** Returns the published items whose audience includes `value`. An empty audience matches everyone. */
+/** Returns the published items whose audience matches `value`. */
 function filterByAudience<Item extends { published: boolean }>(
   items: Item[],
   value: string,
   getAudience: (item: Item) => string[],
 ): Item[] {
-  return items.filter((item) => {
-    const audience = getAudience(item);
-    return item.published && (audience.length === 0 || audience.includes(value));
-  });
+  return items.filter((item) => item.published && matchesAudience(getAudience(item), value));
 }
 
 function countLooks(looks: ContentBundle['looks'], audience: Preset): CoverageCell[] {

@@ -1,4 +1,5 @@
-const SECONDS_PER_MINUTE = 60;
+import { secondsInMinute } from 'date-fns/constants';
+
 const TIMECODE_PATTERN = /^\d+(:[0-5]\d){0,2}$/;
 
 /** Returns the seconds of "90", "1:30" or "0:01:30", and NaN for any other text. "1.30" could be either. */
@@ -8,5 +9,5 @@ export function parseTimecode(text: string): number {
     .replace(/\s*:\s*/g, ':')
     .trim();
   if (!TIMECODE_PATTERN.test(timecode)) return NaN;
-  return timecode.split(':').reduce((total, part) => total * SECONDS_PER_MINUTE + Number(part), 0);
+  return timecode.split(':').reduce((total, part) => total * secondsInMinute + Number(part), 0);
 }

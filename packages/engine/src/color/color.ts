@@ -11,6 +11,7 @@ import {
   wcagContrast,
   type Rgb as CuloriRgb,
 } from 'culori/fn';
+import { interpolateValue } from '../math/scalar';
 
 // culori/fn converts only between registered modes. No other module registers one.
 const toRgb = registerMode(modeRgb);
@@ -100,9 +101,9 @@ export function mixColors(firstHex: string, secondHex: string, ratio: number): s
   const first = convertHexToLab(firstHex);
   const second = convertHexToLab(secondHex);
   return convertLabToHex({
-    l: first.l + (second.l - first.l) * ratio,
-    a: first.a + (second.a - first.a) * ratio,
-    b: first.b + (second.b - first.b) * ratio,
+    l: interpolateValue(first.l, second.l, ratio),
+    a: interpolateValue(first.a, second.a, ratio),
+    b: interpolateValue(first.b, second.b, ratio),
   });
 }
 

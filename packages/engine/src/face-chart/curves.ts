@@ -1,4 +1,5 @@
 import { curveCatmullRom, curveCatmullRomClosed, line } from 'd3-shape';
+import { clampValue, convertToDegrees, convertToRadians, interpolateValue } from '../math/scalar';
 import type { Point } from '../schemas/primitives';
 
 /** Control points of a Catmull-Rom spline, which passes through each of them. */
@@ -25,7 +26,7 @@ export function getPoint(points: Curve, index: number): Point {
 }
 
 export function interpolatePoint(start: Point, end: Point, ratio: number): Point {
-  return [start[0] + (end[0] - start[0]) * ratio, start[1] + (end[1] - start[1]) * ratio];
+  return [interpolateValue(start[0], end[0], ratio), interpolateValue(start[1], end[1], ratio)];
 }
 
 export function translatePoint(point: Point, deltaX: number, deltaY: number): Point {
@@ -34,7 +35,7 @@ export function translatePoint(point: Point, deltaX: number, deltaY: number): Po
 
 /** Moves `point` by `distance` in the direction `degrees`, measured clockwise from the x axis. */
 export function projectPoint(point: Point, degrees: number, distance: number): Point {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = convertToRadians(degrees);
   return translatePoint(point, Math.cos(radians) * distance, Math.sin(radians) * distance);
 }
 
@@ -48,7 +49,7 @@ export function getDistance(start: Point, end: Point): number {
 
 /** Returns degrees clockwise from the x axis. */
 export function getDirection(start: Point, end: Point): number {
-  return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
+  return convertToDegrees(Math.atan2(end[1] - start[1], end[0] - start[0]));
 }
 
 export function reverseCurve(curve: Curve): Point[] {
@@ -67,7 +68,7 @@ function evaluateCatmullRom(p0: number, p1: number, p2: number, p3: number, t: n
 
 /** Returns the point at `position`, 0-1, with the control points evenly spaced over that range. */
 export function getCurvePoint(curve: Curve, position: number): Point {
-  const scaledPosition = Math.min(Math.max(position, 0), 1) * (curve.length - 1);
+  const scaledPosition = clampValue(position, 0, 1) * (curve.length - 1);
   const index = Math.min(Math.floor(scaledPosition), curve.length - 2);
   const t = scaledPosition - index;
   const start = getPoint(curve, index);

@@ -1,4 +1,5 @@
 import { convertHexToLch, convertLchToHex } from '../color/color';
+import { clampValue, convertToDegrees } from '../math/scalar';
 import type { LookZone } from '../schemas/look-template';
 import type { Point } from '../schemas/primitives';
 import type { ScanResult } from '../schemas/scan';
@@ -18,7 +19,6 @@ import { drawZoneMark, selectGuideColor } from './guides';
 import type { MakeupLayer, MakeupSurface } from './makeup/layer';
 import { paintLayers } from './makeup/paint-layers';
 import { clipNodes, transformNodes, type Scene, type ViewBox } from './scene';
-import { clampValue } from './tones';
 
 export type PhotoFace = Pick<ScanResult, 'landmarks' | 'photoSize' | 'coloring' | 'faceShape' | 'eyeShape'>;
 
@@ -100,7 +100,7 @@ export function createPhotoOverlay(face: PhotoFace, overlay: Omit<ChartOverlay, 
     : [];
 
   const { origin, rollRadians, scale } = measureFacePose(face.landmarks);
-  const rollDegrees = (rollRadians * 180) / Math.PI;
+  const rollDegrees = convertToDegrees(rollRadians);
   const transform = `translate(${formatPoint(origin)}) rotate(${rollDegrees.toFixed(2)}) scale(${scale.toFixed(4)})`;
   return {
     viewBox,

@@ -1,4 +1,5 @@
 import { convertHexToLch, convertLchToHex, mixColors } from '../color/color';
+import { clampValue } from '../math/scalar';
 import type { Coloring } from '../schemas/scan';
 
 /** Every color of a bare face. */
@@ -16,10 +17,6 @@ export interface FaceTones {
 }
 
 const LASH_HEX = '#1F1512';
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns `hex` with `lightnessDelta` added to its CIELAB lightness and its chroma scaled. */
 export function adjustColor(hex: string, lightnessDelta: number, chromaScale = 1): string {

@@ -1,17 +1,18 @@
-const SECONDS_PER_MINUTE = 60;
+import { secondsInMinute } from 'date-fns/constants';
+
 const BYTES_PER_KILOBYTE = 1000;
 const KILOBYTES_PER_MEGABYTE = 1000;
 
 /** Formats a playback position or countdown as `m:ss`. */
 export function formatTimecode(totalSeconds: number): string {
   const wholeSeconds = Math.floor(totalSeconds);
-  const seconds = String(wholeSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
-  return `${Math.floor(wholeSeconds / SECONDS_PER_MINUTE)}:${seconds}`;
+  const seconds = String(wholeSeconds % secondsInMinute).padStart(2, '0');
+  return `${Math.floor(wholeSeconds / secondsInMinute)}:${seconds}`;
 }
 
 export function formatStepDuration(totalSeconds: number): string {
-  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
-  const seconds = totalSeconds % SECONDS_PER_MINUTE;
+  const minutes = Math.floor(totalSeconds / secondsInMinute);
+  const seconds = totalSeconds % secondsInMinute;
   if (minutes === 0) return `${seconds} seconds`;
   if (seconds > 0) return `${minutes} min ${seconds} sec`;
   return minutes === 1 ? '1 minute' : `${minutes} minutes`;

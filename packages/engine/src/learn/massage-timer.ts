@@ -1,6 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { LessonStep } from '../schemas/lesson';
-
-const MS_PER_SECOND = 1000;
 
 /** Elapsed time derives from the wall clock, so it stays correct while the app receives no timer events. */
 export interface MassageTimer {
@@ -22,7 +21,7 @@ export interface MassagePosition {
 export const INITIAL_MASSAGE_TIMER: MassageTimer = { elapsedMs: 0, resumedAtMs: null };
 
 function getStepDurationMs(step: LessonStep): number {
-  return (step.durationSeconds ?? 0) * MS_PER_SECOND;
+  return (step.durationSeconds ?? 0) * millisecondsInSecond;
 }
 
 function getElapsedMs(timer: MassageTimer, nowMs: number): number {
@@ -59,7 +58,7 @@ export function getMassagePosition(
     if (remainingMs > 0) {
       return {
         stepIndex,
-        stepRemainingSeconds: Math.ceil(remainingMs / MS_PER_SECOND),
+        stepRemainingSeconds: Math.ceil(remainingMs / millisecondsInSecond),
         stepRemainingFraction: remainingMs / getStepDurationMs(step),
         isFinished: false,
       };

@@ -1,3 +1,4 @@
+import { matchesAudience } from '../members/audience';
 import { GOAL_LABELS, SKIN_TYPE_LABELS } from '../schemas/labels';
 import type { Lesson } from '../schemas/lesson';
 import { SKILL_LEVELS, type Goal, type SkillLevel, type SkinType } from '../schemas/vocabulary';
@@ -27,7 +28,7 @@ export interface RankedLesson {
 
 export function scoreLesson(lesson: Lesson, criteria: RankingCriteria): RankedLesson {
   const listsArchetype = lesson.archetypeIds.some((id) => id === criteria.archetypeId);
-  const isArchetypeMatch = listsArchetype || lesson.archetypeIds.length === 0;
+  const isArchetypeMatch = matchesAudience(lesson.archetypeIds, criteria.archetypeId);
   const isLevelMatch = lesson.level === criteria.skillLevel;
   const sharedGoals = criteria.goals.filter((goal) => lesson.goals.includes(goal));
   const score =

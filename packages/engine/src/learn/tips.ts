@@ -1,4 +1,5 @@
 import { countCalendarDays, type LocalDate } from '../dates/local-date';
+import { matchesAudience } from '../members/audience';
 import type { Tip } from '../schemas/lesson';
 import type { ScanResult } from '../schemas/scan';
 import type { Goal, Period } from '../schemas/vocabulary';
@@ -13,7 +14,7 @@ export interface TipCriteria {
 
 /** A tip must suit the skin type and, if it lists concerns or goals, share at least one of either. */
 function matchesCriteria(tip: Tip, { goals, traits }: TipCriteria): boolean {
-  const suitsSkinType = tip.skinTypes.length === 0 || tip.skinTypes.some((type) => type === traits?.skinType);
+  const suitsSkinType = matchesAudience(tip.skinTypes, traits?.skinType);
   const isUntargeted = tip.concerns.length === 0 && tip.goals.length === 0;
   const sharesConcern = (traits?.concerns ?? []).some((concern) => tip.concerns.includes(concern.type));
   const sharesGoal = goals.some((goal) => tip.goals.includes(goal));

@@ -1,9 +1,10 @@
 import { convertHexToLch, convertLchToHex, mixColors } from '../color/color';
 import type { MakeupLayer } from '../face-chart/makeup/layer';
 import { createFaceTones, stylizeColoring } from '../face-chart/tones';
+import { sortConcerns } from '../profile/concerns';
 import { INTENSITIES, type LookStep, type LookTemplate, type LookZone } from '../schemas/look-template';
-import type { Concern } from '../schemas/scan';
-import { SEVERITIES, type ColorCategory, type LookCategory } from '../schemas/vocabulary';
+import type { ColorCategory, LookCategory } from '../schemas/vocabulary';
+import { computeChecksum } from '../text/checksum';
 import { explainStep } from './explain-step';
 import type { Shade } from './palette-shades';
 import { selectShade } from './select-shade';
@@ -29,7 +30,7 @@ export interface GeneratedLook {
   backdropHex: string;
 }
 
-const PRODUCT_CATEGORIES: Record<LookZone, ColorCategory> = {
+const PRODUCT_CATEGORY_BY_ZONE: Record<LookZone, ColorCategory> = {
   base: 'foundation',
   under_eyes: 'concealer',
   contour: 'contour',
@@ -55,10 +56,6 @@ const DEFAULT_BACKDROP_HUE = 75;
 /** More layers of primer and corrector than this would pill. */
 const MAX_PREPARED_CONCERN_COUNT = 2;
 
-function computeVariant(templateId: string): number {
-  return Array.from(templateId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-}
-
 function getProminence({ colorRole, intensity }: LookStep): number {
   return INTENSITIES.indexOf(intensity) + (colorRole === 'accent' ? INTENSITIES.length : 0);
 }
@@ -71,12 +68,6 @@ function selectBackdrop(category: LookCategory, steps: GeneratedStep[]): string 
   return mixColors(convertLchToHex({ ...BACKDROP_TINTS[category], h }), BACKDROP_IVORY_HEX, 0.45);
 }
 
-function listMainConcerns({ concerns }: Wearer): Concern[] {
-  return [...concerns]
-    .sort((first, second) => SEVERITIES.indexOf(second.severity) - SEVERITIES.indexOf(first.severity))
-    .slice(0, MAX_PREPARED_CONCERN_COUNT);
-}
-
 /** Personalizes a template. The face chart places its layers by the wearer's face and eye shape. */
 export function generateLook(
   template: Pick<LookTemplate, 'id' | 'category' | 'steps'>,
@@ -87,15 +78,16 @@ export function generateLook(
     palette: wearer.palette,
     skinHex: tones.skin,
     browHex: tones.brow,
-    variant: computeVariant(template.id),
+    variant: computeChecksum(template.id),
   };
   const skinAdvice = SKIN_TYPE_ADVICE[wearer.skinType];
+  const mainConcerns = sortConcerns(wearer.concerns).slice(0, MAX_PREPARED_CONCERN_COUNT);
   const steps = template.steps.map((step): GeneratedStep => {
     const shade = selectShade(step.zone, step.colorRole, context);
     return {
       ...step,
       shade,
-      productCategory: PRODUCT_CATEGORIES[step.zone],
+      productCategory: PRODUCT_CATEGORY_BY_ZONE[step.zone],
       reason: explainStep(step, shade, wearer),
     };
   });
@@ -110,7 +102,7 @@ export function generateLook(
     })),
     preparation: [
       skinAdvice.preparation,
-      ...listMainConcerns(wearer).map(({ type }) => CONCERN_ADVICE[type].preparation),
+      ...mainConcerns.map(({ type }) => CONCERN_ADVICE[type].preparation),
     ].join(' '),
     setting: skinAdvice.setting,
     backdropHex: selectBackdrop(template.category, steps),

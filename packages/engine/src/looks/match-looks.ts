@@ -1,3 +1,4 @@
+import { matchesAudience } from '../members/audience';
 import type { LookTemplate } from '../schemas/look-template';
 import type { ScanResult } from '../schemas/scan';
 import { LOOK_CATEGORIES } from '../schemas/vocabulary';
@@ -8,17 +9,14 @@ function isLookMatch(
   { archetypeIds, faceShapes }: LookTemplate,
   { archetypeId, faceShape }: LookAudience,
 ): boolean {
-  return (
-    (archetypeIds.length === 0 || archetypeIds.includes(archetypeId)) &&
-    (faceShapes.length === 0 || faceShapes.includes(faceShape))
-  );
+  return matchesAudience(archetypeIds, archetypeId) && matchesAudience(faceShapes, faceShape);
 }
 
 function isTargeted({ archetypeIds, faceShapes }: LookTemplate): boolean {
   return archetypeIds.length > 0 || faceShapes.length > 0;
 }
 
-/** Returns the published looks that match, with the categories taking turns and targeted looks first in each. */
+/** Returns the published looks that match, interleaved by category, with targeted looks first in each. */
 export function listMatchingLooks(
   templates: readonly LookTemplate[],
   audience: LookAudience,

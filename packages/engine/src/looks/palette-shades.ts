@@ -1,4 +1,5 @@
 import { computeHexDeltaE, convertHexToLch, convertLchToHex } from '../color/color';
+import { interpolateValue } from '../math/scalar';
 import type { NamedColor, Swatch, SwatchRole } from '../schemas/archetype';
 import type { ColorRole } from '../schemas/look-template';
 
@@ -114,13 +115,14 @@ function selectVariant(shades: Shade[], variant: number): Shade {
 function selectTonalShade(feature: Feature, role: TonalRole, context: ShadeContext): Shade {
   const [deepSkinTarget, fairSkinTarget] = TARGET_LIGHTNESS[feature][role];
   const skinLightness = convertHexToLch(context.skinHex).l;
-  const fairness =
+  const lightnessRatio =
     (skinLightness - VERY_DEEP_SKIN_LIGHTNESS) / (VERY_FAIR_SKIN_LIGHTNESS - VERY_DEEP_SKIN_LIGHTNESS);
-  const target = deepSkinTarget + (fairSkinTarget - deepSkinTarget) * fairness;
+  const targetLightness = interpolateValue(deepSkinTarget, fairSkinTarget, lightnessRatio);
   const shade = findLowestCost(
     listShades(feature, context),
     ({ hex, source }) =>
-      Math.abs(convertHexToLch(hex).l - target) + (source === 'deepened' ? DEEPENED_SHADE_PENALTY : 0),
+      Math.abs(convertHexToLch(hex).l - targetLightness) +
+      (source === 'deepened' ? DEEPENED_SHADE_PENALTY : 0),
   );
   // A light palette's darkest shadow can be lighter than deep skin.
   return feature === 'eye' && role === 'deep' ? darkenShade(shade, skinLightness * 0.5) : shade;

@@ -1,3 +1,4 @@
+import { matchesAudience } from '../members/audience';
 import type { Archetype } from '../schemas/archetype';
 import type { PickCategory, Picks, PicksQuery, ProductPick } from '../schemas/picks';
 import { pickFoundations } from './foundation-picks';
@@ -12,8 +13,7 @@ export function computePicks(
   const listSuitableShades = (category: PickCategory): ProductShade[] =>
     shades.filter(
       ({ product }) =>
-        product.category === category &&
-        (product.suitsUndertones.length === 0 || product.suitsUndertones.includes(skin.undertone)),
+        product.category === category && matchesAudience(product.suitsUndertones, skin.undertone),
     );
   const pickFromPalette = (category: PaletteCategory): ProductPick[] =>
     pickPaletteShades(category, listSuitableShades(category), archetype, skin.skinLightness);

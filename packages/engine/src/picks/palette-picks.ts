@@ -1,4 +1,5 @@
 import { convertHexToLab } from '../color/color';
+import { interpolateValue } from '../math/scalar';
 import type { Archetype, Swatch, SwatchRole } from '../schemas/archetype';
 import type { PickCategory, ProductPick } from '../schemas/picks';
 import { findClosestShade, type ProductShade, type ShadeMatch } from './shades';
@@ -74,7 +75,7 @@ export function pickPaletteShades(
   skinLightness: number,
 ): ProductPick[] {
   const { role, pickCount, lightnessRange, advice } = PALETTE_RULES[category];
-  const idealLightness = lightnessRange[0] + ((lightnessRange[1] - lightnessRange[0]) * skinLightness) / 100;
+  const idealLightness = interpolateValue(...lightnessRange, skinLightness / 100);
   const targets = archetype.palette
     .filter((swatch) => swatch.role === role)
     .map((swatch) => ({ swatch, offset: convertHexToLab(swatch.hex).l - idealLightness }))

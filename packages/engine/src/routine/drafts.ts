@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, webUrlSchema } from '../schemas/primitives';
+import { MAX_PRODUCT_NAME_LENGTH } from '../schemas/product';
 import { productReferenceSchema, routineStepSchema, type ProductReference } from '../schemas/routine';
 
 const LINK_ERROR = 'Enter a web address, such as shop.com/my-serum';
@@ -36,7 +37,11 @@ export const productDraftSchema = z
   .discriminatedUnion('source', [
     z.object({ source: z.literal('catalog'), catalogProduct: productReferenceSchema.nullable() }),
     z
-      .object({ source: z.literal('own'), ownName: createTextSchema(300), ownLink: ownLinkSchema })
+      .object({
+        source: z.literal('own'),
+        ownName: createTextSchema(MAX_PRODUCT_NAME_LENGTH),
+        ownLink: ownLinkSchema,
+      })
       .refine(({ ownName, ownLink }) => ownName !== '' || ownLink === null, {
         path: ['ownName'],
         error: 'Enter the product’s name',

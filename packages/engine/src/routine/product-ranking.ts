@@ -1,4 +1,5 @@
 import { isMinor } from '../members/age-rules';
+import { matchesAudience } from '../members/audience';
 import type { Product } from '../schemas/product';
 import { detectProductActives } from './actives';
 import { listSkinNeeds, type RoutineMember, type SkinNeed } from './skin-needs';
@@ -10,8 +11,7 @@ export function findProductMismatch(product: Product, member: RoutineMember): Pr
   if (isMinor(member.ageBand) && product.isAntiAging !== false) return 'age';
   const requiresGentleCare = isMinor(member.ageBand) || member.skinType === 'sensitive';
   if (requiresGentleCare && detectProductActives(product).length > 0) return 'harsh_active';
-  const { suitsSkinTypes } = product;
-  return suitsSkinTypes.length === 0 || suitsSkinTypes.includes(member.skinType) ? null : 'skin_type';
+  return matchesAudience(product.suitsSkinTypes, member.skinType) ? null : 'skin_type';
 }
 
 export function listAddressedNeeds(product: Product, needs: readonly SkinNeed[]): SkinNeed[] {

@@ -8,6 +8,7 @@ import {
 } from './primitives';
 
 const MIN_PUBLISHED_SWATCH_COUNT = 5;
+export const MAX_MOODBOARD_IMAGE_COUNT = 12;
 
 /** The hairstyles that the face chart can draw. */
 export const HAIR_STYLE_IDS = [
@@ -68,7 +69,7 @@ export const archetypeSchema = z
     tagline: createTextSchema(80),
     description: createTextSchema(600),
     palette: z.array(swatchSchema).max(48),
-    moodboardKeys: z.array(mediaKeySchema).max(12),
+    moodboardKeys: z.array(mediaKeySchema).max(MAX_MOODBOARD_IMAGE_COUNT),
     celebrityMatches: z.array(createRequiredTextSchema(80)).max(24),
     hairStyleIds: z.array(z.enum(HAIR_STYLE_IDS)).max(HAIR_STYLE_IDS.length),
     hairColors: z.array(namedColorSchema).max(12),

@@ -9,6 +9,7 @@ import {
 import { CONCERN_TYPES, GOALS, LESSON_KINDS, PERIODS, SKILL_LEVELS, SKIN_TYPES } from './vocabulary';
 
 const MAX_STEP_COUNT = 40;
+export const MAX_LESSON_PRODUCT_COUNT = 20;
 
 /** A step of an Epic or a massage, or a section of an article. */
 const lessonStepSchema = z.object({
@@ -51,7 +52,7 @@ export const lessonSchema = z
       .min(1, 'Add at least one step')
       .max(MAX_STEP_COUNT)
       .refine(hasAscendingChapters, 'Each chapter must start after the one before it'),
-    productIds: z.array(contentIdSchema).max(20),
+    productIds: z.array(contentIdSchema).max(MAX_LESSON_PRODUCT_COUNT),
     authorName: createTextSchema(80),
     authorRole: createRequiredTextSchema(80),
     isAntiAging: z.boolean(),

@@ -19,7 +19,7 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, 'This is required');
 }
 
-/** A slug for starter content, a UUID for content that an editor creates. */
+/** A slug for starter content, a random id for content that an editor creates. */
 export const contentIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,79}$/);
 
 /** `<directory>/<name>.<extension>`, for example `photos/<uuid>.jpg` or `moodboards/soft-autumn-1.webp`. */

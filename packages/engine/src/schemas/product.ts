@@ -9,10 +9,12 @@ import {
 } from './primitives';
 import { CONCERN_TYPES, PRODUCT_CATEGORIES, SKIN_TYPES, UNDERTONES } from './vocabulary';
 
+export const MAX_PRODUCT_NAME_LENGTH = 300;
+
 export const productSchema = z
   .object({
     id: contentIdSchema,
-    name: createRequiredTextSchema(300),
+    name: createRequiredTextSchema(MAX_PRODUCT_NAME_LENGTH),
     brand: createTextSchema(120),
     category: z.enum(PRODUCT_CATEGORIES),
     description: createTextSchema(1000),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clockTimeSchema, createTextSchema, timestampSchema } from './primitives';
+import { coordinatesSchema } from './uv';
 import { AGE_BANDS, GOALS, REMINDER_TYPES, SKILL_LEVELS } from './vocabulary';
 
 export const MIN_RESCAN_WEEKS = 4;
@@ -25,8 +26,7 @@ export const citySchema = z.object({
   name: createTextSchema(120),
   region: createTextSchema(120),
   country: createTextSchema(120),
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
+  ...coordinatesSchema.shape,
 });
 export type City = z.infer<typeof citySchema>;
 

@@ -7,6 +7,7 @@ import {
   datedIdSchema,
   webUrlSchema,
 } from './primitives';
+import { MAX_PRODUCT_NAME_LENGTH } from './product';
 import { METRICS, PERIODS, SKINCARE_CATEGORIES } from './vocabulary';
 
 export const MAX_STEPS_PER_PERIOD = 20;
@@ -14,7 +15,7 @@ export const MAX_STEPS_PER_PERIOD = 20;
 /** A copy of a product's text, so that it outlives unpublishing. `productId` is null for the member's own product. */
 export const productReferenceSchema = z.object({
   productId: contentIdSchema.nullable(),
-  name: createRequiredTextSchema(300),
+  name: createRequiredTextSchema(MAX_PRODUCT_NAME_LENGTH),
   linkUrl: webUrlSchema.nullable(),
   isAntiAging: z.boolean(),
 });

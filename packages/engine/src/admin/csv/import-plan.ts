@@ -1,5 +1,6 @@
 import { productSchema, type Product } from '../../schemas/product';
 import { foldText } from '../../text/fold-text';
+import { createSearchUrl } from '../../text/search-url';
 import { cleanCell, escapeFormula, foldKeyword } from './cell-text';
 import type { CsvRow } from './header-row';
 import type { ImportDefaults, ImportOptions, PlannedRow, RejectedRow } from './import-api';
@@ -7,8 +8,6 @@ import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ColumnMapping, type ExportFiel
 import { formatProductCells } from './product-export';
 import { parseProductRow } from './product-row';
 
-const SEARCH_URL = 'https://duckduckgo.com/?q=';
-const MAX_SEARCH_QUERY_LENGTH = 150;
 const MAX_REPORTED_NAME_LENGTH = 80;
 const TOTAL_KEYWORDS = ['total', 'totals', 'subtotal', 'grandtotal', 'sum'];
 
@@ -67,9 +66,8 @@ function findShapeProblem({ cells }: CsvRow, header: CsvRow): string | null {
 }
 
 function createDraft(values: Partial<Product>, defaults: ImportDefaults, id: string): unknown {
-  const query = `${values.brand ?? defaults.brand} ${values.name ?? ''}`.trim();
-  const searchTerms = Array.from(query).slice(0, MAX_SEARCH_QUERY_LENGTH).join('');
-  const linkUrl = defaults.linkUrl ?? SEARCH_URL + encodeURIComponent(searchTerms.replace(/\p{Cs}/gu, ''));
+  const linkUrl =
+    defaults.linkUrl ?? createSearchUrl(`${values.brand ?? defaults.brand} ${values.name ?? ''}`);
   return { ...EMPTY_VALUES, ...defaults, id, linkUrl, ...values, published: false };
 }
 

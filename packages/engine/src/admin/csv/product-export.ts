@@ -13,7 +13,7 @@ function formatBoolean(value: boolean): string {
 }
 
 /** A fourth decimal keeps 1.250 from being read as a thousands group. */
-function formatPrice(price: number): string {
+function formatPriceCell(price: number): string {
   return String(price).replace(/\.\d{3}$/, '$&0');
 }
 
@@ -25,7 +25,7 @@ export function formatProductCells(product: Product): Record<ExportField, string
     category: PRODUCT_CATEGORY_LABELS[product.category],
     description: product.description,
     shadeHex: product.shadeHex?.toUpperCase() ?? '',
-    price: product.price === null ? '' : formatPrice(product.price),
+    price: product.price === null ? '' : formatPriceCell(product.price),
     currency: product.currency,
     linkUrl: product.linkUrl,
     suitsSkinTypes: joinList(product.suitsSkinTypes.map((skinType) => SKIN_TYPE_LABELS[skinType])),

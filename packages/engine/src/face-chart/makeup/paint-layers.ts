@@ -1,10 +1,10 @@
+import { clampValue } from '../../math/scalar';
 import type { Intensity, LookZone } from '../../schemas/look-template';
 import type { FaceHalf } from '../face-half';
 import { drawBrow } from '../features/brows';
 import { createEyeGeometry } from '../features/eye-geometry';
 import { drawBothHalves } from '../geometry';
 import type { SceneNode } from '../scene';
-import { clampValue } from '../tones';
 import { paintComplexion } from './complexion';
 import { paintEyeshadow } from './eyeshadow';
 import { getShapedBrow } from './face-placement';

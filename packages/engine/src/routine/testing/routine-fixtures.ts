@@ -1,3 +1,4 @@
+import { BLANK_ITEMS } from '../../admin/blank-items';
 import type { Product } from '../../schemas/product';
 import type { ProductReference } from '../../schemas/routine';
 import { ALL_WEEKDAYS, type StepRecord } from '../schedule';
@@ -35,18 +36,9 @@ export function createOwnProduct(name: string): ProductReference {
 
 export function createCatalogProduct(fields: Pick<Product, 'id' | 'category'> & Partial<Product>): Product {
   return {
+    ...BLANK_ITEMS.products,
     name: fields.id,
-    brand: '',
-    description: '',
-    keyIngredients: [],
-    shadeHex: null,
-    price: null,
-    currency: 'USD',
     linkUrl: `https://example.com/${fields.id}`,
-    imageKey: null,
-    suitsSkinTypes: [],
-    suitsUndertones: [],
-    targetConcerns: [],
     isAntiAging: false,
     published: true,
     ...fields,
