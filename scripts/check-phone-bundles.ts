@@ -7,13 +7,13 @@ for (const bundle of await exportPhoneBundles()) {
   const { platform, bytecodeBytes, sourcePaths } = bundle;
   console.log(formatBundleSize(bundle));
 
-  const problems = sourcePaths
+  const violations = sourcePaths
     .filter((sourcePath) => DEVELOPMENT_PATH_PATTERN.test(sourcePath))
     .map((sourcePath) => `contains development code: ${sourcePath}`);
   // Guards against a change of the source map's path format, under which the pattern would match nothing.
-  if (!sourcePaths.includes(ENTRY_PATH)) problems.push(`has no source named ${ENTRY_PATH}`);
-  if (bytecodeBytes > MAX_BYTECODE_BYTES) problems.push(`exceeds ${MAX_BYTECODE_BYTES} bytes`);
+  if (!sourcePaths.includes(ENTRY_PATH)) violations.push(`has no source named ${ENTRY_PATH}`);
+  if (bytecodeBytes > MAX_BYTECODE_BYTES) violations.push(`exceeds ${MAX_BYTECODE_BYTES} bytes`);
 
-  for (const problem of problems) console.error(`The ${platform} bundle ${problem}`);
-  if (problems.length > 0) process.exitCode = 1;
+  for (const violation of violations) console.error(`The ${platform} bundle ${violation}`);
+  if (violations.length > 0) process.exitCode = 1;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Words the issues for which the engine's schemas give no message of their own. */
+/** Returns the message of an issue for which the engine's schemas define none. */
 function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.code === 'too_big') {
     return issue.origin === 'array'

@@ -20,7 +20,7 @@ export async function requestSignInCode(email: string): Promise<void> {
   await sendRequest('POST', '/auth/code', { email });
 }
 
-/** Forgets the token even if the server cannot be told. */
+/** Removes the stored token even if the revocation request fails. */
 export async function signOut(): Promise<void> {
   await Promise.allSettled([sendRequest('DELETE', '/auth/session')]);
   localStorage.removeItem(TOKEN_STORAGE_KEY);

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { NavigationType, useBeforeUnload, useBlocker } from 'react-router';
 
 /** Asks before the editor leaves a page with unsaved work. A replacing navigation, as after a save, passes. */
-export function LeaveGuard({ hasUnsavedWork }: { hasUnsavedWork: boolean }): ReactNode {
+export function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
   const blocker = useBlocker(
-    ({ historyAction }) => hasUnsavedWork && historyAction !== NavigationType.Replace,
+    ({ historyAction }) => hasUnsavedChanges && historyAction !== NavigationType.Replace,
   );
   useBeforeUnload((event) => {
-    if (hasUnsavedWork && blocker.state !== 'proceeding') event.preventDefault();
+    if (hasUnsavedChanges && blocker.state !== 'proceeding') event.preventDefault();
   });
 
   if (blocker.state !== 'blocked') return null;

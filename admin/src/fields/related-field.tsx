@@ -13,7 +13,7 @@ import type { FieldProps } from './field-props';
 
 const SEARCH_DELAY_MS = 200;
 
-function ChosenItem({
+function SelectedItem({
   kind,
   id,
   onRemove,
@@ -61,7 +61,7 @@ export function RelatedField({
   return (
     <Stack gap="sm">
       {ids.map((id) => (
-        <ChosenItem
+        <SelectedItem
           key={id}
           kind={kind}
           id={id}

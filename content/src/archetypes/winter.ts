@@ -115,7 +115,7 @@ export const WINTER_ARCHETYPES: Archetype[] = [
       metal: { 'Mirror silver': '#D6DAE2', 'Icy gold': '#E5DAB8' },
     },
     celebrityMatches: [
-      "Lupita Nyong'o",
+      'Lupita Nyong’o',
       'Megan Fox',
       'Katy Perry',
       'Zooey Deschanel',

@@ -37,7 +37,7 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
         title: 'The small print',
         paragraphs: [
           'Water resistant means that the product kept its protection through 40 or 80 minutes in water. Nothing is waterproof, and a towel removes most of what is left.',
-          'Mind the expiry date, and keep the bottle out of hot cars and direct sun. If it has separated or smells different, replace it. Used daily on face and neck, a typical tube of face sunscreen lasts about three weeks, so one that has seen you through a whole summer is telling you something.',
+          'Check the expiration date, and keep the bottle out of hot cars and direct sun. If it has separated or smells different, replace it. Used daily on face and neck, a typical tube of face sunscreen lasts about three weeks, so one that has seen you through a whole summer is telling you something.',
         ],
       },
       {
@@ -54,7 +54,7 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
     title: 'Living by the UV index',
     summary: 'One number tells you how strong the sun is. Here is how to plan a day around it.',
     result: 'From UV 3 upward, wear sunscreen and reapply every two hours outdoors.',
-    caution: 'Some medicines make skin burn much faster. Check the leaflet or ask a pharmacist.',
+    caution: 'Some medicines make skin burn much faster. Check the label or ask a pharmacist.',
     level: 'intermediate',
     goals: ['sun_protection'],
     productIds: ['fluid-sunscreen', 'spf-lip-balm'],
@@ -63,7 +63,7 @@ export const SUN_CARE_ARTICLES: Lesson[] = [
         title: 'What the number means',
         paragraphs: [
           'The UV index measures how strongly the sun can burn skin at a given place and time. The scale is linear, so an hour at 8 gives twice the dose of an hour at 4. Below 3 is low, 3 to 5 moderate, 6 and 7 high, 8 to 10 very high, and 11 or more extreme.',
-          'Tonelle suggests SPF 15 or more when it is low, SPF 30 when moderate, SPF 30 to 50 when high, and SPF 50+ with shade beyond that. Dress for the day’s peak, since you apply sunscreen hours before it.',
+          'Tonelle suggests SPF 15 or more when it is low, SPF 30 when moderate, SPF 30 to 50 when high, and SPF 50+ with shade beyond that. Choose for the day’s peak, since you apply sunscreen hours before it.',
         ],
       },
       {

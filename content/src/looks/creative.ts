@@ -27,7 +27,11 @@ export const CREATIVE_LOOKS: LookDefinition[] = [
         'Ground it with mascara',
         'Coat both sides of the lashes to cover any fallen pigment.',
       ),
-      createStep(['blush', 'natural', 'sheer'], 'Keep cheeks calm', 'Add only enough blush to look alive.'),
+      createStep(
+        ['blush', 'natural', 'sheer'],
+        'Keep cheeks calm',
+        'Add only enough blush to warm the skin.',
+      ),
       createStep(['lips', 'natural', 'medium'], 'Leave the lips simple', 'Finish with a tinted balm.'),
     ],
   },
@@ -40,7 +44,7 @@ export const CREATIVE_LOOKS: LookDefinition[] = [
       createStep(
         ['base', 'natural', 'sheer'],
         'Start clean and dry',
-        'Even out the skin and powder the lids, so the line cannot transfer.',
+        'Even out the skin and powder the lids, so the line can’t transfer.',
       ),
       createStep(
         ['brows', 'natural', 'medium'],
@@ -55,7 +59,7 @@ export const CREATIVE_LOOKS: LookDefinition[] = [
       createStep(
         ['lashes', 'deep', 'sheer'],
         'Add a light coat',
-        'Keep mascara thin, so the lashes do not hide the line.',
+        'Keep mascara thin, so the lashes don’t hide the line.',
       ),
       createStep(
         ['blush', 'soft', 'medium'],

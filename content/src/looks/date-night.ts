@@ -42,12 +42,12 @@ export const DATE_NIGHT_LOOKS: LookDefinition[] = [
   {
     id: 'the-classic',
     title: 'The classic',
-    summary: 'A clean wing and a strong lip. It has never failed.',
+    summary: 'A clean wing and a strong lip.  It never goes out of style.',
     durationMin: 18,
     steps: [
       createStep(
         ['base', 'natural', 'medium'],
-        'Perfect the base',
+        'Even out the base',
         'Cover any redness around the nose and mouth, which a strong lip would magnify.',
       ),
       createStep(
@@ -116,7 +116,7 @@ export const DATE_NIGHT_LOOKS: LookDefinition[] = [
       createStep(
         ['lips', 'natural', 'medium'],
         'Mute the lips',
-        'Choose a creamy finish, so the lips do not look flat beside the eyes.',
+        'Choose a creamy finish, so the lips don’t look flat beside the eyes.',
       ),
     ],
   },
@@ -128,7 +128,7 @@ export const DATE_NIGHT_LOOKS: LookDefinition[] = [
     steps: [
       createStep(
         ['base', 'natural', 'bold'],
-        'Make the skin flawless',
+        'Build an even base',
         'Use two thin layers of foundation, and take a little over the edge of the lips.',
       ),
       createStep(
@@ -172,7 +172,7 @@ export const DATE_NIGHT_LOOKS: LookDefinition[] = [
       createStep(
         ['liner', 'soft', 'sheer', 'winged'],
         'Add a kitten flick',
-        'Use a sharp pencil and pull the end outward with a fingernail.',
+        'Use a sharp pencil and pull the end outward with a cotton swab.',
       ),
       createStep(
         ['blush', 'soft', 'bold'],

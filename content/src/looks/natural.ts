@@ -20,7 +20,7 @@ export const NATURAL_LOOKS: LookDefinition[] = [
       createStep(
         ['blush', 'natural', 'sheer'],
         'Add a quiet flush',
-        'Tap on two dots of cream blush and keep tapping until you cannot find an edge.',
+        'Tap on two dots of cream blush and keep tapping until you can’t find an edge.',
       ),
       createStep(
         ['brows', 'natural', 'sheer'],
@@ -151,7 +151,7 @@ export const NATURAL_LOOKS: LookDefinition[] = [
     steps: [
       createStep(
         ['base', 'natural', 'sheer'],
-        'Start with tinted sunscreen',
+        'Start with sunscreen',
         'Apply your usual sunscreen in full, then a sheer tint only where you want it.',
       ),
       createStep(

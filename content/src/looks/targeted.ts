@@ -71,7 +71,7 @@ export const TARGETED_LOOKS: LookTemplate[] = [
       ),
       createStep(
         ['lips', 'soft', 'medium', 'blotted'],
-        'Bleed the lip color',
+        'Diffuse the lip color',
         'Dot stain on the inner lips and let it fade toward the edges.',
       ),
     ],
@@ -106,7 +106,7 @@ export const TARGETED_LOOKS: LookTemplate[] = [
       createStep(
         ['lashes', 'deep', 'bold'],
         'Pile on mascara',
-        'Use a waterproof formula, and do not mind a few clumps.',
+        'Use a waterproof formula, and don’t mind a few clumps.',
       ),
       createStep(
         ['lips', 'deep', 'bold', 'blotted'],
@@ -156,7 +156,7 @@ export const TARGETED_LOOKS: LookTemplate[] = [
       createStep(
         ['lips', 'deep', 'bold', 'glossy'],
         'Lacquer the lips',
-        'Line, fill in and add gloss to the center only, so it does not travel.',
+        'Line, fill in and add gloss to the center only, so it doesn’t travel.',
       ),
     ],
   }),

@@ -151,7 +151,7 @@ export const MOISTURIZING_PRODUCTS: Product[] = [
     id: 'hydrating-sunscreen',
     name: 'Hydrating cream sunscreen SPF 50',
     category: 'sunscreen',
-    description: 'A dewy broad-spectrum cream that does not catch on dry patches.',
+    description: 'A dewy broad-spectrum cream that doesn’t catch on dry patches.',
     keyIngredients: ['Avobenzone', 'Octocrylene', 'Hyaluronic acid'],
     suitsSkinTypes: ['dry', 'normal'],
     targetConcerns: ['dryness'],

@@ -135,7 +135,7 @@ export const TREATMENT_PRODUCTS: Product[] = [
     name: 'Night serum with 0.3% retinol',
     category: 'treatment',
     description:
-      'A starter retinoid for evenings only. Do not use it while pregnant, trying to conceive or breastfeeding.',
+      'A starter retinoid for evenings only. Don’t use it while pregnant, trying to conceive or breastfeeding.',
     keyIngredients: ['Retinol 0.3%', 'Squalane'],
     suitsSkinTypes: ['dry', 'oily', 'combination', 'normal'],
     targetConcerns: ['fine_lines', 'uneven_texture', 'uneven_tone'],
@@ -146,7 +146,7 @@ export const TREATMENT_PRODUCTS: Product[] = [
     name: 'Night cream with 0.05% retinal',
     category: 'treatment',
     description:
-      'A stronger retinoid for skin that is used to retinol. Do not use it while pregnant, trying to conceive or breastfeeding.',
+      'A stronger retinoid for skin that is used to retinol. Don’t use it while pregnant, trying to conceive or breastfeeding.',
     keyIngredients: ['Retinal 0.05%', 'Ceramides'],
     suitsSkinTypes: ['oily', 'combination', 'normal'],
     targetConcerns: ['fine_lines', 'uneven_texture'],

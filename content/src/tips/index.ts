@@ -67,7 +67,7 @@ const TIP_DRAFTS: TipDraft[] = [
   {
     id: 'one-change-at-a-time',
     title: 'One change at a time',
-    text: 'Start one new product, mark the switch in your routine and keep the rest the same. In four weeks you will know what it did.',
+    text: 'Start one new product, mark the switch in your routine and keep the rest the same. In four weeks, your tracker shows what changed.',
     lessonId: 'giving-a-product-a-fair-trial',
   },
   {

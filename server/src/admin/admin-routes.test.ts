@@ -1,5 +1,6 @@
 import { CONTENT_KINDS } from '@tonelle/engine/schemas/content';
 import { expect } from 'vitest';
+import { listRoutes } from '../testing/route-list';
 import { createTestUser } from '../testing/test-users';
 import { it } from './testing/admin-test';
 
@@ -19,12 +20,9 @@ const ROUTES = [
 ];
 
 it('has every admin route in the table', async ({ server }) => {
-  await server.app.ready();
-  const registeredRoutes = Object.entries(server.app.swagger().paths ?? {})
-    .filter(([url]) => url.startsWith('/admin'))
-    .flatMap(([url, operations]: [string, object]) =>
-      Object.keys(operations).map((method) => `${method} ${url}`),
-    );
+  const registeredRoutes = listRoutes(server)
+    .filter(({ path }) => path.startsWith('/admin'))
+    .map(({ method, path }) => `${method.toLowerCase()} ${path}`);
 
   expect(ROUTES.map(({ method, url }) => `${method} ${url}`).sort()).toEqual(registeredRoutes.sort());
 });

@@ -1,8 +1,9 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { getVideoFixturePath } from '@tonelle/engine/admin/testing/video-fixtures';
 import sharp from 'sharp';
 import { assert, describe, expect } from 'vitest';
+import { countMediaFiles } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 import { it } from './testing/admin-test';
 
@@ -12,11 +13,6 @@ async function readStoredFile(server: TestServer, key: string) {
   const file = await server.mediaStore.findFile(key);
   assert(file !== null);
   return buffer(file.createStream());
-}
-
-async function countStoredVideos(server: TestServer) {
-  const fileNames = await readdir(server.mediaDirectory, { recursive: true });
-  return fileNames.filter((fileName) => fileName.endsWith('.mp4')).length;
 }
 
 describe('video upload', () => {
@@ -29,7 +25,7 @@ describe('video upload', () => {
   });
 
   it('refuses an unplayable video with the reason and keeps no file', async ({ server, editor }) => {
-    const videoCount = await countStoredVideos(server);
+    const fileCount = await countMediaFiles(server);
 
     const response = await editor.post(
       'videos',
@@ -40,7 +36,7 @@ describe('video upload', () => {
     expect(response.json()).toEqual({
       error: { code: 'unplayable_video', message: expect.stringContaining('HEVC') },
     });
-    expect(await countStoredVideos(server)).toBe(videoCount);
+    expect(await countMediaFiles(server)).toBe(fileCount);
   });
 
   it('refuses a video over 500 MB by its Content-Length', async ({ editor }) => {

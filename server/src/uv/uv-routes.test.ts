@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@tonelle/engine/schemas/api';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createTestServer, type TestServer } from '../testing/test-server';
 import { createTestUser, type TestUser } from '../testing/test-users';
 import { ClearSkyUvSource } from './clear-sky-uv-source';
@@ -9,7 +9,7 @@ let member: TestUser;
 
 beforeAll(async () => {
   server = await createTestServer({ uvSource: new ClearSkyUvSource() });
-  server.clock.setTime(new Date('2027-06-11T10:00:00Z'));
+  vi.spyOn(server.clock, 'now').mockReturnValue(new Date('2027-06-11T10:00:00Z'));
   member = await createTestUser(server);
 });
 afterAll(() => server.stop());

@@ -61,7 +61,7 @@ function StoredItem({ section, id }: ItemProps): ReactNode {
 }
 
 function Item(props: ItemProps): ReactNode {
-  // The first save changes the address to the item's own, which must not remount the form.
+  // The first save changes the URL to the item's own, which must not remount the form.
   const [wasOpenedAsNew] = useState(useParams().id === NEW_ITEM_SEGMENT);
   return wasOpenedAsNew ? <NewItem {...props} /> : <StoredItem {...props} />;
 }

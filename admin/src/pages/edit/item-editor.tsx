@@ -128,7 +128,7 @@ export function ItemEditor<Kind extends ContentKind>({
       {section.kind === 'archetypes' && <HiddenArchetypesNotice />}
       <Form key={itemForm.rebaseCount} form={form} />
       <ConflictDialog {...itemForm} />
-      <LeaveGuard hasUnsavedWork={isChanged || isUploading} />
+      <LeaveGuard hasUnsavedChanges={isChanged || isUploading} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { fetchRecord, saveItem, useContentMutation } from '../../api/content';
 import { RequestError } from '../../api/request';
-import { showError, showProblem } from '../../components/toasts';
+import { showError, showErrorMessage } from '../../components/toasts';
 
 /** The stored state that the form's changes are measured against. A null `version` is an unsaved item. */
 export interface FormBase<Kind extends ContentKind> {
@@ -31,7 +31,7 @@ export interface ItemForm<Kind extends ContentKind> {
   rebaseForm: (base: FormBase<Kind>, values: ContentItem<Kind>) => void;
 }
 
-async function trySave<Kind extends ContentKind>(
+async function submitItem<Kind extends ContentKind>(
   kind: Kind,
   item: ContentItem<Kind>,
   baseVersion: number | null,
@@ -47,7 +47,7 @@ async function trySave<Kind extends ContentKind>(
   }
 }
 
-function revealFirstError(): void {
+function focusFirstError(): void {
   const message = document.querySelector('.mantine-InputWrapper-error');
   message?.parentElement?.querySelector<HTMLElement>('input, textarea')?.focus({ preventScroll: true });
   message?.scrollIntoView({ block: 'center' });
@@ -63,21 +63,21 @@ export function useItemForm<Kind extends ContentKind>(
   const [base, setBase] = useState(initialBase);
   const [rebaseCount, setRebaseCount] = useState(0);
   const form = useForm<ContentItem<Kind>>({ initialValues: initialBase.item });
-  const saving = useContentMutation((item: ContentItem<Kind>) => trySave(kind, item, base.version));
+  const saveMutation = useContentMutation((item: ContentItem<Kind>) => submitItem(kind, item, base.version));
 
   function saveForm(published: boolean): void {
-    if (saving.isPending) return;
+    if (saveMutation.isPending) return;
     const submittedValues = form.getValues();
     const item = { ...submittedValues, published };
     const errors = schemaResolver(schema, { sync: true })(item);
     flushSync(() => form.setErrors(errors));
     if (Object.keys(errors).length > 0) {
-      revealFirstError();
-      showProblem('Not saved yet. Check the marked fields.');
+      focusFirstError();
+      showErrorMessage('Not saved yet. Check the marked fields.');
       return;
     }
 
-    saving.mutate(item, {
+    saveMutation.mutate(item, {
       onError: showError,
       onSuccess: (outcome) => {
         if (outcome.status !== 'saved') return;
@@ -93,7 +93,7 @@ export function useItemForm<Kind extends ContentKind>(
     setBase(nextBase);
     form.setValues(values);
     setRebaseCount(rebaseCount + 1);
-    saving.reset();
+    saveMutation.reset();
   }
 
   return {
@@ -101,8 +101,8 @@ export function useItemForm<Kind extends ContentKind>(
     base,
     isChanged: listChangedProperties(base.item, form.values).length > 0,
     rebaseCount,
-    pendingPublished: saving.isPending ? saving.variables.published : null,
-    saveOutcome: saving.data,
+    pendingPublished: saveMutation.isPending ? saveMutation.variables.published : null,
+    saveOutcome: saveMutation.data,
     saveForm,
     rebaseForm,
   };

@@ -46,11 +46,11 @@ export function LookPreview({ look: typedLook }: { look: LookTemplate }): ReactN
   const [look] = useDebouncedValue(typedLook, REDRAW_DELAY_MS);
   const archetypes = useArchetypes();
   const [shownDepth, setShownDepth] = useState<SkinDepth>('medium');
-  const [chosenArchetypeId, setChosenArchetypeId] = useState<string | null>(null);
+  const [selectedArchetypeId, setSelectedArchetypeId] = useState<string | null>(null);
   const [markedIndex, setMarkedIndex] = useState<number | null>(null);
 
   function getArchetype(skinDepth: SkinDepth): Archetype | undefined {
-    return archetypes.find(({ id }) => id === (chosenArchetypeId ?? getSampleArchetypeId(look, skinDepth)));
+    return archetypes.find(({ id }) => id === (selectedArchetypeId ?? getSampleArchetypeId(look, skinDepth)));
   }
 
   const shownArchetype = getArchetype(shownDepth);
@@ -61,8 +61,8 @@ export function LookPreview({ look: typedLook }: { look: LookTemplate }): ReactN
       w={180}
       my={-8}
       data={archetypes.map(({ id, name }) => ({ value: id, label: name }))}
-      value={chosenArchetypeId}
-      onChange={setChosenArchetypeId}
+      value={selectedArchetypeId}
+      onChange={setSelectedArchetypeId}
     />
   );
   return (

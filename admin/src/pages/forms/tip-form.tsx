@@ -20,14 +20,14 @@ export function TipForm({ form }: FormProps<'tips'>): ReactNode {
         <TextInput label="Title" {...form.getInputProps('title')} />
         <Textarea
           label="Text"
-          description="A sentence or two. It also has to fit in a notification."
+          description="A sentence or two, shown on Today."
           {...form.getInputProps('text')}
         />
         <ChoiceField label="Time of day" options={PERIOD_OPTIONS} {...form.getInputProps('period')} />
       </TitledCard>
       <TitledCard
         title="Where it leads"
-        description="Optional. Tapping the tip opens this lesson, massage or article."
+        description="Tapping the tip opens this. Without one, the tip isn’t sent as a reminder."
       >
         <RelatedField
           kind="lessons"

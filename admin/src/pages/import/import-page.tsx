@@ -24,7 +24,7 @@ const EXPLANATIONS = [
   {
     icon: IoGitCompareOutline,
     title: 'Any columns',
-    text: 'We match your headings and show a preview first. Only a name is required.',
+    text: 'We match your headings and show a preview first. A name and a category are enough.',
   },
   {
     icon: IoEyeOffOutline,
@@ -98,21 +98,21 @@ function DoneStep({
 }
 
 export function ImportPage(): ReactNode {
-  const reading = useMutation({ mutationFn: readCsvFile, gcTime: 0 });
+  const readMutation = useMutation({ mutationFn: readCsvFile, gcTime: 0 });
   const [report, setReport] = useState<ImportReport | null>(null);
 
   function restartImport(): void {
-    reading.reset();
+    readMutation.reset();
     setReport(null);
   }
 
   function renderStep(): ReactNode {
     if (report !== null) return <DoneStep report={report} onRestart={restartImport} />;
-    if (!reading.isSuccess) return <FileStep error={reading.error} onFile={reading.mutate} />;
+    if (!readMutation.isSuccess) return <FileStep error={readMutation.error} onFile={readMutation.mutate} />;
     return (
       <ImportSetup
-        fileName={reading.variables.name}
-        csv={reading.data}
+        fileName={readMutation.variables.name}
+        csv={readMutation.data}
         onCancel={restartImport}
         onImported={setReport}
       />

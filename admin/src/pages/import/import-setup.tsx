@@ -64,7 +64,7 @@ export function ImportSetup({ fileName, csv, onCancel, onImported }: ImportSetup
     refetchOnWindowFocus: false,
     gcTime: 0,
   });
-  const importing = useContentMutation(() => importProducts({ csv, options }));
+  const importMutation = useContentMutation(() => importProducts({ csv, options }));
 
   if (hasStatus(preview.error, 413, 422)) {
     return (
@@ -108,17 +108,17 @@ export function ImportSetup({ fileName, csv, onCancel, onImported }: ImportSetup
       ) : (
         <Counts report={report} />
       )}
-      {importing.isError && <Notice tone="danger">{describeError(importing.error)}</Notice>}
+      {importMutation.isError && <Notice tone="danger">{describeError(importMutation.error)}</Notice>}
       <Stack gap="xs">
         <Button
           size="lg"
           disabled={!isCurrent || changeCount === 0}
-          loading={importing.isPending || preview.isFetching}
-          onClick={() => importing.mutate(undefined, { onSuccess: onImported })}
+          loading={importMutation.isPending || preview.isFetching}
+          onClick={() => importMutation.mutate(undefined, { onSuccess: onImported })}
         >
           {changeCount === 0 ? 'Nothing to import' : `Import ${formatCount(changeCount, 'product')}`}
         </Button>
-        <Button variant="subtle" disabled={importing.isPending} onClick={onCancel}>
+        <Button variant="subtle" disabled={importMutation.isPending} onClick={onCancel}>
           Choose another file
         </Button>
       </Stack>
@@ -131,7 +131,7 @@ export function ImportSetup({ fileName, csv, onCancel, onImported }: ImportSetup
       <DefaultsCard form={form} hasPrices={report.mapping.includes('price')} />
       {!isIncomplete && <RejectedRows key={preview.dataUpdatedAt} rows={report.rejectedRows} />}
       <SampleRows report={report} />
-      <LeaveGuard hasUnsavedWork={form.isDirty()} />
+      <LeaveGuard hasUnsavedChanges={form.isDirty()} />
     </FormLayout>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IoChevronUp, IoClose } from 'react-icons/io5';
 import { updateItems, useContentMutation } from '../../api/content';
 import { DeleteDialog } from '../../components/delete-dialog';
-import { showError, showProblem, showSuccess } from '../../components/toasts';
+import { showError, showErrorMessage, showSuccess } from '../../components/toasts';
 import { ANTI_AGING_OPTIONS } from '../../fields/chip-fields';
 import type { Section } from '../../sections';
 import classes from './list.module.css';
@@ -33,7 +33,7 @@ export function BulkBar({ section, ids, onClear }: BulkBarProps): ReactNode {
         ({ count, reason }) => `Skipped ${formatCount(count, section.noun)}. ${reason}.`,
       );
       const message = [...changeSentences, ...refusalSentences].join(' ');
-      if (refusals.length > 0) showProblem(message);
+      if (refusals.length > 0) showErrorMessage(message);
       else showSuccess(message || 'Nothing needed changing.');
     }
     update.mutate(changes, { onSuccess: reportResult, onError: showError });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { updateItems, useContentMutation } from '../../api/content';
 import { ContentArt, Thumbnail } from '../../components/content-art';
-import { showError, showProblem } from '../../components/toasts';
+import { showError, showErrorMessage } from '../../components/toasts';
 import { Tag } from '../../components/tones';
 import { describeItem } from '../../describe-item';
 import { formatDateTime } from '../../format';
@@ -30,7 +30,7 @@ function PublishSwitch({ section, record: { item } }: EntryProps): ReactNode {
         checked={item.published}
         onChange={({ target }) =>
           update.mutate(target.checked, {
-            onSuccess: ({ refusals }) => refusals.forEach(({ reason }) => showProblem(`${reason}.`)),
+            onSuccess: ({ refusals }) => refusals.forEach(({ reason }) => showErrorMessage(`${reason}.`)),
             onError: showError,
           })
         }

@@ -27,7 +27,7 @@ interface ListFiltersProps {
 }
 
 function SearchField({ section, query, onChange }: ListFiltersProps): ReactNode {
-  // While the field has focus its text runs ahead of the address.
+  // The URL updates after a debounce, so the focused field shows local state.
   const [typedText, setTypedText] = useState<string | null>(null);
   const submitSearch = useDebouncedCallback((text: string) => onChange('search', text), SEARCH_DELAY_MS);
   const label = `Search ${section.noun}s`;

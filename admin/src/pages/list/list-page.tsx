@@ -44,9 +44,9 @@ function CsvButtons({ filter, isFiltered }: { filter: ContentFilter; isFiltered:
 
 export function ListPage({ section }: { section: Section }): ReactNode {
   const { query, setParameter, clearParameters } = useListQuery();
-  const { page, pageSize, sort, ...chosenFilter } = query;
-  const filter = { ...chosenFilter, lessonKind: section.lessonKind };
-  const isFiltered = Object.keys(chosenFilter).length > 0;
+  const { page, pageSize, sort, ...selectedFilter } = query;
+  const filter = { ...selectedFilter, lessonKind: section.lessonKind };
+  const isFiltered = Object.keys(selectedFilter).length > 0;
   const results = useContentPage(section.kind, { ...query, ...filter });
 
   const newItemButton = (

@@ -9,7 +9,7 @@ interface ListQueryState {
   clearParameters: () => void;
 }
 
-/** Keeps a list's search, filters and page in the address, so that Back and links restore them. */
+/** Keeps a list's search, filters and page in the URL, so that Back and links restore them. */
 export function useListQuery(): ListQueryState {
   const [searchParams, setSearchParams] = useSearchParams();
   const { data: query = listQuerySchema.parse({}) } = listQuerySchema.safeParse(

@@ -60,7 +60,7 @@ function listTracks(file: ISOFile, movie: Movie, handlerType: 'vide' | 'soun'): 
   return movie.tracks.filter((track) => file.getTrackById(track.id).mdia.hdlr.handler === handlerType);
 }
 
-function findFormatProblem(file: ISOFile, movie: Movie): string | null {
+function findFormatError(file: ISOFile, movie: Movie): string | null {
   const [track] = listTracks(file, movie, 'vide');
   if (track === undefined) return 'This file has no picture. Choose a video.';
   if (track.video === undefined || !PLAYABLE_VIDEO_CODEC_PATTERN.test(track.codec)) {
@@ -92,7 +92,7 @@ export async function checkVideo(source: VideoSource): Promise<VideoCheck> {
     return { isPlayable: false, reason: `This file isn’t an MP4 video, or it’s damaged. ${EXPORT_ADVICE}` };
   }
   const movie = file.getInfo();
-  const reason = findFormatProblem(file, movie);
+  const reason = findFormatError(file, movie);
   if (reason !== null) return { isPlayable: false, reason };
   if (isTruncated(file, movie, source.sizeBytes)) {
     return { isPlayable: false, reason: 'The end of this video is missing. Export or copy it again.' };

@@ -33,8 +33,8 @@ export function createPhotoOutlinePath(landmarks: readonly Point[]): string {
 
 /** Returns where a span of `length` starts, as near to centered on `center` as the photo allows. */
 function fitSpan(center: number, length: number, photoLength: number): number {
-  const slack = photoLength - length;
-  return slack < 0 ? slack / 2 : clampValue(center - length / 2, 0, slack);
+  const remainingLength = photoLength - length;
+  return remainingLength < 0 ? remainingLength / 2 : clampValue(center - length / 2, 0, remainingLength);
 }
 
 /**

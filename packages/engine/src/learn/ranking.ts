@@ -40,7 +40,7 @@ export function scoreLesson(lesson: Lesson, criteria: RankingCriteria): RankedLe
 }
 
 /** Returns 0 for the member's skin type, 1 for every skin type, and 2 for other skin types only. */
-function getSkinTypeOrder({ lesson, listedSkinType }: RankedLesson): number {
+function getSkinTypeRank({ lesson, listedSkinType }: RankedLesson): number {
   if (listedSkinType !== null) return 0;
   return lesson.skinTypes.length === 0 ? 1 : 2;
 }
@@ -48,7 +48,7 @@ function getSkinTypeOrder({ lesson, listedSkinType }: RankedLesson): number {
 function compareRankedLessons(first: RankedLesson, second: RankedLesson): number {
   return (
     second.score - first.score ||
-    getSkinTypeOrder(first) - getSkinTypeOrder(second) ||
+    getSkinTypeRank(first) - getSkinTypeRank(second) ||
     Number(second.listsArchetype) - Number(first.listsArchetype) ||
     SKILL_LEVELS.indexOf(first.lesson.level) - SKILL_LEVELS.indexOf(second.lesson.level) ||
     (first.lesson.id < second.lesson.id ? -1 : 1)

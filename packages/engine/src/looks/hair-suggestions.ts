@@ -65,7 +65,7 @@ const SUGGESTIONS: Record<FaceShape, HairSuggestion[]> = {
     { styleId: 'pixie', reason: 'A full crown draws the eye upward.' },
     { styleId: 'side-swept-waves', reason: 'Lift at the roots adds width above the brows.' },
     { styleId: 'textured-crop', reason: 'Texture on top evens out the width of the jaw.' },
-    { styleId: 'long-layers', reason: 'Long pieces skim the jaw and slim it.' },
+    { styleId: 'long-layers', reason: 'Long pieces skim the jaw and soften it.' },
   ],
 };
 

@@ -124,7 +124,7 @@ export const FACE_SHAPE_ADVICE: Record<
     },
     contour: {
       title: 'Follow the jaw',
-      text: 'Shade from below the ear along the jawline and blend down. It slims the widest part of a triangle face.',
+      text: 'Shade from below the ear along the jawline and blend down. It softens the widest part of a triangle face.',
     },
     highlight: {
       title: 'Broaden the upper face',
@@ -184,7 +184,7 @@ export const EYE_SHAPE_ADVICE: Record<
     },
     shadow: 'Carry color a little above the fold, so it still shows when hooded eyes are open.',
     crease: 'Look straight ahead and shade just above the fold, which sets hooded lids back.',
-    lashes: 'Curl well and choose a tubing formula, which will not print onto hooded lids.',
+    lashes: 'Curl well and choose a tubing formula, which won’t print onto hooded lids.',
   },
   monolid: {
     liner: {

@@ -9,7 +9,7 @@ export const SKIN_TYPE_ADVICE: Record<
   dry: {
     finish: 'dewy',
     preparation: 'Press in a rich moisturizer and give it two minutes to settle.',
-    base: 'A dewy, hydrating formula moves with dry skin and will not cling.',
+    base: 'A dewy, hydrating formula moves with dry skin and won’t cling.',
     setting: 'Skip powder and finish with a hydrating mist.',
   },
   oily: {
@@ -83,6 +83,6 @@ export const CONCERN_ADVICE: Record<ConcernType, { preparation: string; zone: Lo
   fine_lines: {
     preparation: 'A hydrating serum plumps fine lines.',
     zone: 'under_eyes',
-    tip: 'Leave it unpowdered, so it does not settle.',
+    tip: 'Leave it unpowdered, so it doesn’t settle.',
   },
 };

@@ -1,4 +1,5 @@
 import type { ContentBundle } from '../schemas/content';
+import type { Tip } from '../schemas/lesson';
 import type { Concern } from '../schemas/scan';
 import { METRICS, type AgeBand, type Goal, type Metric } from '../schemas/vocabulary';
 
@@ -22,6 +23,12 @@ function omitFineLines<Tag extends string>(tags: Tag[]): Tag[] {
   return tags.filter((tag) => tag !== 'fine_lines');
 }
 
+/** Without its tags, such a tip would be untargeted and would match every member. */
+function targetsOnlyFineLines({ goals, concerns }: Tip): boolean {
+  const tags = [...goals, ...concerns];
+  return tags.length > 0 && omitFineLines(tags).length === 0;
+}
+
 /** Removes anti-aging content for a minor, with every reference and tag that points to it. */
 export function filterContentForAge(content: ContentBundle, ageBand: AgeBand): ContentBundle {
   if (!isMinor(ageBand)) return content;
@@ -39,7 +46,7 @@ export function filterContentForAge(content: ContentBundle, ageBand: AgeBand): C
     }));
   const lessonIds = new Set(lessons.map((lesson) => lesson.id));
   const tips = content.tips
-    .filter((tip) => !tip.isAntiAging)
+    .filter((tip) => !tip.isAntiAging && !targetsOnlyFineLines(tip))
     .map((tip) => ({
       ...tip,
       goals: omitFineLines(tip.goals),

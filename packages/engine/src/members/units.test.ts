@@ -7,9 +7,15 @@ describe('convertUnitsInText', () => {
     ['Hold it 45 cm away', 'Hold it 18 in away'],
     ['Draw 3–6 mm past the corner', 'Draw 1/8–1/4 in past the corner'],
     ['Stop 4 cm short', 'Stop 1 1/2 in short'],
+    ['Use 2,5 ml', 'Use 1/2 tsp'],
+    ['Stop .5 cm short', 'Stop 3/16 in short'],
     ['SPF 50 for 2 minutes', 'SPF 50 for 2 minutes'],
   ])('converts "%s" to imperial units', (text, expectedText) => {
     expect(convertUnitsInText(text, 'imperial')).toBe(expectedText);
+  });
+
+  it.each(['Stop 1/2 cm short', 'Fill 1,000 ml'])('leaves "%s" as written', (text) => {
+    expect(convertUnitsInText(text, 'imperial')).toBe(text);
   });
 
   it('leaves the text unchanged for metric units', () => {

@@ -7,8 +7,13 @@ const IMPERIAL_UNITS = new Map([
   ['mm', { name: 'in', metricPerUnit: 25.4 }],
 ]);
 
-/** Matches "45 cm", "1.25 ml" and ranges such as "2–3 mm" or "2 to 3 mm". */
-const METRIC_QUANTITY_PATTERN = /(?:(\d+(?:\.\d+)?)( to |[–-]))?(\d+(?:\.\d+)?) ?(ml|cm|mm)\b/g;
+/** Matches "45 cm", "1.25 ml" and ranges such as "2–3 mm" or "2 to 3 mm", each number as a whole. */
+const METRIC_QUANTITY_PATTERN = /(?:(\.?\d+(?:[.,/]\d+)*)( to |[–-]))?(\.?\d+(?:[.,/]\d+)*) ?(ml|cm|mm)\b/g;
+
+/** Reads a decimal point or comma. Returns NaN for "1/2" and for "1,000", which reads two ways. */
+function parseAmount(text: string): number {
+  return Number(text.replace(/,(\d{1,2})$/, '.$1'));
+}
 
 /** Rounds to the precision of a ruler or measuring spoon: finer fractions for smaller amounts. */
 function formatFraction(amount: number): string {
@@ -32,9 +37,11 @@ export function convertUnitsInText(text: string, units: Preferences['units']): s
     METRIC_QUANTITY_PATTERN,
     (match, low: string | undefined, separator: string, high: string, metricUnit: string) => {
       const unit = IMPERIAL_UNITS.get(metricUnit);
-      if (!unit) return match;
-      const highText = formatFraction(Number(high) / unit.metricPerUnit);
-      const lowText = low === undefined ? highText : formatFraction(Number(low) / unit.metricPerUnit);
+      const lowAmount = parseAmount(low ?? high);
+      const highAmount = parseAmount(high);
+      if (!unit || Number.isNaN(lowAmount) || Number.isNaN(highAmount)) return match;
+      const lowText = formatFraction(lowAmount / unit.metricPerUnit);
+      const highText = formatFraction(highAmount / unit.metricPerUnit);
       return `${lowText === highText ? '' : lowText + separator}${highText} ${unit.name}`;
     },
   );

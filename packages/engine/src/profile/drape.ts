@@ -18,10 +18,10 @@ const SHOULDER_DROP = 9;
 
 /** How far each fold hangs below the chin, and how far its lowest point is off center. */
 const FOLDS = [
-  { depth: 7, sway: 2 },
-  { depth: 17, sway: -6 },
-  { depth: 30, sway: 5 },
-  { depth: 46, sway: -3 },
+  { depth: 7, offsetX: 2 },
+  { depth: 17, offsetX: -6 },
+  { depth: 30, offsetX: 5 },
+  { depth: 46, offsetX: -3 },
 ];
 /** Stacked translucent crescents give a fold a soft edge without a blur filter. */
 const FOLD_THICKNESSES = [1, 2, 3, 4, 5.2, 6.5];
@@ -36,15 +36,15 @@ interface DrapeGeometry {
 
 /** A negative `thickness` puts each crescent above its fold. */
 function createFoldsPath([chinX, chinY]: Point, thickness: number): string {
-  return FOLDS.map(({ depth, sway }) => {
+  return FOLDS.map(({ depth, offsetX }) => {
     const halfWidth = 40 + depth * 0.5;
     const endY = chinY - 18 + depth * 0.2;
     // A symmetric cubic curve reaches three quarters of the way to its control points.
     const getControlY = (lowestY: number): number => endY + (lowestY - endY) / 0.75;
     const foldY = getControlY(chinY + depth);
     const edgeY = getControlY(chinY + depth + thickness);
-    const leftX = chinX + sway - halfWidth * 0.5;
-    const rightX = chinX + sway + halfWidth * 0.5;
+    const leftX = chinX + offsetX - halfWidth * 0.5;
+    const rightX = chinX + offsetX + halfWidth * 0.5;
     const start = `${chinX - halfWidth} ${endY}`;
     return `M${start}C${leftX} ${foldY} ${rightX} ${foldY} ${chinX + halfWidth} ${endY}C${rightX} ${edgeY} ${leftX} ${edgeY} ${start}Z`;
   }).join('');

@@ -4,7 +4,7 @@ import { addCalendarDays, parseLocalDate, toLocalDate, type LocalDate } from '..
 import type { PlannedReminder, ReminderTrigger } from './plan-reminders';
 
 const DUE_DURATION_MS = 4 * millisecondsInHour;
-/** The next reapply reminder takes over after this long. */
+/** The next reapply reminder replaces this one after this duration. */
 const INSTANT_DUE_DURATION_MS = 2 * millisecondsInHour;
 
 export interface DueReminder extends PlannedReminder {

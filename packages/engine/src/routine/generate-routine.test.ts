@@ -75,3 +75,9 @@ it('requires SPF 50 for the sun protection goal', () => {
 
   expect(listProductIds(sunscreens, { goals: ['sun_protection'] })).toEqual(['b']);
 });
+
+it.each(['Fluid SPF-50', 'Fluid (SPF: 30)', 'Sonnencreme LSF 50'])('reads the SPF of "%s"', (name) => {
+  expect(listProductIds([createCatalogProduct({ id: 'fluid', category: 'sunscreen', name })])).toEqual([
+    'fluid',
+  ]);
+});

@@ -1,6 +1,7 @@
 import { isMinor } from '../members/age-rules';
 import { matchesAudience } from '../members/audience';
 import type { Product } from '../schemas/product';
+import { foldText } from '../text/fold-text';
 import { detectProductActives } from './actives';
 import { listSkinNeeds, type RoutineMember, type SkinNeed } from './skin-needs';
 
@@ -35,6 +36,11 @@ export function rankProducts(products: readonly Product[], member: RoutineMember
     .map(({ product }) => product);
 }
 
+/** Returns 0 when `productName` states no SPF. LSF and FPS are its German and Spanish abbreviations. */
+function parseSpf(productName: string): number {
+  return Number(/(?:spf|lsf|fps) ?(\d+)/.exec(foldText(productName))?.[1] ?? 0);
+}
+
 /** Returns the best sunscreen for `member` whose name states an SPF of `minSpf` or more. */
 export function findSunscreen(
   products: readonly Product[],
@@ -44,7 +50,7 @@ export function findSunscreen(
   const sunscreens = products.filter(
     (product) =>
       product.category === 'sunscreen' &&
-      Number(/spf\s*(\d+)/i.exec(product.name)?.[1] ?? 0) >= minSpf &&
+      parseSpf(product.name) >= minSpf &&
       detectProductActives(product).length === 0,
   );
   return rankProducts(sunscreens, member)[0];

@@ -80,6 +80,16 @@ it('proposes pausing a retinoid when skin has become sensitive', () => {
   ]);
 });
 
+it('does not propose pausing the only sunscreen when the skin type changes', () => {
+  const proposals = proposeRoutineChanges({
+    member: createRoutineMember({ skinType: 'dry' }),
+    products: PRODUCTS.filter((product) => product.id !== 'mineral'),
+    steps: generateSteps({ skinType: 'oily' }),
+    date: '2027-06-11',
+  });
+  expect(proposals).toEqual([]);
+});
+
 it('leaves the member’s own product unchanged', () => {
   const ownStep = createRoutineStep({ category: 'serum', product: createOwnProduct('My serum') });
 

@@ -3,7 +3,7 @@ import type { Product } from '../schemas/product';
 import { MAX_STEPS_PER_PERIOD } from '../schemas/routine';
 import { detectStepActives } from './actives';
 import { findActiveOverlaps } from './cautions';
-import { findProductMismatch, listAddressedNeeds } from './product-ranking';
+import { findProductMismatch, listAddressedNeeds, type ProductMismatch } from './product-ranking';
 import { recommendSteps, type RecommendedStep } from './recommend-steps';
 import type { StepRecord } from './schedule';
 import { listSkinNeeds, type RoutineMember } from './skin-needs';
@@ -41,8 +41,8 @@ function conflictsWithRoutine(candidate: StepRecord, { steps, products }: Propos
   );
 }
 
-function explainMismatch(product: Product, member: RoutineMember): string | null {
-  switch (findProductMismatch(product, member)) {
+function explainMismatch(mismatch: ProductMismatch | null, member: RoutineMember): string | null {
+  switch (mismatch) {
     case 'age':
       return 'This product is meant for adult skin.';
     case 'harsh_active':
@@ -70,7 +70,8 @@ function proposeChange(
   const { member, products, date } = input;
   const product = products.find(({ id }) => id === currentStep.product?.productId);
   if (!currentStep.active || !product) return null;
-  const mismatchText = explainMismatch(product, member);
+  const mismatch = findProductMismatch(product, member);
+  const mismatchText = explainMismatch(mismatch, member);
   const replacement = products.find(({ id }) => id === recommendation?.product?.productId);
 
   if (recommendation && replacement) {
@@ -87,7 +88,9 @@ function proposeChange(
       return { kind: 'replace', currentStep, proposedStep, explanation };
     }
   }
-  if (mismatchText === null) return null;
+  // A sunscreen for another skin type is still better than none.
+  const keepsSunscreen = product.category === 'sunscreen' && mismatch === 'skin_type';
+  if (mismatchText === null || keepsSunscreen) return null;
   return {
     kind: 'pause',
     currentStep,
@@ -121,8 +124,8 @@ function mergeAcrossPeriods(changes: readonly RoutineProposal[]): RoutineProposa
 }
 
 /**
- * Returns the changes that a rescan or a changed answer suggests for `steps`, each of which can be accepted alone. A paused
- * step and a step with the member's own product are never changed.
+ * Returns the changes that a rescan or a changed answer suggests for `steps`, each of which can be accepted
+ * alone. A paused step and a step with the member's own product are never changed.
  */
 export function proposeRoutineChanges(input: ProposalInput): RoutineProposal[] {
   const recommendations = recommendSteps(input.member, input.products);

@@ -57,7 +57,7 @@ export function getStepPurpose(period: Period, category: SkincareCategory): stri
   return (period === 'AM' ? MORNING_PURPOSES[category] : undefined) ?? PURPOSES[category];
 }
 
-/** Returns why a product was chosen, where `need` is the heaviest need that it addresses. */
+/** Returns why a product was chosen, where `need` is the highest-weighted need that it addresses. */
 export function describeChoice(need: SkinNeed | undefined, skinType: SkinType): string {
   if (!need || need.source === 'baseline') return `Chosen for ${skinType} skin.`;
   const label = need.sourceLabel.toLowerCase();

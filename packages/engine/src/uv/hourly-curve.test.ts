@@ -57,7 +57,7 @@ describe('listReapplyTimes', () => {
     ['an application within the window', '11:40', '11:40', ['13:40', '15:40']],
     ['reminders that have passed', '10:00', '14:00', ['16:00']],
     ['an application that outlasts the window', '15:00', '15:00', []],
-  ])('handles %s', (_, appliedTime, currentTime, expectedTimes) => {
+  ])('lists the times for %s', (_, appliedTime, currentTime, expectedTimes) => {
     const lastAppliedAt = appliedTime === null ? null : createTime(appliedTime);
 
     const times = listReapplyTimes(createHourly(), lastAppliedAt, createTime(currentTime));

@@ -33,9 +33,9 @@ function findCrossingTime(inside: UvSample, outside: UvSample | undefined): Date
 
 /** Returns the part of the day with an index of 3 or more, to the nearest 10 minutes, or null if none. */
 export function findProtectionWindow(hourly: readonly UvSample[]): ProtectionWindow | null {
-  const strongSamples = hourly.filter((sample) => sample.uv >= PROTECTION_UV_INDEX);
-  const first = strongSamples[0];
-  const last = strongSamples.at(-1);
+  const windowSamples = hourly.filter((sample) => sample.uv >= PROTECTION_UV_INDEX);
+  const first = windowSamples[0];
+  const last = windowSamples.at(-1);
   if (!first || !last) return null;
   return {
     start: findCrossingTime(first, hourly[hourly.indexOf(first) - 1]),

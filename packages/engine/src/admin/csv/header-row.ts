@@ -11,7 +11,7 @@ export interface CsvTable {
   rows: CsvRow[];
 }
 
-/** One match can be chance, as in a "Brand, Acme" line above the table. */
+/** One match can be coincidental, as in a "Brand, Acme" line above the table. */
 const MIN_KNOWN_HEADING_COUNT = 2;
 const KNOWN_HEADING_WEIGHT = 1000;
 

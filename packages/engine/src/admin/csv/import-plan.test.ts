@@ -52,7 +52,6 @@ describe('createRowPlanner for new products', () => {
     ['Price', '12,50 €', { price: 12.5, currency: 'EUR' }],
     ['URL', 'www.shop.example/gel', { linkUrl: 'https://www.shop.example/gel' }],
     ['Shade', '120W', { name: 'Gel cleanser, 120W' }],
-    ['Brand', 'Cre\u0300me\u00A0Co\0', { brand: 'Crème Co' }],
     ['Published', 'Yes', { published: false }],
   ])('reads column %s with %j', (header, cell, expectedValues) => {
     expect(planCell(header, cell).plannedRows[0]?.product).toMatchObject(expectedValues);
@@ -75,6 +74,12 @@ describe('createRowPlanner for new products', () => {
     expect(planCell(header, cell).rejectedRows).toEqual([
       { rowNumber: 2, name: 'Gel cleanser', messages: [expect.stringContaining(expectedMessage)] },
     ]);
+  });
+
+  it('composes accents and removes control characters', () => {
+    const { plannedRows } = planCell('Brand', 'Cre\u0300me\u00A0Co\0');
+
+    expect(plannedRows[0]?.product.brand).toBe('Crème Co');
   });
 
   it('links to a web search when the file has no link', () => {

@@ -54,7 +54,7 @@ function pickFields(values: Partial<Product>, fields: readonly (string | null)[]
   return Object.fromEntries(Object.entries(values).filter(([field]) => fields.includes(field)));
 }
 
-function findShapeProblem({ cells }: CsvRow, header: CsvRow): string | null {
+function findShapeError({ cells }: CsvRow, header: CsvRow): string | null {
   if (cells.slice(header.cells.length).some((cell) => cell !== '')) {
     return `This row has ${cells.length} cells and the header has ${header.cells.length}. Put quotes around text that contains the separator.`;
   }
@@ -137,8 +137,8 @@ export function createRowPlanner(context: ImportContext): (row: CsvRow) => RowOu
   }
 
   return (row) => {
-    const shapeProblem = findShapeProblem(row, header);
-    const result = shapeProblem === null ? planRow(row) : [shapeProblem];
+    const shapeError = findShapeError(row, header);
+    const result = shapeError === null ? planRow(row) : [shapeError];
     if (!Array.isArray(result)) return result;
     const name = cleanCell(row.cells[mapping.indexOf('name')] ?? '').slice(0, MAX_REPORTED_NAME_LENGTH);
     return { rowNumber: row.rowNumber, name, messages: result };

@@ -1,0 +1,12 @@
+import { expect, it } from 'vitest';
+import { foldText } from './fold-text';
+
+it.each([
+  ['  Crème   RICHE ', 'creme riche'],
+  ['L’Eau-de-Rose', 'leau de rose'],
+  ['Łódź Straße', 'lodz strasse'],
+  ['ＳＰＦ５０＋', 'spf50'],
+  ['УХОД', 'уход'],
+])('folds %j to %j', (text, expectedText) => {
+  expect(foldText(text)).toBe(expectedText);
+});
