@@ -11,7 +11,7 @@ let scratchDirectory: string;
 
 beforeAll(async () => {
   scratchDirectory = await mkdtemp(path.join(os.tmpdir(), 'tonelle-prebuild-'));
-  for (const name of ['app.json', 'package.json', 'assets']) {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     await cp(path.join(PROJECT_DIRECTORY, name), path.join(scratchDirectory, name), { recursive: true });
   }
   await symlink(
@@ -58,6 +58,10 @@ describe('the generated iOS project', () => {
 
   it('follows the system theme', async () => {
     expect(await readInfoPlist()).toMatch(/<key>UIUserInterfaceStyle<\/key>\s*<string>Automatic</);
+  });
+
+  it('keeps face photos out of device backups', async () => {
+    expect(await readGeneratedFile('ios/Tonelle/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
 
   it('has the Sign in with Apple entitlement', async () => {

@@ -12,7 +12,8 @@ export const FONTS = {
 const SERIF: TextStyle = { fontFamily: FONTS.serif, fontVariant: ['lining-nums'] };
 
 export const TEXT_STYLES = {
-  display: { ...SERIF, fontSize: 48, lineHeight: 52 },
+  // At this line height descenders extend 3 points below the last line, and Android clips them at the view's edge.
+  display: { ...SERIF, fontSize: 48, lineHeight: 52, paddingBottom: 4, marginBottom: -4 },
   title: { ...SERIF, fontSize: 36, lineHeight: 42 },
   heading: { ...SERIF, fontSize: 27, lineHeight: 32 },
   subheading: { ...SERIF, fontSize: 22, lineHeight: 27 },

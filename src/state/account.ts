@@ -24,8 +24,9 @@ export function useSettingsWriter(): SettingsWriter {
 
 /** Returns a function that sends what it can, and resolves with the number of changes that exist only on this phone. */
 export function useFlushChanges(): () => Promise<number> {
-  const { sync, records, checkQueue, scan } = useMemberServices();
+  const { sync, records, checkQueue, scan, stepDeletions } = useMemberServices();
   return async () => {
+    await stepDeletions.commitDeletions();
     if (await sync.run()) await checkQueue.flush();
     const checkCount = checkQueue.state
       .get()

@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { Button } from './button';
+import { ModalPortal } from './modal-portal';
 import { Text } from './text';
 
 interface ConfirmDialogProps {
@@ -28,10 +30,11 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactNode {
+  const isOpen = useIsFocused() && isVisible;
   return (
-    <Portal>
+    <ModalPortal isOpen={isOpen}>
       <Dialog
-        visible={isVisible}
+        visible={isOpen}
         dismissable={!isLoading}
         dismissableBackButton={!isLoading}
         onDismiss={onCancel}
@@ -58,7 +61,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { createThemedStyles, useIsDark, usePalette } from './theme';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface ScreenProps {
   /** Stays above the content while that scrolls. */
@@ -29,7 +30,7 @@ interface ScreenProps {
   /** True on a tab, whose bar covers the bottom inset. */
   isTab?: boolean;
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** A new value remounts the content, scrolled to the top. */
   scrollKey?: string | number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -58,6 +59,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasFooter = Boolean(footer);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  useFocusedInputScroll(scrollViewRef);
 
   return (
     <View style={styles.page}>
@@ -73,7 +77,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             key={scrollKey}
-            ref={scrollRef}
+            ref={scrollViewRef}
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, !hasFooter && { paddingBottom: bottomInset }]}
             keyboardShouldPersistTaps="handled"

@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { IconButton } from './icon-button';
+import { ModalPortal } from './modal-portal';
 import { Reveal } from './reveal';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
@@ -28,7 +28,7 @@ export function Sheet({ title, isVisible, onDismiss, footer, children }: SheetPr
   useHardwareBack(isVisible ? onDismiss : null);
   if (!isVisible || !isFocused) return null;
   return (
-    <Portal>
+    <ModalPortal isOpen>
       <KeyboardAvoidingView
         role="dialog"
         aria-modal
@@ -56,7 +56,7 @@ export function Sheet({ title, isVisible, onDismiss, footer, children }: SheetPr
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Reveal>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

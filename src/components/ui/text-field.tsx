@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/tokens';
+import { ErrorText } from './error-text';
 import { Text } from './text';
 import { createThemedStyles, useIsDark, usePalette } from './theme';
 
@@ -39,11 +40,7 @@ export function TextField({
         style={[styles.input, style]}
         {...inputProps}
       />
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="small" color="secondaryText">
           {hint}

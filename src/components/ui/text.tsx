@@ -19,12 +19,15 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: 'center' | 'right';
+  /** React Native translates this prop for `View` only. */
+  'aria-live'?: 'polite';
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactNode {
   const palette = usePalette();
   return (
     <NativeText
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}

@@ -1,23 +1,18 @@
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@tonelle/engine/design/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS } from '../../constants/typography';
 
-function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
+/** Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing that would bundle the whole library. */
+function createPaperTheme(palette: Palette): MD3Theme {
   const { card } = palette;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
     fonts: configureFonts({ config: { fontFamily: FONTS.sans, fontWeight: '400', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.brand,
       onPrimary: palette.onBrand,
       background: palette.page,
@@ -42,8 +37,8 @@ function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
   };
 }
 
-export const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createPaperTheme(LIGHT_PALETTE);
+export const DARK_THEME = createPaperTheme(DARK_PALETTE);
 
 /** Forces the dark theme on `children`, and on the sheets and dialogs that they open. */
 export function AlwaysDark({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { playPressHaptic } from './haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
@@ -36,7 +36,7 @@ export function Touchable({
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
       onPress={() => {
-        void impactAsync(ImpactFeedbackStyle.Light);
+        playPressHaptic();
         onPress();
       }}
       style={[pressableProps.disabled === true && { opacity: DISABLED_OPACITY }, style, animatedStyle]}

@@ -1,4 +1,3 @@
-import SystemDateTimePicker from '@react-native-community/datetimepicker';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
@@ -6,30 +5,8 @@ import {
 } from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { AppleButtonProps, Controls, DateTimePickerProps } from '../controls';
-
-function DateTimePicker({
-  label,
-  isDark,
-  accentColor,
-  is24Hour,
-  onChange,
-  ...pickerProps
-}: DateTimePickerProps): ReactNode {
-  const sharedProps = { ...pickerProps, onValueChange: (_event: unknown, value: Date) => onChange(value) };
-  if (Platform.OS === 'android') return <SystemDateTimePicker {...sharedProps} is24Hour={is24Hour} />;
-  return (
-    <SystemDateTimePicker
-      {...sharedProps}
-      accessibilityLabel={label}
-      display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
-      // iOS takes the hour cycle from the locale.
-      locale={is24Hour ? 'en-GB' : 'en-US'}
-      themeVariant={isDark ? 'dark' : 'light'}
-      accentColor={accentColor}
-    />
-  );
-}
+import type { AppleButtonProps, Controls } from '../controls';
+import { AndroidDateTimePicker, IosDateTimePicker } from './date-time-pickers';
 
 function AppleButton({ height, cornerRadius, onPress }: AppleButtonProps): ReactNode {
   return (
@@ -44,7 +21,7 @@ function AppleButton({ height, cornerRadius, onPress }: AppleButtonProps): React
 }
 
 export const nativeControls: Controls = {
-  DateTimePicker,
+  DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
   isPickerModal: Platform.OS === 'android',
   AppleButton,
 };

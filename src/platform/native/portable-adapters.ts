@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Camera } from 'expo-camera';
 import { randomUUID } from 'expo-crypto';
-import { addNetworkStateListener } from 'expo-network';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import type { Adapters } from '../adapters';
+import { subscribeToConnectivity } from './connectivity';
 import { createExpoPermission } from './expo-permission';
 import { location } from './location';
 
@@ -22,10 +22,7 @@ export const portableAdapters = {
       if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },
   },
-  subscribeToConnectivity: (listener) => {
-    const subscription = addNetworkStateListener(listener);
-    return () => subscription.remove();
-  },
+  subscribeToConnectivity,
   subscribeToForeground: (listener) => {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') listener();

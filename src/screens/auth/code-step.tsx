@@ -3,9 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SilkBackdrop } from '../../components/silk-backdrop';
 import { StepHeading } from '../../components/step-heading';
 import { Button } from '../../components/ui/button';
+import { ErrorText } from '../../components/ui/error-text';
 import { NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
-import { Emphasis, Text } from '../../components/ui/text';
+import { Emphasis } from '../../components/ui/text';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { useSignIn } from '../../state/sign-in';
 import { CodeInput } from './code-input';
@@ -85,11 +86,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         message={`We sent ${isResent ? 'a new code' : 'it'} to ${email}. It works for 10 minutes.`}
       />
       <CodeInput code={code} hasError={error !== null} onChange={handleCodeChange} />
-      {error !== null && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== null && <ErrorText message={error} />}
       <Button
         label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
         variant="text"

@@ -32,7 +32,8 @@ export function BeforeAfterSlider({ before, after }: { before: ReactNode; after:
     <GestureDetector gesture={createHorizontalPan((x) => moveDivider(x / frame.width))} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps role="slider" to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Divider between the two photos"
         aria-valuemin={0}
         aria-valuemax={100}

@@ -152,11 +152,11 @@ describe('the comparison', () => {
   it('lets a screen reader move the divider', async () => {
     await renderApp(createTrackerDevice(allChecks), '/check/compare');
 
-    fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 75 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 75 });
   });
 
   it('asks for a second check when there is only one', async () => {

@@ -12,7 +12,6 @@ import { enableMediaSigning } from '../../testing/media-signing';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual<object>('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 /** An editor's lesson: one 12-minute video with an introduction before its first chapter. */
@@ -166,7 +165,7 @@ describe('Epic player', () => {
     await startPlayer();
     await reportPositions(30);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

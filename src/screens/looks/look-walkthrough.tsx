@@ -2,7 +2,6 @@ import { generateLook, type GeneratedStep } from '@tonelle/engine/looks/generate
 import type { Traits } from '@tonelle/engine/members/traits';
 import { LOOK_ZONE_LABELS, type LookTemplate } from '@tonelle/engine/schemas/look-template';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Stack } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '../../components/ui/button';
@@ -21,8 +20,6 @@ import { StepDetails } from './step-details';
 import { SwipeArea } from './swipe-area';
 
 const OVERVIEW_INDEX = -1;
-/** Since iOS 26 a swipe anywhere leaves a screen by default, which would override swiping to the previous step. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function getNextLabel(pageIndex: number, steps: GeneratedStep[]): string {
   if (pageIndex === OVERVIEW_INDEX) return 'Start this look';
@@ -74,7 +71,6 @@ export function LookWalkthrough({ template, traits }: { template: LookTemplate; 
         </View>
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <SwipeArea onSwipe={(direction) => showPage(pageIndex + direction)} style={styles.page}>
         <MakeupCanvas
           traits={traits}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/ui/button';
 import type { IconName } from '../../components/ui/icon';
 import { ListGroup, ListRow } from '../../components/ui/list';
@@ -44,6 +44,7 @@ export function PermissionsStep(): ReactNode {
 
 function PermissionRow({ name, icon, title, purpose, alternative }: PermissionRowProps): ReactNode {
   const { status, requestPermission } = usePermission(name);
+  const [hasRequested, setHasRequested] = useState(false);
   const isBlocked = status === 'blocked';
   const requestButton = (
     <Button
@@ -51,14 +52,14 @@ function PermissionRow({ name, icon, title, purpose, alternative }: PermissionRo
       accessibilityLabel={isBlocked ? `Settings for ${name}` : `Set up ${name}`}
       variant="secondary"
       isCompact
-      onPress={() => void requestPermission()}
+      onPress={() => void requestPermission().then(() => setHasRequested(true))}
     />
   );
   return (
     <ListRow
       icon={icon}
       title={title}
-      detail={isBlocked || status === 'denied' ? alternative : purpose}
+      detail={isBlocked || (hasRequested && status === 'denied') ? alternative : purpose}
       trailing={status === 'granted' ? <Tag label="On" tone="success" icon="checkmark" /> : requestButton}
     />
   );

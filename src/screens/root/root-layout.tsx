@@ -10,8 +10,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { Icon, type IconName } from '../../components/ui/icon';
+import { ModalHost } from '../../components/ui/modal-portal';
 import { DARK_THEME, LIGHT_THEME } from '../../components/ui/theme';
 import { showErrorToast, ToastHost } from '../../components/ui/toast';
 import { FONTS } from '../../constants/typography';
@@ -64,9 +65,14 @@ function ThemedStack(): ReactNode {
 
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <Portal.Host>
+      <ModalHost>
         <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
+          screenOptions={{
+            headerShown: false,
+            // Since iOS 26 a swipe anywhere goes back by default, which conflicts with sliders and the crop editor.
+            fullScreenGestureEnabled: false,
+            contentStyle: { backgroundColor: background },
+          }}
           screenLayout={({ route, children }) => (
             <RouteGuard
               routeName={route.name}
@@ -77,7 +83,7 @@ function ThemedStack(): ReactNode {
             </RouteGuard>
           )}
         />
-      </Portal.Host>
+      </ModalHost>
       <ToastHost />
     </PaperProvider>
   );

@@ -1,7 +1,6 @@
 import { PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import { SKINCARE_CATEGORIES, type SkincareCategory } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Chip, ChipGroup } from '../../components/ui/chip';
 import { ListGroup, ListRow } from '../../components/ui/list';
 import { Sheet } from '../../components/ui/sheet';
@@ -15,11 +14,6 @@ interface CategoryRowProps {
 export function CategoryRow({ category, onChange }: CategoryRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectCategory(option: SkincareCategory | null): void {
     setIsOpen(false);
     onChange(option);
@@ -32,7 +26,7 @@ export function CategoryRow({ category, onChange }: CategoryRowProps): ReactNode
           icon="layers-outline"
           title="Kind of step"
           value={PRODUCT_CATEGORY_LABELS[category ?? 'other']}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
       </ListGroup>
       <Sheet title="Kind of step" isVisible={isOpen} onDismiss={() => setIsOpen(false)}>

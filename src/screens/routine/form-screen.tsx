@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { ConfirmDialog } from '../../components/ui/confirm-dialog';
+import { ErrorText } from '../../components/ui/error-text';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
@@ -94,11 +95,7 @@ export function FormSection({ title, error, children }: FormSectionProps): React
         {title}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
     </View>
   );
 }

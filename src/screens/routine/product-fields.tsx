@@ -1,7 +1,6 @@
 import type { DraftErrors, ProductDraft } from '@tonelle/engine/routine/drafts';
 import type { SkincareCategory } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from '../../components/ui/button';
 import type { Option } from '../../components/ui/chip';
 import { MediaCard } from '../../components/ui/media-card';
@@ -27,11 +26,6 @@ interface ProductFieldsProps {
 export function ProductFields({ draft, category, errors, onChange }: ProductFieldsProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function updateDraft(fields: Partial<ProductDraft>): void {
     setIsPickerOpen(false);
     onChange({ ...draft, ...fields });
@@ -52,7 +46,7 @@ export function ProductFields({ draft, category, errors, onChange }: ProductFiel
           title={draft.catalogProduct?.name ?? 'Choose a product'}
           titleVariant="label"
           detail={draft.catalogProduct ? 'Tap to change' : 'Best matches come first'}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
         />
       ) : (
         <>

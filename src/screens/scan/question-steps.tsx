@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/button';
 import { NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { Emphasis, Text } from '../../components/ui/text';
+import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { SPACE } from '../../constants/tokens';
 import { useScanDraft } from '../../state/scan';
 import { CaptureIllustration } from '../capture/capture-illustration';
@@ -37,6 +38,7 @@ function QuestionStep({
   children,
 }: QuestionStepProps): ReactNode {
   const { answers } = useScanDraft();
+  useHardwareBack(onClose);
   return (
     <Screen
       header={<NavigationHeader title={title} leading="close" onLeadingPress={onClose} />}

@@ -1,12 +1,12 @@
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
 import { TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
 
-/** Presses the last match, which is a dialog's control when a row below it has the same name. */
 async function pressControl(role: string, name: string | RegExp) {
-  for (const control of screen.getAllByRole(role, { name }).slice(-1)) fireEvent.press(control);
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(1000);
 }
 
@@ -61,6 +61,19 @@ describe('signing out', () => {
     const { api } = await signOutWithOneEdit(false);
 
     expect(api.findRecord('preferences', SINGLETON_ID)).toMatchObject({ units: 'imperial' });
+  });
+
+  it('sends the deletion of a step whose undo window is still open', async () => {
+    const device = createTestDevice();
+    device.api.putRecord('routineSteps', TEST_STEP_ID, TEST_STEP);
+    await renderApp(device, `/routine/${TEST_STEP_ID}`);
+    await pressControl('button', 'Delete step');
+    act(() => router.push('/settings'));
+
+    await pressControl('button', 'Sign out');
+    await pressControl('button', 'Sign out');
+
+    expect(device.api.findRecord('routineSteps', TEST_STEP_ID)).toBeNull();
   });
 
   it('asks with the count of changes that it could not send', async () => {

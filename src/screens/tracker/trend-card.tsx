@@ -3,10 +3,10 @@ import { addCalendarDays } from '@tonelle/engine/dates/local-date';
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import type { TrendPoint } from '@tonelle/engine/tracker/trend';
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/ui/card';
+import { playSelectionHaptic } from '../../components/ui/haptics';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { SkeletonBlock } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
@@ -41,7 +41,7 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
   }
 
   function handleScrub(point: TrendPoint | undefined): void {
-    if (point && point !== scrubbedPoint) void selectionAsync();
+    if (point && point !== scrubbedPoint) playSelectionHaptic();
     setScrubbedPoint(point);
   }
 

@@ -25,7 +25,7 @@ export function ReapplyControls({ view, lastAppliedAt, onApply }: ReapplyControl
 
   function handleToggle(enabled: boolean): void {
     setEnabled(enabled);
-    if (enabled && status === 'undetermined') void requestPermission();
+    if (enabled && (status === 'undetermined' || status === 'denied')) void requestPermission();
   }
 
   return (

@@ -93,6 +93,18 @@ describe('the UV screen', () => {
     });
   });
 
+  it('requests notifications when Android reports them denied before any request', async () => {
+    const device = createUvDevice();
+    const { permission } = device.adapters.notifications;
+    permission.status = 'denied';
+    const requestPermission = jest.spyOn(permission, 'request');
+    await renderApp(device, '/uv');
+
+    await pressControl('switch', 'Remind me to reapply');
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('restarts the interval on "I just applied sunscreen"', async () => {
     await renderApp(createUvDevice(), '/uv');
     await pressControl('switch', 'Remind me to reapply');

@@ -12,6 +12,8 @@ export interface StepDeletions {
   store: StoreApi<{ value: string[] }>;
   scheduleDeletion: (stepId: string) => void;
   cancelDeletion: (stepId: string) => void;
+  /** Queues the pending tombstones without waiting for the undo window to end. */
+  commitDeletions: () => Promise<void>;
 }
 
 /**
@@ -46,5 +48,5 @@ export async function loadStepDeletions(core: MemberCore): Promise<StepDeletions
   }
 
   await commitDeletions();
-  return { store: pendingIds.store, scheduleDeletion, cancelDeletion: removePendingId };
+  return { store: pendingIds.store, scheduleDeletion, cancelDeletion: removePendingId, commitDeletions };
 }

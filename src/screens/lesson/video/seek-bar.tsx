@@ -48,7 +48,8 @@ export function SeekBar({ steps, positionSeconds, durationSeconds, onSeek }: See
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS maps role="slider" to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Video position"
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSeconds)}
