@@ -1,60 +1,44 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
 
-export const MAX_BYTECODE_BYTES = 6_500_000;
 const PLATFORMS = ['ios', 'android'] as const;
 
 const metadataSchema = z.object({
   fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string() })),
 });
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-interface PhoneBundle {
-  platform: string;
-  bytecodeBytes: number;
-  /** Relative to the repository root, with a leading slash. */
-  sourcePaths: string[];
-}
-
-async function readJson(filePath: string): Promise<unknown> {
-  return JSON.parse(await readFile(filePath, 'utf8'));
-}
-
-/** Exports the release bundles as Hermes bytecode to a temporary directory, and describes them. */
-export async function exportPhoneBundles(): Promise<PhoneBundle[]> {
+/**
+ * Exports the release bundles as Hermes bytecode to a temporary directory, and passes each to `inspectBundle`.
+ *
+ * @param hasSourceMaps Moves the debug information out of the bytecode, into `<bundlePath>.map`.
+ */
+export async function inspectPhoneBundles(
+  hasSourceMaps: boolean,
+  inspectBundle: (platform: string, bundlePath: string) => Promise<void>,
+): Promise<void> {
   const outputDirectory = await mkdtemp(path.join(os.tmpdir(), 'tonelle-export-'));
+  const exportArguments = [
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    ...(hasSourceMaps ? ['--source-maps'] : []),
+    '--output-dir',
+    outputDirectory,
+  ];
   try {
     const expoPath = createRequire(import.meta.url).resolve('expo/bin/cli');
-    const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    execFileSync(
-      process.execPath,
-      [expoPath, 'export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory],
-      {
-        stdio: ['ignore', 'ignore', 'inherit'],
-        env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
-      },
-    );
-
-    const { fileMetadata } = metadataSchema.parse(
-      await readJson(path.join(outputDirectory, 'metadata.json')),
-    );
-    return await Promise.all(
-      PLATFORMS.map(async (platform) => {
-        const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
-        const { sources } = sourceMapSchema.parse(await readJson(`${bundlePath}.map`));
-        return { platform, bytecodeBytes: (await stat(bundlePath)).size, sourcePaths: sources };
-      }),
-    );
+    execFileSync(process.execPath, [expoPath, 'export', ...exportArguments], {
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+    });
+    const metadataText = await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8');
+    const { fileMetadata } = metadataSchema.parse(JSON.parse(metadataText));
+    for (const platform of PLATFORMS) {
+      await inspectBundle(platform, path.join(outputDirectory, fileMetadata[platform].bundle));
+    }
   } finally {
-    await rm(outputDirectory, { recursive: true });
+    await rm(outputDirectory, { recursive: true, force: true });
   }
-}
-
-export function formatBundleSize({ platform, bytecodeBytes }: PhoneBundle): string {
-  const outcome = bytecodeBytes <= MAX_BYTECODE_BYTES ? 'met' : 'MISSED';
-  return `Hermes bytecode, ${platform}: ${(bytecodeBytes / 1e6).toFixed(2)} MB (target ${MAX_BYTECODE_BYTES / 1e6} MB or less: ${outcome})`;
 }
