@@ -15,6 +15,8 @@ import {
 import { measureProportions } from './landmarks/proportions';
 import { loadModels } from './models/models';
 
+const NOSE_TIP = 1;
+const LOWER_LIP_EDGE = 17;
 const INNER_LOWER_LIP = [318, 402, 317, 14, 87, 178, 88];
 const INNER_UPPER_LIP = [80, 81, 82, 13, 312, 311, 310];
 
@@ -27,11 +29,11 @@ const eyeSpan = measureDistance(landmarks, ...OUTER_EYE_CORNERS);
 function rotateLandmarks(from: keyof Landmark, to: keyof Landmark, angleDegrees: number): Landmark[] {
   const cos = Math.cos((angleDegrees * Math.PI) / 180);
   const sin = Math.sin((angleDegrees * Math.PI) / 180);
-  return landmarks.map((point) => ({
-    ...point,
-    [from]: point[from] * cos - point[to] * sin,
-    [to]: point[from] * sin + point[to] * cos,
-  }));
+  const center = getLandmark(landmarks, NOSE_TIP);
+  return landmarks.map((point) => {
+    const [u, v] = [point[from] - center[from], point[to] - center[to]];
+    return { ...point, [from]: center[from] + u * cos - v * sin, [to]: center[to] + u * sin + v * cos };
+  });
 }
 
 function lowerLandmarks(indices: number[], distancePx: number): FacePhoto {
@@ -77,6 +79,12 @@ describe('checkPose', () => {
     ['roll', 30, 'not_frontal', 'x', 'y'],
   ] as const)('gives a %s of %i degrees the code %s', (_, angleDegrees, expected, from, to) => {
     expect(checkPose({ image, landmarks: rotateLandmarks(from, to, angleDegrees) })).toBe(expected);
+  });
+
+  it('refuses a face whose chin is outside the frame', () => {
+    const height = Math.round(getLandmark(landmarks, LOWER_LIP_EDGE).y);
+
+    expect(checkPose({ image: { ...image, height }, landmarks })).toBe('no_face');
   });
 
   it('accepts a gap in the mesh that shows lip, as it does on full closed lips', () => {

@@ -1,12 +1,15 @@
+import { getArea, getBounds, intersectRectangles } from '@tonelle/engine/capture/rectangle';
 import type { CaptureErrorCode } from '@tonelle/engine/schemas/vocabulary';
 import { measureSclera } from './color/eyes';
 import { areTeethVisible } from './color/mouth';
 import { measureClippedSkinFraction } from './color/skin-color';
 import type { FacePhoto } from './face-photo';
 import { measureHeadPose } from './landmarks/head-pose';
-import { measureDistance, OUTER_EYE_CORNERS } from './landmarks/landmark';
+import { getLandmarkBounds, measureDistance, OUTER_EYE_CORNERS } from './landmarks/landmark';
 import { measureEyeAspectRatio } from './landmarks/proportions';
 
+/** The mesh guesses the part of a face that the frame cuts off. */
+const MIN_FRAMED_FACE_FRACTION = 0.93;
 /** Frontal studio portraits have a yaw within 8 degrees and a pitch from -9 to 13 degrees. */
 const MAX_YAW_DEGREES = 15;
 const MAX_PITCH_DEGREES = 22;
@@ -27,8 +30,12 @@ function hasNeutralExpression(face: FacePhoto): boolean {
   return !isMouthOpen && measureEyeAspectRatio(landmarks) >= MIN_EYE_ASPECT_RATIO;
 }
 
-/** Checks that the head faces the camera, with lips closed and eyes open. */
+/** Checks that the whole face is in the frame and faces the camera, with lips closed and eyes open. */
 export function checkPose(face: FacePhoto): CaptureErrorCode | null {
+  const bounds = getLandmarkBounds(face.landmarks);
+  const framedArea = getArea(intersectRectangles(bounds, getBounds(face.image)));
+  if (framedArea < MIN_FRAMED_FACE_FRACTION * getArea(bounds)) return 'no_face';
+
   const { yawDegrees, pitchDegrees, rollDegrees } = measureHeadPose(face.landmarks);
   const isFrontal =
     Math.abs(yawDegrees) <= MAX_YAW_DEGREES &&

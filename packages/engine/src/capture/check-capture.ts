@@ -34,7 +34,7 @@ const PAPER_ERROR_CODES: Record<PaperSearch['status'], CaptureErrorCode | null> 
   missing: 'no_face',
 };
 
-export interface CaptureCheck {
+interface CaptureCheck {
   /** Null when the capture passes. For a kind that needs no face, `no_face` means no paper or no skin. */
   errorCode: CaptureErrorCode | null;
   /** The member's face, if the detector ran and found one, even when the capture is refused. */

@@ -9,6 +9,7 @@ const GRID_SIZE_PX = 56;
 const PATCH_SIZE_PX = 8;
 const PATCH_STRIDE_PX = 4;
 const MAX_LUMA_VARIATION = 0.06;
+const MIN_CLIPPED_VALUE = 253;
 const MAX_CLIPPED_FRACTION = 0.1;
 const MIN_PAPER_LUMA = 90;
 /** White paper under a warm bulb that the camera has only partly corrected reaches about 0.4. */
@@ -16,8 +17,6 @@ const MAX_PAPER_SATURATION = 0.5;
 /** With this fraction of the patches clipped, a patch below `MIN_PAPER_LUMA_WHEN_CLIPPED` is the room. */
 const CLIPPED_PAPER_FRACTION = 0.05;
 const MIN_PAPER_LUMA_WHEN_CLIPPED = 160;
-
-export const MIN_CLIPPED_VALUE = 253;
 
 interface Patch {
   /** In pixels of the searched image. */

@@ -21,7 +21,7 @@ const SCLERA_CHROMATICITY: Chromaticity = { red: 0.19, blue: -0.01 };
 const SAME_SURFACE_CHROMATICITY_DISTANCE = 0.065;
 const SAME_SURFACE_LUMINANCE_DISTANCE = 0.6;
 /** A surface farther than this from the light that paper and sclera indicate has a color of its own. */
-const MAX_NEUTRAL_SURFACE_DISTANCE = 0.17;
+const MAX_NEUTRAL_SURFACE_DISTANCE = 0.125;
 const MIN_NEUTRAL_PATCH_COUNT = 3;
 
 /** The expected error of each cue, in chromaticity units. A cue's weight is its inverse variance. */
@@ -43,7 +43,7 @@ export interface Illuminant {
 }
 
 /** The paper's color, and whether it was photographed in the same frame as the face. */
-export interface WhiteReference {
+interface WhiteReference {
   color: LinearRgb;
   isSameFrame: boolean;
 }

@@ -4,7 +4,7 @@ import { readPhoto, type PhotoReading } from '../face-photo';
 import type { Models } from '../models/models';
 import { measureScan, type MeasuredScan } from '../scan/measure-scan';
 
-export interface PhotoAnalysis {
+interface PhotoAnalysis {
   /** What a member would be told about these photos. */
   errorCode: CaptureErrorCode | null;
   reading: PhotoReading;

@@ -10,7 +10,7 @@ const MIN_REDUCED_SIDE_PX = 1280;
 const PHOTO_FORMATS: readonly string[] = ['jpeg', 'png', 'webp'];
 const STORED_JPEG_QUALITY = 95;
 
-export type DecodedPhoto =
+type DecodedPhoto =
   { errorCode: null; image: RgbaImage } | { errorCode: 'unreadable_image' | 'image_too_large'; image: null };
 
 function getDecodedSide(originalSidePx: number): number {

@@ -16,6 +16,11 @@ import { getLandmark, getPoint, OUTER_EYE_CORNERS, type Landmark } from './landm
 const INPUT_SIZE_PX = 192;
 /** The model was trained on crops with a margin of 25% on each side of the face. */
 const CROP_SCALE = 1.5;
+/** The mesh's bounds relative to the detector's box, as means of the London set. */
+const MESH_TO_BOX_SIZE = 1.11;
+const MESH_CENTER_RISE = 0.063;
+/** The mesh drifts with its crop, so it runs again when the predicted crop was off by more than this. */
+const MAX_CROP_ERROR = 0.03;
 const MAX_BILINEAR_REDUCTION = 2.5;
 const MIN_PRESENCE = 0.5;
 const REFINEMENT_SCALES = [0.94, 1, 1.06];
@@ -35,6 +40,17 @@ function scaleLandmarks(landmarks: Landmark[], factor: number): Landmark[] {
   return landmarks.map(({ x, y, z }) => ({ x: x * factor, y: y * factor, z: z * factor }));
 }
 
+/** Predicts the crop that the landmarks would give, which often saves running the mesh a second time. */
+function getDetectionCrop({ box, eyes }: FaceDetection): Crop {
+  const angleRadians = getAngle(...eyes);
+  const area = scaleRectangle(box, CROP_SCALE * MESH_TO_BOX_SIZE);
+  const rise = MESH_CENTER_RISE * box.height;
+  return {
+    area: { ...area, x: area.x + rise * Math.sin(angleRadians), y: area.y - rise * Math.cos(angleRadians) },
+    angleRadians,
+  };
+}
+
 function getLandmarkCrop(landmarks: Landmark[]): Crop {
   const [leftCorner, rightCorner] = OUTER_EYE_CORNERS;
   const angleRadians = getAngle(getPoint(landmarks, leftCorner), getPoint(landmarks, rightCorner));
@@ -48,6 +64,18 @@ function getLandmarkCrop(landmarks: Landmark[]): Crop {
   const x = centerU * cos - centerV * sin - side / 2;
   const y = centerU * sin + centerV * cos - side / 2;
   return { area: { x, y, width: side, height: side }, angleRadians };
+}
+
+/** Returns about how far the corners of two crops are apart, as a fraction of the side. */
+function computeCropError(predicted: Crop, actual: Crop): number {
+  const side = actual.area.width;
+  const sideError = (predicted.area.width - side) / side;
+  return Math.hypot(
+    (predicted.area.x - actual.area.x) / side + sideError / 2,
+    (predicted.area.y - actual.area.y) / side + sideError / 2,
+    sideError * Math.SQRT1_2,
+    (predicted.angleRadians - actual.angleRadians) * Math.SQRT1_2,
+  );
 }
 
 async function runMesh(
@@ -83,14 +111,15 @@ async function runMesh(
 export async function locateLandmarks(
   mesh: ModelRunner,
   image: ReducedImage,
-  { box, eyes }: FaceDetection,
+  detection: FaceDetection,
 ): Promise<Landmark[] | null> {
-  const estimate = await runMesh(mesh, image, {
-    area: scaleRectangle(box, CROP_SCALE),
-    angleRadians: getAngle(...eyes),
-  });
-  // The detector's box shifts with roll and scale; a second crop, taken from the landmarks, does not.
-  const landmarks = estimate && (await runMesh(mesh, image, getLandmarkCrop(estimate)));
+  const predictedCrop = getDetectionCrop(detection);
+  const estimate = await runMesh(mesh, image, predictedCrop);
+  if (!estimate) return null;
+
+  const crop = getLandmarkCrop(estimate);
+  const landmarks =
+    computeCropError(predictedCrop, crop) > MAX_CROP_ERROR ? await runMesh(mesh, image, crop) : estimate;
   return landmarks && scaleLandmarks(landmarks, image.scale);
 }
 

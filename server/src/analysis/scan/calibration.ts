@@ -16,16 +16,16 @@ export type Calibration = Record<CalibratedFeature, Norm>;
 
 /** Fitted on 51 people of the Face Research Lab London Set; `npm run evaluate` prints a new fit. */
 export const CALIBRATION: Calibration = {
-  length: { mean: 1.231, slope: 0, sd: 0.0393 },
-  forehead: { mean: 0.8726, slope: 0, sd: 0.0166 },
-  jaw: { mean: 0.7952, slope: 0, sd: 0.0164 },
-  eyeAspectRatio: { mean: 0.3409, slope: 0, sd: 0.0342 },
-  eyeTilt: { mean: 0.03384, slope: 0, sd: 0.0221 },
-  lidHeight: { mean: 0.1495, slope: 0, sd: 0.0244 },
-  goldenness: { mean: -15.58, slope: -0.388, sd: 6.92 },
-  saturation: { mean: -1.442, slope: -0.0174, sd: 0.16 },
-  overallLightness: { mean: 45.54, slope: 0, sd: 8.85 },
-  contrast: { mean: 37.03, slope: 0, sd: 7.79 },
+  length: { mean: 1.233, slope: 0, sd: 0.0392 },
+  forehead: { mean: 0.873, slope: 0, sd: 0.0165 },
+  jaw: { mean: 0.7951, slope: 0, sd: 0.0164 },
+  eyeAspectRatio: { mean: 0.3402, slope: 0, sd: 0.0345 },
+  eyeTilt: { mean: 0.03335, slope: 0, sd: 0.022 },
+  lidHeight: { mean: 0.1498, slope: 0, sd: 0.0242 },
+  goldenness: { mean: -15.44, slope: -0.398, sd: 6.93 },
+  saturation: { mean: -1.443, slope: -0.0175, sd: 0.161 },
+  overallLightness: { mean: 45.57, slope: 0, sd: 8.86 },
+  contrast: { mean: 36.96, slope: 0, sd: 7.84 },
 };
 
 /** Returns how many SDs the feature `name` lies above its norm. */

@@ -17,7 +17,7 @@ const SCLERA_LIGHTNESS = 65;
 const MAX_GRAY_HAIR_CHROMA = 7;
 const NATURAL_HAIR_HUE_DEGREES = { min: 25, max: 100 };
 
-export interface ColorFeatures {
+interface ColorFeatures {
   /** CIELAB lightness. */
   skinLightness: number;
   /** Mostly hue, in degrees: low for pink skin and high for golden skin. */

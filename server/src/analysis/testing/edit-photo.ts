@@ -1,14 +1,22 @@
+import { getBounds, scaleRectangle } from '@tonelle/engine/capture/rectangle';
 import { getPixel } from '@tonelle/engine/capture/rgba-image';
 import type { Rgb } from '@tonelle/engine/color/color';
 import sharp from 'sharp';
 
-const DISTANT_FACE_SCALE = 0.32;
+const FACE_CROP_SCALE = 0.62;
+const DISTANT_FACE_SCALE = 0.35;
 const JPEG_QUALITY = 95;
 
-/** Returns `photo` with a small copy of itself in the top left corner. */
+/** Returns `photo` with a small copy of its central part, which holds the face, in the top left corner. */
 export async function addDistantFace(photo: Uint8Array): Promise<Uint8Array> {
-  const { width } = await sharp(photo).metadata();
+  const { x, y, width, height } = scaleRectangle(getBounds(await sharp(photo).metadata()), FACE_CROP_SCALE);
   const input = await sharp(photo)
+    .extract({
+      left: Math.round(x),
+      top: Math.round(y),
+      width: Math.round(width),
+      height: Math.round(height),
+    })
     .resize(Math.round(DISTANT_FACE_SCALE * width))
     .toBuffer();
   return sharp(photo)
