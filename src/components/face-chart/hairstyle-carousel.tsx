@@ -1,4 +1,5 @@
 import type { ChartFace } from '@tonelle/engine/face-chart/face-chart';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { HAIR_STYLE_LABELS, type HairStyleId } from '@tonelle/engine/schemas/archetype';
 import { useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
@@ -29,7 +30,7 @@ export function HairstyleCarousel({
   onSelect,
 }: HairstyleCarouselProps): ReactNode {
   const styles = useStyles();
-  const tileWidth = TILE_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const tileWidth = TILE_WIDTH * clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const isSelectable = selectedId !== undefined;
   const [initialIndex] = useState(isSelectable ? Math.max(styleIds.indexOf(selectedId) - 1, 0) : 0);
   return (

@@ -1,3 +1,4 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -15,7 +16,7 @@ import { createThemedStyles, usePalette } from './theme';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 function useAnimatedFraction(fraction: number): SharedValue<number> {
-  const target = Math.min(1, Math.max(0, fraction));
+  const target = clampValue(fraction, 0, 1);
   const animatedFraction = useSharedValue(useReducedMotion() ? target : 0);
   useEffect(() => {
     animatedFraction.set(withTiming(target, { duration: MOTION.drawMs }));

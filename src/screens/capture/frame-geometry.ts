@@ -1,4 +1,5 @@
 import type { Rectangle } from '@tonelle/engine/capture/rectangle';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 
 /** Width over height of the viewfinder, and so of every camera capture. */
@@ -15,10 +16,6 @@ export interface CropView {
   zoom: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Returns the largest size with the frame's aspect ratio that fits in `bounds`. */
 export function fitFrame(bounds: ImageSize): ImageSize {
   const width = Math.min(bounds.width, bounds.height * FRAME_ASPECT_RATIO);
@@ -32,13 +29,13 @@ export function getCenteredView(photo: ImageSize): CropView {
 
 /** Limits `view` so that its crop lies inside `photo`. */
 export function clampView(photo: ImageSize, view: CropView): CropView {
-  const zoom = clamp(view.zoom, 1, MAX_CROP_ZOOM);
+  const zoom = clampValue(view.zoom, 1, MAX_CROP_ZOOM);
   const frame = fitFrame(photo);
   const [halfWidth, halfHeight] = [frame.width / zoom / 2, frame.height / zoom / 2];
   return {
     zoom,
-    centerX: clamp(view.centerX, halfWidth, photo.width - halfWidth),
-    centerY: clamp(view.centerY, halfHeight, photo.height - halfHeight),
+    centerX: clampValue(view.centerX, halfWidth, photo.width - halfWidth),
+    centerY: clampValue(view.centerY, halfHeight, photo.height - halfHeight),
   };
 }
 
@@ -56,8 +53,8 @@ export function getCropRectangle(photo: ImageSize, view: CropView): Rectangle {
   const frame = fitFrame(photo);
   const [width, height] = [Math.floor(frame.width / view.zoom), Math.floor(frame.height / view.zoom)];
   return {
-    x: clamp(Math.round(view.centerX - width / 2), 0, photo.width - width),
-    y: clamp(Math.round(view.centerY - height / 2), 0, photo.height - height),
+    x: clampValue(Math.round(view.centerX - width / 2), 0, photo.width - width),
+    y: clampValue(Math.round(view.centerY - height / 2), 0, photo.height - height),
     width,
     height,
   };

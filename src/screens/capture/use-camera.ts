@@ -1,3 +1,4 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { CameraType, CameraView, CameraViewProps } from 'expo-camera';
 import { useCallback, useState } from 'react';
 
@@ -45,7 +46,7 @@ export function useCamera(): Camera {
       setFacing(facing === 'front' ? 'back' : 'front');
       setZoom(0);
     },
-    stepZoom: (direction) => setZoom(Math.min(MAX_ZOOM, Math.max(0, zoom + direction * ZOOM_STEP))),
+    stepZoom: (direction) => setZoom(clampValue(zoom + direction * ZOOM_STEP, 0, MAX_ZOOM)),
     clearFailure: () => setHasFailed(false),
   };
 }

@@ -1,4 +1,5 @@
 import { DARK_PALETTE, LIGHT_PALETTE } from '@tonelle/engine/design/palette';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -25,7 +26,7 @@ function SideLabel({ text, side }: { text: string; side: 'left' | 'right' }): Re
 export function BeforeAfterSlider({ before, after }: { before: ReactNode; after: ReactNode }): ReactNode {
   const frame = usePhotoFrame();
   const [fraction, setFraction] = useState(0.5);
-  const moveDivider = (nextFraction: number): void => setFraction(Math.min(Math.max(nextFraction, 0), 1));
+  const moveDivider = (nextFraction: number): void => setFraction(clampValue(nextFraction, 0, 1));
   const dividerX = fraction * frame.width;
 
   return (

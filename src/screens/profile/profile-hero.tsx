@@ -1,4 +1,5 @@
 import { getMemberFace } from '@tonelle/engine/face-chart/face-chart';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { getArchetypeName } from '@tonelle/engine/profile/archetype-name';
 import type { Archetype } from '@tonelle/engine/schemas/archetype';
@@ -28,7 +29,7 @@ export function ProfileHero({ traits, archetypes, gradient }: ProfileHeroProps):
   // Larger text takes its room from the chart.
   const chartWidth = Math.min(
     MAX_CHART_WIDTH,
-    (width * CHART_WIDTH_RATIO) / Math.min(Math.max(fontScale, 1), MAX_CHART_SHRINK_FACTOR),
+    (width * CHART_WIDTH_RATIO) / clampValue(fontScale, 1, MAX_CHART_SHRINK_FACTOR),
   );
   const name = getArchetypeName(archetypes, traits.archetypeId);
   const tagline = archetypes.find(({ id }) => id === traits.archetypeId)?.tagline;

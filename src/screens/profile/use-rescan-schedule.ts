@@ -1,4 +1,5 @@
 import { countCalendarDays, type LocalDate } from '@tonelle/engine/dates/local-date';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { getNextRescanDate } from '@tonelle/engine/members/traits';
 import { useToday } from '../../state/clock';
 import { useProfile } from '../../state/member';
@@ -14,5 +15,5 @@ export function useRescanSchedule(scanDate: LocalDate): RescanSchedule {
   const today = useToday();
   const date = getNextRescanDate(scanDate, useProfile().rescanWeeks);
   const elapsedFraction = countCalendarDays(scanDate, today) / countCalendarDays(scanDate, date);
-  return { date, isDue: today >= date, elapsedFraction: Math.min(Math.max(elapsedFraction, 0), 1) };
+  return { date, isDue: today >= date, elapsedFraction: clampValue(elapsedFraction, 0, 1) };
 }

@@ -1,8 +1,8 @@
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui/notice';
 import { useProposalReview } from '../../state/routine-review';
-import { formatChangeCount } from './routine-text';
 
 export function ProposalPrompt(): ReactNode {
   const { proposals } = useProposalReview();
@@ -11,7 +11,7 @@ export function ProposalPrompt(): ReactNode {
     <Notice
       icon="sparkles-outline"
       title="Ideas for your routine"
-      message={`Your latest profile suggests ${formatChangeCount(proposals.length)}. Nothing changes until you say so.`}
+      message={`Your latest profile suggests ${formatCount(proposals.length, 'change')}. Nothing changes until you say so.`}
       action={{ label: 'Review suggestions', onPress: () => router.push('/routine/review') }}
     />
   );

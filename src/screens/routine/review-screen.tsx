@@ -1,6 +1,7 @@
 import { listStepCautions } from '@tonelle/engine/routine/cautions';
 import type { RoutineProposal } from '@tonelle/engine/routine/proposals';
 import { PERIOD_LABELS } from '@tonelle/engine/schemas/labels';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ import { SPACE } from '../../constants/tokens';
 import { useContent, useContentStatus } from '../../state/content';
 import { useProposalReview } from '../../state/routine-review';
 import { ContentFallback } from '../shared/content-fallback';
-import { formatChangeCount, formatWeekdays } from './routine-text';
+import { formatWeekdays } from './routine-text';
 import { StepThumbnail } from './step-thumbnail';
 
 const KIND_LABELS: Record<RoutineProposal['kind'], string> = { add: 'Add', replace: 'Swap', pause: 'Pause' };
@@ -115,7 +116,7 @@ export function ReviewScreen(): ReactNode {
     <>
       {acceptedProposals.length > 0 && (
         <Button
-          label={`Apply ${formatChangeCount(acceptedProposals.length)}`}
+          label={`Apply ${formatCount(acceptedProposals.length, 'change')}`}
           onPress={() => submitAnswer(acceptedProposals)}
         />
       )}

@@ -19,7 +19,3 @@ export function formatWeekdays(dayIndexes: readonly number[]): string {
   if (names.length === DAYS_PER_WEEK) return 'Every day';
   return names.map((name) => (names.length === 1 ? `${name}s` : name.slice(0, 3))).join(', ');
 }
-
-export function formatChangeCount(changeCount: number): string {
-  return `${changeCount} ${changeCount === 1 ? 'change' : 'changes'}`;
-}

@@ -1,5 +1,6 @@
 import { getMemberFace } from '@tonelle/engine/face-chart/face-chart';
 import { AGE_BAND_LABELS, SKILL_LEVEL_LABELS } from '@tonelle/engine/schemas/labels';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +26,7 @@ export function MemberCard(): ReactNode {
       thumbnail={portrait}
       overline="About you"
       title={firstName || 'Your answers'}
-      detail={`${AGE_BAND_LABELS[ageBand]} · ${SKILL_LEVEL_LABELS[skillLevel]} · ${goals.length} ${goals.length === 1 ? 'goal' : 'goals'}`}
+      detail={`${AGE_BAND_LABELS[ageBand]} · ${SKILL_LEVEL_LABELS[skillLevel]} · ${formatCount(goals.length, 'goal')}`}
       onPress={() => router.push('/settings/about-you')}
     />
   );

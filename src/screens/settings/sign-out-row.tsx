@@ -1,3 +1,4 @@
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ui/confirm-dialog';
 import { ListRow } from '../../components/ui/list';
@@ -12,7 +13,7 @@ const SIGN_OUT_TEXT = {
 
 function getUnsentText(unsentCount: number): typeof SIGN_OUT_TEXT {
   return {
-    title: `${unsentCount} unsent ${unsentCount === 1 ? 'change' : 'changes'}`,
+    title: formatCount(unsentCount, 'unsent change'),
     message: 'Whatever hasn’t reached your account yet will be lost if you sign out now.',
     confirmLabel: 'Sign out anyway',
   };

@@ -1,16 +1,11 @@
 import { PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Product } from '@tonelle/engine/schemas/product';
+import { formatPrice } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaCard } from '../../components/ui/media-card';
 import { useOpenLink } from '../../state/links';
 import { MediaImage } from './media-image';
-
-function formatPrice({ price, currency }: Product): string | null {
-  return price === null
-    ? null
-    : new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(price);
-}
 
 /** Fills its parent with the product's image, or with its shade when it has none. */
 export function ProductThumbnail({ product }: { product: Product }): ReactNode {

@@ -1,3 +1,4 @@
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,9 +29,7 @@ export function SyncStatus(): ReactNode {
   if (outcome !== 'offline' && outcome !== 'failed') return null;
 
   const unsentText =
-    unsentCount === 0
-      ? 'everything is saved'
-      : `${unsentCount} ${unsentCount === 1 ? 'change' : 'changes'} waiting to sync`;
+    unsentCount === 0 ? 'everything is saved' : `${formatCount(unsentCount, 'change')} waiting to sync`;
   return (
     <View aria-live="polite" style={styles.row}>
       <Icon name="cloud-offline-outline" size={15} color="secondaryText" />

@@ -1,6 +1,7 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { addCalendarDays } from '@tonelle/engine/dates/local-date';
 import { getCurrentPeriod } from '@tonelle/engine/routine/schedule';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
@@ -49,8 +50,7 @@ function HeaderTiles({ archetypeId }: { archetypeId: string }): ReactNode {
   const { records: checks } = useHistory('skinChecks', addCalendarDays(today, -MAX_SCORE_AGE_DAYS), today);
   const archetype = useContent().archetypes.find(({ id }) => id === archetypeId);
   const hydration = listCountedChecks(checks).at(-1)?.hydration;
-  const streakText =
-    streakDays === null ? MISSING_VALUE : `${streakDays} ${streakDays === 1 ? 'day' : 'days'}`;
+  const streakText = streakDays === null ? MISSING_VALUE : formatCount(streakDays, 'day');
   return (
     <View style={styles.tiles}>
       <HeaderTile value={streakText} label="Streak" path="/routine" />

@@ -1,5 +1,6 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { addCalendarDays, type LocalDate } from '@tonelle/engine/dates/local-date';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { ReactNode } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { Text } from '../../components/ui/text';
@@ -45,10 +46,7 @@ export function ChartLabels({ layout, width, startDate, dayCount, markers }: Cha
   const styles = useStyles();
   const middleDayIndex = Math.floor(dayCount / 2);
   const getLeft = (dayIndex: number): number =>
-    Math.min(
-      Math.max(layout.getX(dayIndex) - LABEL_WIDTH / 2, CHART_MARGIN.left - SPACE.sm),
-      width - LABEL_WIDTH,
-    );
+    clampValue(layout.getX(dayIndex) - LABEL_WIDTH / 2, CHART_MARGIN.left - SPACE.sm, width - LABEL_WIDTH);
   const renderTick = (text: string, position: TextStyle): ReactNode => (
     <Text
       key={text}

@@ -1,3 +1,4 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { TrendPoint } from '@tonelle/engine/tracker/trend';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
@@ -26,7 +27,7 @@ function getScoreDomain(scores: readonly number[]): [number, number] {
   if (ceiling - floor >= MIN_SCORE_SPAN) return [floor, ceiling];
 
   const center = Math.round((lowest + highest) / 2 / SCORE_STEP) * SCORE_STEP;
-  const start = Math.min(Math.max(center - MIN_SCORE_SPAN / 2, 0), MAX_SCORE - MIN_SCORE_SPAN);
+  const start = clampValue(center - MIN_SCORE_SPAN / 2, 0, MAX_SCORE - MIN_SCORE_SPAN);
   return [start, start + MIN_SCORE_SPAN];
 }
 

@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK } from '@tonelle/engine/dates/local-date';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { MIN_WINDOW_CHECK_COUNT } from '@tonelle/engine/tracker/verdict';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { CheckMark } from '../../components/ui/marks';
 import { StepProgress } from '../../components/ui/progress';
 import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
-import { formatCheckCount } from './tracker-text';
 
 const MILESTONES = [
   { checkCount: 1, text: 'Your baseline, which later checks are compared with.' },
@@ -25,7 +25,7 @@ export function FirstWeekCard({ checkCount }: { checkCount: number }): ReactNode
           Your first week
         </Text>
         <Text role="heading" variant="subheading">
-          {formatCheckCount(DAYS_PER_WEEK - checkCount)} to your first trend
+          {formatCount(DAYS_PER_WEEK - checkCount, 'check')} to your first trend
         </Text>
       </View>
       <StepProgress stepIndex={checkCount - 1} stepCount={DAYS_PER_WEEK} />
@@ -33,7 +33,7 @@ export function FirstWeekCard({ checkCount }: { checkCount: number }): ReactNode
         <View key={milestone.checkCount} style={styles.milestone}>
           <CheckMark isChecked={checkCount >= milestone.checkCount} />
           <View style={styles.text}>
-            <Text variant="smallLabel">{formatCheckCount(milestone.checkCount)}</Text>
+            <Text variant="smallLabel">{formatCount(milestone.checkCount, 'check')}</Text>
             <Text variant="small" color="secondaryText">
               {milestone.text}
             </Text>

@@ -1,5 +1,6 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui/notice';
@@ -12,7 +13,7 @@ import {
 import { useToday } from '../../state/clock';
 import type { CheckRecord } from '../../state/tracker';
 import { getErrorGuidance } from '../capture/capture-text';
-import { formatCheckCount, getUncountedGuidance } from './tracker-text';
+import { getUncountedGuidance } from './tracker-text';
 
 /** What needs the member's attention: unscored checks, a day without a counted check, a new baseline. */
 export function TrackerNotices({ checks }: { checks: readonly CheckRecord[] }): ReactNode {
@@ -32,7 +33,7 @@ export function TrackerNotices({ checks }: { checks: readonly CheckRecord[] }): 
       {waitingCount > 0 && (
         <Notice
           icon="cloud-upload-outline"
-          title={`${formatCheckCount(waitingCount)} waiting to be scored`}
+          title={`${formatCount(waitingCount, 'check')} waiting to be scored`}
           message={isSending ? 'Sending now…' : 'Saved on this phone. Scores arrive when you’re back online.'}
           action={isSending ? undefined : { label: 'Retry', onPress: () => void queue.flush() }}
         />

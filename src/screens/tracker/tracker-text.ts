@@ -63,7 +63,3 @@ export function formatDelta(delta: number): string {
 export function getRoundedDelta({ mean, delta }: WeeklyMean): number | null {
   return mean === null || delta === null ? null : Math.round(mean) - Math.round(mean - delta);
 }
-
-export function formatCheckCount(count: number): string {
-  return `${count} ${count === 1 ? 'check' : 'checks'}`;
-}

@@ -2,6 +2,7 @@ import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { addCalendarDays, countCalendarDays } from '@tonelle/engine/dates/local-date';
 import { METRIC_LABELS, PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import { isInRange, type DateRange } from '@tonelle/engine/tracker/counted-checks';
 import type { TrendPoint } from '@tonelle/engine/tracker/trend';
 import { router } from 'expo-router';
@@ -15,7 +16,6 @@ import { useProductSwitches } from '../../state/tracker';
 import { ChartLabels, type ChartMarker } from './chart-labels';
 import { CHART_HEIGHT, computeChartLayout, findNearestPoint } from './chart-layout';
 import { createHorizontalPan } from './horizontal-pan';
-import { formatCheckCount } from './tracker-text';
 import { TrendPlot } from './trend-plot';
 
 /** Returns the product switches and the new baselines in `range`, newest first. */
@@ -37,7 +37,7 @@ function useChartMarkers(range: DateRange, points: readonly TrendPoint[]): Chart
 function summarizePoints(points: readonly TrendPoint[]): string {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return 'No checks in this period';
-  const latest = `${formatCheckCount(points.length)}, latest ${last.score} on ${formatLocalDate(last.date)}`;
+  const latest = `${formatCount(points.length, 'check')}, latest ${last.score} on ${formatLocalDate(last.date)}`;
   if (first === last) return latest;
   return `${latest}. The 7-day average went from ${Math.round(first.rollingMean)} to ${Math.round(last.rollingMean)}`;
 }

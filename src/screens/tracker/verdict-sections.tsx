@@ -1,4 +1,5 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { SwitchRecord } from '@tonelle/engine/tracker/switch-context';
 import { getVerdictRange } from '@tonelle/engine/tracker/verdict';
 import { router } from 'expo-router';
@@ -22,7 +23,7 @@ function useSwitchGroups(): { cardSwitches: SwitchRecord[]; rowSwitches: SwitchR
   const today = useToday();
   const switches = useProductSwitches();
   const runningCount = switches.filter(({ startedOn }) => getVerdictRange(startedOn).endDate >= today).length;
-  const cardCount = Math.min(Math.max(runningCount, 1), MAX_CARD_COUNT);
+  const cardCount = clampValue(runningCount, 1, MAX_CARD_COUNT);
   return { cardSwitches: switches.slice(0, cardCount), rowSwitches: switches.slice(cardCount) };
 }
 

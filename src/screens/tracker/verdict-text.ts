@@ -1,6 +1,7 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import type { LocalDate } from '@tonelle/engine/dates/local-date';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import type { Adherence } from '@tonelle/engine/tracker/switch-context';
 import {
   MIN_WINDOW_CHECK_COUNT,
@@ -11,7 +12,7 @@ import {
 } from '@tonelle/engine/tracker/verdict';
 import type { IconName } from '../../components/ui/icon';
 import type { Tone } from '../../components/ui/tones';
-import { formatCheckCount, formatDelta } from './tracker-text';
+import { formatDelta } from './tracker-text';
 
 export const OUTCOME_TAGS: Record<VerdictOutcome, { label: string; tone: Tone; icon: IconName }> = {
   keep: { label: 'Keep', tone: 'success', icon: 'checkmark-circle' },
@@ -29,7 +30,7 @@ const SCORE_NAMES: Record<Metric, string> = {
 
 export function getVerdictHeadline({ target, outcome, before, after, dueDate }: Verdict): string {
   if (target === null) {
-    const missingChecks = formatCheckCount(before.missingCheckCount + after.missingCheckCount);
+    const missingChecks = formatCount(before.missingCheckCount + after.missingCheckCount, 'check');
     return dueDate === null ? `${missingChecks} short of an answer` : `${missingChecks} to go`;
   }
   const name = SCORE_NAMES[target.metric];

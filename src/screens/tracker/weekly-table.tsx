@@ -1,6 +1,7 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
+import { formatCount } from '@tonelle/engine/text/format-number';
 import type { WeekSummary } from '@tonelle/engine/tracker/weekly-table';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { createThemedStyles, usePalette } from '../../components/ui/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useVisibleMetrics, useWeeklyTable } from '../../state/tracker';
 import { DeltaText } from './delta-text';
-import { formatCheckCount, formatDelta, getRoundedDelta } from './tracker-text';
+import { formatDelta, getRoundedDelta } from './tracker-text';
 
 const WEEK_PAGE_SIZE = 4;
 
@@ -28,7 +29,7 @@ function describeMeans(week: WeekSummary, metrics: readonly Metric[]): string[] 
 function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metric[] }): ReactNode {
   const styles = useStyles();
   const dates = `${formatLocalDate(week.startDate, 'short')} – ${formatLocalDate(week.endDate, 'short')}`;
-  const count = week.checkCount === 0 ? 'No checks' : formatCheckCount(week.checkCount);
+  const count = week.checkCount === 0 ? 'No checks' : formatCount(week.checkCount, 'check');
   return (
     <View
       accessible
