@@ -19,7 +19,7 @@ const ROUTES = [
   ...POST_PATHS.map((path) => ({ method: 'post' as const, url: `/admin/api/${path}` })),
 ];
 
-it('has every admin route in the table', async ({ server }) => {
+it('has every admin route in the table', ({ server }) => {
   const registeredRoutes = listRoutes(server)
     .filter(({ path }) => path.startsWith('/admin'))
     .map(({ method, path }) => `${method.toLowerCase()} ${path}`);

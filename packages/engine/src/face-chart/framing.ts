@@ -4,7 +4,7 @@ import { isEyeZone } from './makeup/layer';
 import type { ViewBox } from './scene';
 
 const HEAD_AND_NECK: ViewBox = { x: -120, y: -156, width: 240, height: 366 };
-const EYE_CLOSE_UP: ViewBox = { x: -98, y: -54, width: 196, height: 164 };
+const EYE_CLOSE_UP: ViewBox = { x: -98, y: -54, width: 196, height: 200 };
 
 /** Grows `viewBox` around its center until its width divided by its height is `aspectRatio`. */
 function growViewBox(viewBox: ViewBox, aspectRatio: number): ViewBox {
