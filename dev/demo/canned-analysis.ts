@@ -1,5 +1,6 @@
+import { getPoint, interpolatePoint } from '@tonelle/engine/face-chart/curves';
 import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
-import { pointSchema, type Point } from '@tonelle/engine/schemas/primitives';
+import type { Point } from '@tonelle/engine/schemas/primitives';
 import type { ScanResult } from '@tonelle/engine/schemas/scan';
 import type { CheckGeometry, Scores } from '@tonelle/engine/schemas/skin-check';
 import type { SkinDepth } from '@tonelle/engine/schemas/vocabulary';
@@ -85,9 +86,8 @@ export function createCannedScanResult(
 /** Returns regions whose corners are face mesh landmarks of `portrait`. */
 export function createCannedGeometry({ landmarks, size }: Portrait): CheckGeometry {
   function getMidpoint(firstIndex: number, secondIndex: number): Point {
-    const [firstX, firstY] = pointSchema.parse(landmarks[firstIndex]);
-    const [secondX, secondY] = pointSchema.parse(landmarks[secondIndex]);
-    return [Math.round((firstX + secondX) / 2), Math.round((firstY + secondY) / 2)];
+    const [x, y] = interpolatePoint(getPoint(landmarks, firstIndex), getPoint(landmarks, secondIndex), 0.5);
+    return [Math.round(x), Math.round(y)];
   }
   function getPolygon(...landmarkIndices: number[]): Point[] {
     return landmarkIndices.map((index) => getMidpoint(index, index));

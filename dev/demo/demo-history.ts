@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toLocalDate, type LocalDate } from '@tonelle/engine/dates/local-date';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { isStepDue, type StepRecord } from '@tonelle/engine/routine/schedule';
 import { createDatedId } from '@tonelle/engine/schemas/primitives';
 import type { DemoCheck } from './demo-captures';
@@ -19,7 +20,7 @@ function getScoreNoise(ageDays: number, frequency: number): number {
 }
 
 function createDailyCheck(ageDays: number, today: LocalDate): DemoCheck {
-  const effectProgress = Math.min(1, Math.max(0, (SWITCH_AGE_DAYS - ageDays) / SWITCH_EFFECT_DAYS));
+  const effectProgress = clampValue((SWITCH_AGE_DAYS - ageDays) / SWITCH_EFFECT_DAYS, 0, 1);
   return {
     date: addCalendarDays(today, -ageDays),
     hydration: 64 + Math.round(effectProgress * SWITCH_HYDRATION_GAIN) + getScoreNoise(ageDays, 1),

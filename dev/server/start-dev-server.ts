@@ -36,7 +36,7 @@ export interface DevServerOptions extends Partial<
   port?: number;
   /** Defaults to the starter content. */
   content?: ContentBundle;
-  /** A limit that is not given is raised out of reach. */
+  /** A limit that is not given is effectively unlimited. */
   rateLimits?: Partial<RateLimits>;
   onMail?: (message: InboxMessage) => void;
 }
@@ -91,7 +91,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const address = new URL(await app.listen({ host, port }));
 
   async function stop(): Promise<void> {
-    // A paused video keeps its response open, which would hold up `close`.
+    // A paused video keeps its response open, which would block `close`.
     app.server.closeAllConnections();
     await app.close();
     await Promise.all([

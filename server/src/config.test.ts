@@ -21,8 +21,8 @@ it.each([
   ['PORT', '70000', 'must be an integer from 0 to 65535'],
   ['TRUSTED_PROXIES', 'true', 'must list IP addresses or CIDR ranges'],
   ['ANALYSIS_WORKER_COUNT', '0', 'must be an integer from 1 to 64'],
-])('refuses %s=%s', (name, value, expectedProblem) => {
-  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} ${expectedProblem}`);
+])('refuses %s=%s', (name, value, expectedMessage) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} ${expectedMessage}`);
 });
 
 it('splits a list at commas and spaces', () => {

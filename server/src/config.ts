@@ -1,4 +1,5 @@
 import os from 'node:os';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -17,7 +18,7 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
 
 /** Leaves one core to the event loop, so that sync stays responsive while analysis is saturated. */
 export function getDefaultWorkerCount(): number {
-  return Math.min(MAX_DEFAULT_WORKER_COUNT, Math.max(1, os.availableParallelism() - 1));
+  return clampValue(os.availableParallelism() - 1, 1, MAX_DEFAULT_WORKER_COUNT);
 }
 
 const configSchema = z.object({
@@ -61,6 +62,6 @@ export function parseConfig(environment: Partial<Record<string, string>>): Confi
   const setVariables = Object.entries(environment).filter(([, value]) => value?.trim() !== '');
   const result = configSchema.safeParse(Object.fromEntries(setVariables));
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
-  throw new ConfigError(`Invalid configuration: ${problems.join('; ')}`);
+  const messages = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
+  throw new ConfigError(`Invalid configuration: ${messages.join('; ')}`);
 }

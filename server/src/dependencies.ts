@@ -21,7 +21,7 @@ export interface ServerDependencies {
   logger: Logger;
   /** The key of media URL signatures and of the hashes of sign-in codes and addresses. */
   secret: string;
-  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is believed. */
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;
 }

@@ -1,8 +1,13 @@
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { users } from './database/schema';
 import { createLogger } from './logger';
-import { createTestMember, type TestMember } from './testing/test-members';
+import { countMediaFiles, createTestMember, type TestMember } from './testing/test-members';
 import { createTestServer, type TestServer } from './testing/test-server';
+import { createTestEditor } from './testing/test-users';
+
+const POLL_OPTIONS = { timeout: 30_000 };
 
 const logLines: string[] = [];
 let server: TestServer;
@@ -70,4 +75,23 @@ it('logs a failed query without its parameters or row values', async () => {
 
   expect(log).toContain('duplicate key value');
   expect(log).not.toContain(member.userId);
+});
+
+it('logs no database outage for a canceled upload', async () => {
+  const { headers } = await createTestEditor(server);
+  const fileCount = await countMediaFiles(server);
+
+  const log = await captureLog(async () => {
+    const request = createRequest(`${server.url}/admin/api/videos`, {
+      method: 'POST',
+      headers: { ...headers, 'content-length': 1000 },
+    });
+    request.write('partial');
+    await expect.poll(() => countMediaFiles(server), POLL_OPTIONS).toBe(fileCount + 1);
+    await once(request.destroy(), 'error');
+    await expect.poll(() => countMediaFiles(server), POLL_OPTIONS).toBe(fileCount);
+    await member.get('/health');
+  });
+
+  expect(log).not.toContain('database_unavailable');
 });

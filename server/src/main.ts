@@ -15,6 +15,7 @@ import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { DirectoryMediaStore } from './media/directory-media-store';
 import { waitForStopSignal } from './stop-signal';
+import { handleUnhandledRejection } from './unhandled-rejection';
 import { ClearSkyUvSource } from './uv/clear-sky-uv-source';
 
 function createDependencies(config: Config): ServerDependencies {
@@ -40,6 +41,7 @@ function createDependencies(config: Config): ServerDependencies {
 
 async function serveUntilSignal(config: Config): Promise<void> {
   const dependencies = createDependencies(config);
+  process.on('unhandledRejection', (reason) => handleUnhandledRejection(dependencies.logger, reason));
   await migrateDatabase(dependencies.database);
   await loadStarterContent(dependencies.database, STARTER_CONTENT);
   const jobScheduler = await startJobScheduler(dependencies);

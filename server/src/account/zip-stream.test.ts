@@ -3,13 +3,13 @@ import { Readable } from 'node:stream';
 import { expect, it } from 'vitest';
 import { createZipStream } from './zip-stream';
 
-it('stops opening entries when its reader goes away', async () => {
-  function* iterateEndlessEntries() {
+it('stops opening entries when the stream is destroyed', async () => {
+  function* iterateInfiniteEntries() {
     for (let index = 0; ; index += 1) {
       yield { name: `${index}.jpg`, source: Readable.from(Buffer.alloc(100_000)), isCompressed: true };
     }
   }
-  const entries = Readable.from(iterateEndlessEntries());
+  const entries = Readable.from(iterateInfiniteEntries());
   const zipStream = createZipStream(entries);
   await once(zipStream, 'readable');
 

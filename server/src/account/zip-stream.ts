@@ -25,7 +25,7 @@ async function appendEntries(archive: ZipArchive, entries: AsyncIterable<ZipEntr
   await archive.finalize();
 }
 
-/** Returns a ZIP stream that opens one entry at a time, at the pace of its reader. */
+/** Returns a ZIP stream that opens one entry at a time, with backpressure from its reader. */
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
   const archive = new ZipArchive();
   appendEntries(archive, entries).catch((error: unknown) => {

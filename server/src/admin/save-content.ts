@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { BulkResult, BulkUpdate, ContentRecord } from '@tonelle/engine/admin/api';
-import { CONTENT_SCHEMAS, isContentMediaKey, listMediaKeys } from '@tonelle/engine/admin/content-items';
+import { CONTENT_SCHEMAS, listMediaKeys } from '@tonelle/engine/admin/content-items';
 import type { ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
+import { isPhotoKey } from '@tonelle/engine/schemas/primitives';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/api-error';
 import { mapInBatches } from '../map-in-batches';
@@ -16,7 +17,7 @@ export async function getRecord(database: Queryable, kind: ContentKind, id: stri
 
 async function assertMediaExists(mediaStore: MediaStore, keys: string[]): Promise<void> {
   for (const key of keys) {
-    if (!isContentMediaKey(key) || (await mediaStore.findFile(key)) === null) {
+    if (isPhotoKey(key) || (await mediaStore.findFile(key)) === null) {
       throw new ApiError(422, 'media_missing', `The media key ${key} names no uploaded or starter file`);
     }
   }

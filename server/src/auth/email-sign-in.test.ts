@@ -117,7 +117,7 @@ describe('limits', () => {
     expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(3500);
   });
 
-  it('lifts the limit after an hour', async ({ server, guest }) => {
+  it('resets the limit after an hour', async ({ server, guest }) => {
     server.rateLimits.codesPerAddress = 1;
     const { email } = await requestCode(server);
     server.clock.advanceTime({ hours: 1 });

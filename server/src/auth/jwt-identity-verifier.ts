@@ -35,7 +35,10 @@ function createInvalidTokenError(reason: string): ApiError {
 }
 
 /** Google also verifies addresses that it does not host, and their owner may have changed since. */
-function getVouchedEmail(provider: SocialProvider, claims: z.infer<typeof claimsSchema>): string | null {
+function getAuthoritativeEmail(
+  provider: SocialProvider,
+  claims: z.infer<typeof claimsSchema>,
+): string | null {
   if (claims.email === null || !claims.email_verified) return null;
   const isAuthoritative =
     provider === 'apple' || claims.email.endsWith('@gmail.com') || claims.hd !== undefined;
@@ -88,7 +91,7 @@ export function createJwtIdentityVerifier(
     const claims = claimsSchema.safeParse(payload);
     if (!claims.success) throw createInvalidTokenError('missing "sub" or "nonce" claim');
     if (claims.data.nonce !== nonce) throw createInvalidTokenError('unexpected "nonce" claim value');
-    return { subject: claims.data.sub, email: getVouchedEmail(provider, claims.data) };
+    return { subject: claims.data.sub, email: getAuthoritativeEmail(provider, claims.data) };
   }
 
   return { verifyIdentity };

@@ -26,7 +26,7 @@ function createCodeMessage(email: string, code: string): MailMessage {
     text: [
       `Your Tonelle sign-in code is ${code}.`,
       `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes.`,
-      "If you didn't ask for it, you can ignore this email.",
+      'If you didn’t ask for it, you can ignore this email.',
     ].join('\n\n'),
   };
 }

@@ -5,7 +5,7 @@ import { identities, users } from '../database/schema';
 import type { VerifiedIdentity } from './identity-verifier';
 import { findOrCreateUser, type User } from './users';
 
-/** Returns the identity's account. A new identity joins the account that has its vouched-for email. */
+/** Returns the identity's account. A new identity joins the account that has its verified email. */
 export function findOrCreateSocialUser(
   database: Database,
   provider: SocialProvider,

@@ -25,7 +25,7 @@ export function createCheckData(
 }
 
 /** Returns whether the check was ever stored or deleted. */
-export async function isCheckKnown(database: Queryable, userId: string, id: string): Promise<boolean> {
+export async function hasCheckRecord(database: Queryable, userId: string, id: string): Promise<boolean> {
   const versions = await findVersions(database, userId, [{ collection: 'skinChecks', id }]);
   return versions.size > 0;
 }

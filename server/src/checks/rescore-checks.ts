@@ -26,13 +26,13 @@ function matchOutdatedChecks(analyzer: Analyzer): SQL {
   return sql`collection = 'skinChecks' and (data->>'analyzerVersion')::integer < ${analyzer.version}`;
 }
 
-async function scoreWhenIdle(analyzer: Analyzer, input: CheckInput): Promise<CheckAnalysis> {
+async function scoreWithRetry(analyzer: Analyzer, input: CheckInput): Promise<CheckAnalysis> {
   try {
     return await analyzer.scoreCheck(input);
   } catch (error) {
     if (!(error instanceof AnalyzerBusyError)) throw error;
     await setTimeout(BUSY_RETRY_DELAY_MS);
-    return scoreWhenIdle(analyzer, input);
+    return scoreWithRetry(analyzer, input);
   }
 }
 
@@ -46,7 +46,7 @@ async function rescoreCheck(
   const { analyzer } = dependencies;
   const updatedCheck = { ...check, analyzerVersion: analyzer.version };
   const photo = await findPhotoBytes(dependencies, userId, check.photoKey);
-  const analysis = photo === null ? null : await scoreWhenIdle(analyzer, { photo, baseline });
+  const analysis = photo === null ? null : await scoreWithRetry(analyzer, { photo, baseline });
   if (analysis?.errorCode !== null) return { ...updatedCheck, quality: 'not_comparable' };
 
   // A check without a baseline belongs to no series, so it must not become `ok`.

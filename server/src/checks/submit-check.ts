@@ -10,7 +10,7 @@ import type { ServerDependencies } from '../dependencies';
 import { createCaptureError, throwAnalysisError } from '../http/analysis-errors';
 import { readPhotoBytes } from '../media/photos';
 import { findBaseline, resolveMeasurements, type Baseline } from './baselines';
-import { addCheck, createCheckData, isCheckKnown } from './check-records';
+import { addCheck, createCheckData, hasCheckRecord } from './check-records';
 
 interface ScoredRequest {
   baseline: Baseline | null;
@@ -54,7 +54,7 @@ function storeScoredRequest(
 
   return database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
-    if (await isCheckKnown(transaction, userId, id)) return true;
+    if (await hasCheckRecord(transaction, userId, id)) return true;
     const currentBaseline = await selectBaseline(transaction, userId, request);
     if (currentBaseline?.id !== baseline?.id) return false;
 
@@ -76,13 +76,13 @@ function storeScoredRequest(
   });
 }
 
-/** Scores and stores a daily check, unless its id is already known. No lock is held during scoring. */
+/** Scores and stores a daily check, unless its id already has a record. No lock is held during scoring. */
 export async function submitCheck(
   dependencies: ServerDependencies,
   userId: string,
   request: CheckRequest,
 ): Promise<void> {
-  let isStored = await isCheckKnown(dependencies.database, userId, request.id);
+  let isStored = await hasCheckRecord(dependencies.database, userId, request.id);
   while (!isStored) {
     const scoredRequest = await scoreRequest(dependencies, userId, request);
     isStored = await storeScoredRequest(dependencies, userId, request, scoredRequest);

@@ -1,8 +1,10 @@
+import { CONTENT_SCHEMAS } from '@tonelle/engine/admin/content-items';
 import { filterContentForAge, isMinor } from '@tonelle/engine/members/age-rules';
-import { CONTENT_KINDS, contentBundleSchema, type ContentBundle } from '@tonelle/engine/schemas/content';
+import type { ContentBundle, ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
 import type { Database } from '../database/database';
 import { contentItems, contentRevision } from '../database/schema';
+import { mapInBatches } from '../map-in-batches';
 
 interface ContentSnapshot {
   all: ContentBundle;
@@ -16,11 +18,17 @@ function isPublished(item: { published: boolean }): boolean {
 
 async function readSnapshot(database: Database): Promise<ContentSnapshot> {
   const rows = await database.select().from(contentItems).orderBy(contentItems.sequenceNumber);
-  const entries = CONTENT_KINDS.map((kind) => [
-    kind,
-    rows.filter((row) => row.kind === kind).map((row) => row.data),
-  ]);
-  const all = contentBundleSchema.parse(Object.fromEntries(entries));
+  function parseItems<Kind extends ContentKind>(kind: Kind): Promise<ContentItem<Kind>[]> {
+    const rowsOfKind = rows.filter((row) => row.kind === kind);
+    return mapInBatches(rowsOfKind, (row) => CONTENT_SCHEMAS[kind].parse(row.data));
+  }
+  const all = {
+    archetypes: await parseItems('archetypes'),
+    products: await parseItems('products'),
+    looks: await parseItems('looks'),
+    lessons: await parseItems('lessons'),
+    tips: await parseItems('tips'),
+  };
   const adult = {
     archetypes: all.archetypes.filter(isPublished),
     products: all.products.filter(isPublished),

@@ -1,12 +1,7 @@
-import type { ContentBundle } from '@tonelle/engine/schemas/content';
+import { listMediaKeys } from '@tonelle/engine/admin/content-items';
+import { CONTENT_KINDS, type ContentBundle } from '@tonelle/engine/schemas/content';
 
 /** Returns every media key that an item of `content` names. */
 export function collectMediaKeys(content: ContentBundle): Set<string> {
-  const keys = [
-    ...content.archetypes.flatMap((archetype) => archetype.moodboardKeys),
-    ...content.products.map((product) => product.imageKey),
-    ...content.looks.flatMap((look) => look.steps.map((step) => step.imageKey)),
-    ...content.lessons.flatMap((lesson) => [lesson.coverKey, lesson.videoKey]),
-  ];
-  return new Set(keys.filter((key) => key !== null));
+  return new Set(CONTENT_KINDS.flatMap((kind) => content[kind].flatMap((item) => listMediaKeys(kind, item))));
 }

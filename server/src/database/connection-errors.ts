@@ -1,4 +1,13 @@
-const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND', 'EAI_AGAIN'];
+const NETWORK_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'EPIPE',
+  'ETIMEDOUT',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
 
 /** Connection exception, insufficient resources, shutdown, and a database that accepts no connections. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|57P0.|55000)$/;

@@ -1,6 +1,6 @@
 import type { Database } from './database';
 
-/** Runs `operation` under an advisory lock, so that processes that start together change schemas in turn. */
+/** Runs `operation` under an advisory lock, so that processes that start together change schemas serially. */
 export async function runWithStartupLock(database: Database, operation: () => Promise<void>): Promise<void> {
   const client = await database.$client.connect();
   try {

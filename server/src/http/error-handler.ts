@@ -17,13 +17,16 @@ const CODES_BY_STATUS: Partial<Record<number, string>> = {
   429: 'rate_limited',
 };
 
-function toApiError(error: FastifyError): ApiError {
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
   if (statusCode >= 400 && statusCode < 500) {
     const code = CODES_BY_STATUS[statusCode] ?? 'invalid_request';
     return new ApiError(statusCode, code, message.slice(0, MAX_MESSAGE_LENGTH));
   }
+  // A canceled upload fails with ECONNRESET, which would otherwise be reported as a database outage.
+  if (error === request.raw.errored)
+    return new ApiError(400, 'invalid_request', 'The request body is incomplete');
   if (error instanceof AnalyzerBusyError) {
     return new ApiError(429, 'analyzer_busy', 'The analysis queue is full', {
       retryAfterSeconds: BUSY_RETRY_SECONDS,
@@ -41,7 +44,7 @@ function toApiError(error: FastifyError): ApiError {
 
 /** Answers every failure in the one error format. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message, retryAfterSeconds } = toApiError(error);
+  const { statusCode, code, message, retryAfterSeconds } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, `Request failed with ${code}`);
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   const body: ErrorResponse = { error: { code, message } };

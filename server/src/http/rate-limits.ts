@@ -21,7 +21,7 @@ type HourlyLimitName = keyof typeof DEFAULT_HOURLY_LIMITS;
 
 export const DEFAULT_RATE_LIMITS = {
   ...DEFAULT_HOURLY_LIMITS,
-  /** Counted in each process's memory, so that a flood is refused without a query. */
+  /** Counted in each process's memory, so that excess requests are refused without a query. */
   requestsPerClientPerMinute: 3000,
 };
 

@@ -3,9 +3,6 @@ import type { FastifyHelmetOptions } from '@fastify/helmet';
 export const SECURITY_HEADER_OPTIONS: FastifyHelmetOptions = {
   contentSecurityPolicy: {
     directives: {
-      // The admin page previews a chosen file before it is uploaded.
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      mediaSrc: ["'self'", 'blob:'],
       // The proxy terminates TLS; upgrading would break the admin page on a private HTTP address.
       upgradeInsecureRequests: null,
     },

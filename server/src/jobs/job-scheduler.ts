@@ -12,7 +12,7 @@ const EVERY_HOUR = '0 * * * *';
 const MAX_CONNECTION_COUNT = 2;
 const STOP_TIMEOUT_MS = 5000;
 
-/** Each job finds its work in the database, so a failed or interrupted run is made up by the next. */
+/** Each job finds its work in the database, so the next run completes a failed or interrupted one. */
 const JOBS = [
   { name: 'purge-deleted-media', cron: EVERY_MINUTE, run: purgeDeletedMedia },
   { name: 'fail-stuck-scans', cron: EVERY_MINUTE, run: failStuckScans },
@@ -25,11 +25,11 @@ interface JobScheduler {
   stop: () => Promise<void>;
 }
 
-/** Runs every job now and then on its schedule, in one process at a time. */
+/** Runs every job immediately and then on its schedule, in one process at a time. */
 export async function startJobScheduler(dependencies: ServerDependencies): Promise<JobScheduler> {
   const { database, logger } = dependencies;
   function logError(error: unknown): void {
-    logger.error({ err: error }, 'Background work failed');
+    logger.error({ err: error }, 'A scheduled job or the scheduler failed');
   }
 
   const boss = new PgBoss({
@@ -37,8 +37,6 @@ export async function startJobScheduler(dependencies: ServerDependencies): Promi
     max: MAX_CONNECTION_COUNT,
   });
   boss.on('error', logError);
-  // pg-boss 10 does not await the query that completes a job, so a lost connection would end the process.
-  process.on('unhandledRejection', logError);
 
   await runWithStartupLock(database, async () => {
     await boss.start();
@@ -51,10 +49,5 @@ export async function startJobScheduler(dependencies: ServerDependencies): Promi
     await boss.work(name, () => run(dependencies).catch(logError));
   }
 
-  return {
-    stop: async () => {
-      await boss.stop({ timeout: STOP_TIMEOUT_MS });
-      process.off('unhandledRejection', logError);
-    },
-  };
+  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
 }

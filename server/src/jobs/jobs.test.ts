@@ -12,7 +12,7 @@ import { it } from '../testing/server-test';
 import type { TestServer } from '../testing/test-server';
 import { startJobScheduler } from './job-scheduler';
 
-async function survivesCleanup(server: TestServer, key: string, elapsedHours: number) {
+async function existsAfterCleanup(server: TestServer, key: string, elapsedHours: number) {
   server.clock.advanceTime({ hours: elapsedHours });
   await deleteAbandonedUploads(server);
   await purgeDeletedMedia(server);
@@ -24,13 +24,13 @@ describe('abandoned uploads', () => {
     { hours: 22, isKept: true },
     { hours: 26, isKept: false },
   ])('keeps an unused photo after $hours hours: $isKept', async ({ hours, isKept }, { server, member }) => {
-    expect(await survivesCleanup(server, await member.uploadPhoto(), hours)).toBe(isKept);
+    expect(await existsAfterCleanup(server, await member.uploadPhoto(), hours)).toBe(isKept);
   });
 
   it('keeps the photo of a check', async ({ server, member }) => {
     const { photoKey } = await member.takeCheck();
 
-    expect(await survivesCleanup(server, photoKey, 1000)).toBe(true);
+    expect(await existsAfterCleanup(server, photoKey, 1000)).toBe(true);
   });
 
   it.for([
@@ -42,7 +42,7 @@ describe('abandoned uploads', () => {
       server.analyzer.confidence = confidence;
       const scan = await member.analyzeScan(`2025-03-01_${randomUUID()}`, await member.prepareScan());
 
-      expect(await survivesCleanup(server, scan.photoKeys.face_shape, 1000)).toBe(isKept);
+      expect(await existsAfterCleanup(server, scan.photoKeys.face_shape, 1000)).toBe(isKept);
     },
   );
 
@@ -52,7 +52,7 @@ describe('abandoned uploads', () => {
   ])("keeps an editor's unused upload after $hours hours: $isKept", async ({ hours, isKept }, { server }) => {
     const key = await storeEditorUpload(server, 'mp4', Buffer.from('video'));
 
-    expect(await survivesCleanup(server, key, hours)).toBe(isKept);
+    expect(await existsAfterCleanup(server, key, hours)).toBe(isKept);
   });
 
   it("keeps an editor's upload that a draft names", async ({ server }) => {
@@ -60,7 +60,7 @@ describe('abandoned uploads', () => {
     const data = createTestLesson({ videoKey, published: false });
     await server.database.insert(contentItems).values({ kind: 'lessons', id: data.id, data });
 
-    expect(await survivesCleanup(server, videoKey, 1000)).toBe(true);
+    expect(await existsAfterCleanup(server, videoKey, 1000)).toBe(true);
   });
 
   it('removes the partial file of a killed process', async ({ server }) => {

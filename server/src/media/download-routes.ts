@@ -1,11 +1,11 @@
 import { signedUrlsRequestSchema, signedUrlsResponseSchema } from '@tonelle/engine/schemas/api';
-import { mediaKeySchema } from '@tonelle/engine/schemas/primitives';
+import { isPhotoKey, mediaKeySchema } from '@tonelle/engine/schemas/primitives';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { getCaller } from '../auth/access';
 import { photos } from '../database/schema';
 import type { RoutePlugin } from '../dependencies';
-import { createMediaNotFoundError, isPhotoKey } from './photos';
+import { createMediaNotFoundError } from './photos';
 import { filterReadableKeys } from './readable-keys';
 import { sendMediaFile } from './send-media-file';
 import { createSignedUrl, verifySignedUrl } from './signed-urls';

@@ -6,7 +6,7 @@ import type { MediaSource } from './media-store';
 /** Stores an editor's image or video and returns its key. A job removes it once no content names it. */
 export async function storeEditorUpload(
   { database, mediaStore, clock }: ServerDependencies,
-  extension: 'jpg' | 'png' | 'webp' | 'mp4',
+  extension: 'webp' | 'mp4',
   source: MediaSource,
 ): Promise<string> {
   const key = `uploads/${randomUUID()}.${extension}`;

@@ -24,7 +24,7 @@ export function deleteEditorUploads(database: Queryable, condition: SQL): Promis
   return deleteMediaRows(database, editorUploads, condition);
 }
 
-/** Removes the queued files. A file that cannot be removed stays queued, and does not hold up the rest. */
+/** Removes the queued files. A file that cannot be removed stays queued, and does not block the others. */
 export async function purgeDeletedMedia({ database, mediaStore, logger }: ServerDependencies): Promise<void> {
   const pages = iteratePages((lastKey, pageSize) =>
     database

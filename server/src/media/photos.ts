@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
+import { PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { createAccountDeletedError, lockUser } from '../auth/users';
 import type { Queryable } from '../database/database';
@@ -8,13 +9,7 @@ import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { deletePhotos } from './media-deletions';
 
-const PHOTO_KEY_PREFIX = 'photos/';
-
 type Photo = typeof photos.$inferSelect;
-
-export function isPhotoKey(key: string): boolean {
-  return key.startsWith(PHOTO_KEY_PREFIX);
-}
 
 /** Keys are never reused, so a queued deletion cannot remove a photo that was uploaded again. */
 export function createPhotoKey(): string {

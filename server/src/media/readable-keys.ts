@@ -1,7 +1,8 @@
+import { isPhotoKey } from '@tonelle/engine/schemas/primitives';
 import type { Caller } from '../auth/access';
 import { collectMediaKeys } from '../content/content-media-keys';
 import type { RouteDependencies } from '../dependencies';
-import { filterOwnedPhotoKeys, isPhotoKey } from './photos';
+import { filterOwnedPhotoKeys } from './photos';
 
 /**
  * Returns those of `keys` that the caller may read: their own photos, and the media of the content

@@ -1,8 +1,8 @@
+import { isPhotoKey } from '@tonelle/engine/schemas/primitives';
 import { addHours } from 'date-fns/addHours';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { ApiError } from '../http/api-error';
 import { areHashesEqual, computeKeyedHash } from '../keyed-hash';
-import { isPhotoKey } from './photos';
 
 const PHOTO_URL_LIFETIME_HOURS = 1;
 /** A paused video resumes with Range requests to the URL that it started with. */

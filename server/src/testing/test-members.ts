@@ -43,7 +43,7 @@ export function createStepMutation(
   return createMutation('routineSteps', id, createRoutineStep(fields), editedAt);
 }
 
-export function createTickMutation(): Mutation {
+export function createCompletionMutation(): Mutation {
   return createMutation('routineCompletions', `2025-03-01_${randomUUID()}`, { done: true });
 }
 

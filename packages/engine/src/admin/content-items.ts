@@ -28,8 +28,3 @@ export function getContentTitle(item: ContentItem): string {
 export function listMediaKeys<Kind extends ContentKind>(kind: Kind, item: ContentItem<Kind>): string[] {
   return MEDIA_KEY_GETTERS[kind](item).filter((key) => key !== null);
 }
-
-/** Content is readable by every member, so it must never point to a member's photo. */
-export function isContentMediaKey(key: string): boolean {
-  return !key.startsWith('photos/');
-}

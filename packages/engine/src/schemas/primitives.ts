@@ -25,6 +25,13 @@ export const contentIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,79}$/);
 /** `<directory>/<name>.<extension>`, for example `photos/<uuid>.jpg` or `moodboards/soft-autumn-1.webp`. */
 export const mediaKeySchema = z.string().regex(/^[a-z]{1,20}\/[a-z0-9-]{1,100}\.(jpg|png|webp|mp4)$/);
 
+export const PHOTO_KEY_PREFIX = 'photos/';
+
+/** A photo is private to its member, so content must never name one. */
+export function isPhotoKey(key: string): boolean {
+  return key.startsWith(PHOTO_KEY_PREFIX);
+}
+
 export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Use a color such as #B79B6E');
 
 /** A 24-hour wall-clock time, formatted as `HH:mm`. */

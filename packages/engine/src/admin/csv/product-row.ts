@@ -1,6 +1,5 @@
-import { contentIdSchema, mediaKeySchema } from '../../schemas/primitives';
+import { contentIdSchema, isPhotoKey, mediaKeySchema } from '../../schemas/primitives';
 import type { Product } from '../../schemas/product';
-import { isContentMediaKey } from '../content-items';
 import { CellError, cleanCell, splitList } from './cell-text';
 import type { ImportOptions } from './import-api';
 import { IMPORT_FIELD_LABELS, type ColumnMapping, type ImportField } from './import-fields';
@@ -39,7 +38,7 @@ function parseId(cell: string): string {
 }
 
 function parseImageKey(cell: string): string {
-  if (mediaKeySchema.safeParse(cell).success && isContentMediaKey(cell)) return cell;
+  if (mediaKeySchema.safeParse(cell).success && !isPhotoKey(cell)) return cell;
   throw new CellError(cell, 'didn’t come from a Tonelle export. Add images on the product’s page.');
 }
 
