@@ -1,4 +1,5 @@
 import type { Rgb } from '@tonelle/engine/color/color';
+import { convertToRadians } from '@tonelle/engine/math/scalar';
 import { mean } from 'simple-statistics';
 import { assert, describe, expect, it } from 'vitest';
 import { renderPortrait } from '../../../dev/portraits/render-portrait';
@@ -27,8 +28,8 @@ const { image, landmarks } = face;
 const eyeSpan = measureDistance(landmarks, ...OUTER_EYE_CORNERS);
 
 function rotateLandmarks(from: keyof Landmark, to: keyof Landmark, angleDegrees: number): Landmark[] {
-  const cos = Math.cos((angleDegrees * Math.PI) / 180);
-  const sin = Math.sin((angleDegrees * Math.PI) / 180);
+  const cos = Math.cos(convertToRadians(angleDegrees));
+  const sin = Math.sin(convertToRadians(angleDegrees));
   const center = getLandmark(landmarks, NOSE_TIP);
   return landmarks.map((point) => {
     const [u, v] = [point[from] - center[from], point[to] - center[to]];

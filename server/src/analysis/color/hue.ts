@@ -1,14 +1,13 @@
 import type { Lab } from '@tonelle/engine/color/color';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { convertToDegrees, convertToRadians } from '@tonelle/engine/math/scalar';
 
 /** Returns the signed angle from the hue of `from` to that of `to`; toward yellow is positive. */
 export function computeHueDifferenceDegrees(from: Lab, to: Lab): number {
-  return Math.atan2(from.a * to.b - from.b * to.a, from.a * to.a + from.b * to.b) / RADIANS_PER_DEGREE;
+  return convertToDegrees(Math.atan2(from.a * to.b - from.b * to.a, from.a * to.a + from.b * to.b));
 }
 
 export function rotateHue({ l, a, b }: Lab, angleDegrees: number): Lab {
-  const cos = Math.cos(angleDegrees * RADIANS_PER_DEGREE);
-  const sin = Math.sin(angleDegrees * RADIANS_PER_DEGREE);
+  const cos = Math.cos(convertToRadians(angleDegrees));
+  const sin = Math.sin(convertToRadians(angleDegrees));
   return { l, a: a * cos - b * sin, b: a * sin + b * cos };
 }

@@ -1,5 +1,6 @@
 import { findPaper } from '@tonelle/engine/capture/paper-patch';
 import type { RgbaImage } from '@tonelle/engine/capture/rgba-image';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { weightedMean } from 'simple-statistics';
 import type { FacePhoto } from '../face-photo';
 import { getLuminance } from '../image/srgb';
@@ -108,7 +109,7 @@ function estimateExposureGain(face: FacePhoto, reference: WhiteReference | null)
   const { luminance } = measureSclera(face);
   if (luminance === 0) return paperGain;
   const { min, max } = SCLERA_LUMINANCE_RANGE;
-  return Math.min(Math.max(paperGain, min / luminance), max / luminance);
+  return clampValue(paperGain, min / luminance, max / luminance);
 }
 
 /** Estimates the color and strength of the light on `face`. */

@@ -1,3 +1,5 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
+
 /** Converts an sRGB channel value, 0-255, to linear light, 0-1. */
 export function decodeSrgb(value: number): number {
   const encoded = value / 255;
@@ -6,7 +8,7 @@ export function decodeSrgb(value: number): number {
 
 /** Converts linear light to an sRGB channel value, clamped to 0-255 and not rounded. */
 export function encodeSrgb(linear: number): number {
-  const clamped = Math.min(Math.max(linear, 0), 1);
+  const clamped = clampValue(linear, 0, 1);
   return 255 * (clamped <= 0.0031308 ? clamped * 12.92 : 1.055 * clamped ** (1 / 2.4) - 0.055);
 }
 

@@ -1,3 +1,4 @@
+import { convertToDegrees } from '@tonelle/engine/math/scalar';
 import { getLandmark, type Landmark } from './landmark';
 
 /** Mirror-image landmark pairs, image-left first: eye corners, temples, cheekbones and jaw. */
@@ -14,7 +15,6 @@ const TOP_BOTTOM_PAIRS = [
   [109, 148],
   [338, 377],
 ] as const;
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 interface HeadAxes {
   right: Landmark;
@@ -70,9 +70,9 @@ function getHeadAxes(landmarks: readonly Landmark[]): HeadAxes {
 export function measureHeadPose(landmarks: readonly Landmark[]): HeadPose {
   const { right, down } = getHeadAxes(landmarks);
   return {
-    yawDegrees: Math.asin(right.z) * DEGREES_PER_RADIAN,
-    pitchDegrees: Math.asin(down.z) * DEGREES_PER_RADIAN,
-    rollDegrees: Math.atan2(right.y, right.x) * DEGREES_PER_RADIAN,
+    yawDegrees: convertToDegrees(Math.asin(right.z)),
+    pitchDegrees: convertToDegrees(Math.asin(down.z)),
+    rollDegrees: convertToDegrees(Math.atan2(right.y, right.x)),
   };
 }
 

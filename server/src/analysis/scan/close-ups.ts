@@ -2,6 +2,7 @@ import { getSkinGuideArea, isSkinColor } from '@tonelle/engine/capture/check-cap
 import { sampleArea } from '@tonelle/engine/capture/image-statistics';
 import type { RgbaImage } from '@tonelle/engine/capture/rgba-image';
 import type { Lab } from '@tonelle/engine/color/color';
+import { clampValue } from '@tonelle/engine/math/scalar';
 import { median } from 'simple-statistics';
 import { removeCast, type Chromaticity } from '../color/chromaticity';
 import { computeHueDifferenceDegrees, rotateHue } from '../color/hue';
@@ -38,6 +39,6 @@ export function measureCloseUpHueOffset(
 
 /** Turns the hue of the facial skin color part of the way toward the close-ups. */
 export function blendCloseUpHue(faceSkin: Lab, hueOffsetDegrees: number): Lab {
-  const magnitude = Math.min(CLOSE_UP_WEIGHT * Math.abs(hueOffsetDegrees), MAX_HUE_ADJUSTMENT_DEGREES);
-  return rotateHue(faceSkin, Math.sign(hueOffsetDegrees) * magnitude);
+  const limit = MAX_HUE_ADJUSTMENT_DEGREES;
+  return rotateHue(faceSkin, clampValue(CLOSE_UP_WEIGHT * hueOffsetDegrees, -limit, limit));
 }
