@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import { createRescannedMember } from '../support/rescanned-member';
 import { expectHeading, pressButton } from '../support/scan-steps';
@@ -49,4 +50,29 @@ test('routine without steps', async ({ page, phone }) => {
   await phone.openAsMember({ scans: [{ ageDays: 1 }], hasGeneratedRoutine: false }, '/routine?period=AM');
   await expectHeading(page, 'No morning steps yet');
   await inspectScreen(page, 'routine-empty');
+});
+
+test('step edit form', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 10 }] }, '/routine?period=AM');
+  await page.getByRole('button', { name: /^Step \d, Cleanse/ }).click();
+  await pressButton(page, 'Edit step');
+  await expectHeading(page, 'Edit step');
+  await inspectScreen(page, 'routine-edit');
+});
+
+test('deleted step with Undo', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 10 }] }, '/routine?period=AM');
+  await page.getByRole('button', { name: /^Step \d, Cleanse/ }).click();
+  await pressButton(page, 'Delete step');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
+  // A toast does not time out while it is pressed.
+  await page.getByText('“Cleanse” deleted').hover();
+  await page.mouse.down();
+  await inspectScreen(page, 'routine-undo');
+});
+
+test('missing step', async ({ page, phone }) => {
+  await phone.openAsMember({}, `/routine/${randomUUID()}`);
+  await expectHeading(page, 'This step is gone');
+  await inspectScreen(page, 'routine-step-missing');
 });

@@ -1,3 +1,4 @@
+import { revokeSession } from '@tonelle/server/auth/sessions';
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import { createDemoHistory } from '../../dev/demo/demo-history';
 import { expect, test } from '../support/fixtures';
@@ -50,4 +51,14 @@ test('Today before the first scan', async ({ page, phone, context }) => {
   await phone.openAsMember({ firstName: '' });
   await expectHeading(page, 'How strong is your sun?');
   await inspectScreen(page, 'today-empty');
+});
+
+test('Today with an expired session', async ({ page, phone, server }) => {
+  await setSummerTime(page, server, '11:50');
+  const { token } = await phone.openAsMember({ scans: [{ ageDays: 3 }] });
+  await expectHeading(page, 'Morning routine');
+  await revokeSession(server.database, token);
+  await page.getByRole('checkbox', { name: 'Cleanse' }).click();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await inspectScreen(page, 'today-session-expired');
 });

@@ -87,4 +87,28 @@ test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
   await pressButton(page, 'Done');
   await expect(page.getByText('1 check waiting to be scored')).toBeVisible();
   await inspectScreen(page, 'tracker-first-week');
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page.getByText('Today’s check is saved')).toBeVisible();
+  await inspectScreen(page, 'today-pending-check');
+});
+
+test('tracker of a teenager', async ({ page, phone }) => {
+  const startDate = addCalendarDays(toLocalDate(new Date()), -9);
+  await phone.openAsMember(
+    {
+      ageBand: '13-17',
+      scans: [{ ageDays: 10 }],
+      checks: createChecks({ startDate, count: 10, hydration: 74 }),
+    },
+    '/tracker',
+  );
+  await expectHeading(page, 'Week by week');
+  await inspectScreen(page, 'tracker-teenager');
+});
+
+test('missing check', async ({ page, phone }) => {
+  await phone.openAsMember({}, `/check/${toLocalDate(new Date())}_${randomUUID()}`);
+  await expectHeading(page, 'This check is gone');
+  await inspectScreen(page, 'check-missing');
 });

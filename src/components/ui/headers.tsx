@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { IconButton } from './icon-button';
+import { useHasLargeText } from './large-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -27,6 +28,7 @@ export function NavigationHeader({
   onLeadingPress = navigateBack,
   action,
 }: NavigationHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.navigation}>
       <IconButton
@@ -36,7 +38,13 @@ export function NavigationHeader({
       />
       <View style={styles.fill}>
         {title ? (
-          <Text role="heading" variant="label" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={hasLargeText ? 2 : 1}
+          >
             {title}
           </Text>
         ) : null}
@@ -79,7 +87,7 @@ interface SectionTitleProps {
 export function SectionTitle({ title, link }: SectionTitleProps): ReactNode {
   return (
     <View style={[styles.row, styles.section]}>
-      <Text role="heading" variant="subheading" style={styles.fill}>
+      <Text role="heading" variant="subheading" style={styles.sectionTitle}>
         {title}
       </Text>
       {link && (
@@ -103,9 +111,16 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
   },
   action: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
   fill: { flex: 1 },
-  section: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACE.xs, marginBottom: -SPACE.sm },
+  section: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    marginTop: SPACE.xs,
+    marginBottom: -SPACE.sm,
+  },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
   link: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -1,9 +1,10 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
+import { RowDecoration, useHasLargeText } from './large-text';
 import { CheckMark, SwitchMark } from './marks';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
@@ -40,14 +41,22 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-function RowContent({ title, detail, icon, isDestructive = false }: RowContentProps): ReactNode {
+function RowContent({
+  title,
+  detail,
+  icon,
+  isDestructive = false,
+  children,
+}: PropsWithChildren<RowContentProps>): ReactNode {
   const styles = useStyles();
   return (
     <>
       {icon && (
-        <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
-          <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'brand'} />
-        </View>
+        <RowDecoration>
+          <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
+            <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'brand'} />
+          </View>
+        </RowDecoration>
       )}
       <View style={styles.text}>
         <Text variant="label" color={isDestructive ? 'danger' : 'text'}>
@@ -58,6 +67,7 @@ function RowContent({ title, detail, icon, isDestructive = false }: RowContentPr
             {detail}
           </Text>
         ) : null}
+        {children}
       </View>
     </>
   );
@@ -65,21 +75,30 @@ function RowContent({ title, detail, icon, isDestructive = false }: RowContentPr
 
 interface ListRowProps extends RowContentProps {
   value?: string;
+  /** A `Button` or `Tag` in a row without `onPress`. Like `value`, it moves below the title at large text sizes. */
+  accessory?: ReactNode;
   /** Replaces the chevron. It may be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactNode {
+export function ListRow({ value, accessory, trailing, onPress, ...content }: ListRowProps): ReactNode {
   const styles = useStyles();
-  const children = (
+  const isStacked = useHasLargeText();
+  const secondaryContent = (
     <>
-      <RowContent {...content} />
       {value ? (
-        <Text variant="small" color="secondaryText" align="right" numberOfLines={2} style={styles.value}>
+        <Text variant="small" color="secondaryText" style={!isStacked && styles.inlineValue}>
           {value}
         </Text>
       ) : null}
+      {accessory ? <View style={isStacked && styles.stackedAccessory}>{accessory}</View> : null}
+    </>
+  );
+  const children = (
+    <>
+      <RowContent {...content}>{isStacked && secondaryContent}</RowContent>
+      {!isStacked && secondaryContent}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="secondaryText" />)}
     </>
   );
@@ -143,7 +162,7 @@ export function ChoiceRow({
       onPress={onPress}
       style={styles.row}
     >
-      {leading}
+      <RowDecoration>{leading}</RowDecoration>
       <RowContent {...content} />
       <CheckMark isChecked={isSelected} />
     </Touchable>
@@ -172,5 +191,6 @@ const useStyles = createThemedStyles((palette) => ({
   },
   destructiveIcon: { backgroundColor: palette.dangerTint },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  inlineValue: { maxWidth: '45%', textAlign: 'right' },
+  stackedAccessory: { alignSelf: 'flex-start', marginTop: SPACE.sm },
 }));

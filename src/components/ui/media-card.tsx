@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { PressableCard } from './card';
 import { Icon, type IconName } from './icon';
+import { RowDecoration } from './large-text';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 
@@ -39,7 +40,9 @@ export function MediaCard({
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.thumbnail}>{thumbnail}</View>
+      <RowDecoration>
+        <View style={styles.thumbnail}>{thumbnail}</View>
+      </RowDecoration>
       <View style={styles.text}>
         {overline ? (
           <Text variant="overline" color="brand">

@@ -46,7 +46,7 @@ export function Notice({
         <Text variant="small">{message}</Text>
         {action && (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <Text variant="smallLabel" color={tone}>
+            <Text variant="smallLabel" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="chevron-forward" size={14} color={tone} />
@@ -67,8 +67,10 @@ const styles = StyleSheet.create({
   noticeWithAction: { paddingBottom: 2 },
   body: { flex: 1 },
   dismiss: { margin: -SPACE.md, marginLeft: -SPACE.sm },
+  actionLabel: { flexShrink: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { SilkBackdrop } from '../../components/silk-backdrop';
 import { AppleButton } from '../../components/ui/apple-button';
 import { Button } from '../../components/ui/button';
 import { NavigationHeader } from '../../components/ui/headers';
+import { useHasLargeText } from '../../components/ui/large-text';
 import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
 import { Emphasis, Text } from '../../components/ui/text';
@@ -18,6 +19,7 @@ import { useSignIn } from '../../state/sign-in';
 
 export function WelcomeScreen(): ReactNode {
   const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { isExpired } = useSession();
   const { socialProviders, signInWithProvider } = useSignIn();
   const [pendingProvider, setPendingProvider] = useState<SocialProvider | null>(null);
@@ -33,7 +35,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <AlwaysDark>
       <Screen
-        backdrop={<SilkBackdrop isProminent />}
+        backdrop={<SilkBackdrop isProminent={!hasLargeText} />}
         header={isExpired && <NavigationHeader />}
         contentStyle={styles.content}
       >

@@ -2,6 +2,7 @@ import { formatLocalDate } from '@tonelle/engine/dates/format';
 import type { LocalMonth } from '@tonelle/engine/dates/local-date';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../components/ui/large-text';
 import { Sheet } from '../../components/ui/sheet';
 import { SkeletonList } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
@@ -22,6 +23,7 @@ export function CheckPickerSheet({ initialMonth, onSelect, onDismiss }: CheckPic
   const months = useHistoryMonths('skinChecks');
   const [month, setMonth] = useState(initialMonth);
   const { checks, isLoading } = useMonthChecks([month]);
+  const cellWidth = useHasLargeText() ? '33.3%' : '25%';
 
   const monthPager = (
     <Pager itemName="month" items={months} index={months.indexOf(month)} onSelect={setMonth}>
@@ -40,7 +42,7 @@ export function CheckPickerSheet({ initialMonth, onSelect, onDismiss }: CheckPic
       )}
       <View style={styles.grid}>
         {checks.map((check) => (
-          <View key={check.id} style={styles.cell}>
+          <View key={check.id} style={{ width: cellWidth }}>
             <CheckThumbnail check={check} metric="hydration" onPress={() => onSelect(check)} />
           </View>
         ))}
@@ -52,5 +54,4 @@ export function CheckPickerSheet({ initialMonth, onSelect, onDismiss }: CheckPic
 const styles = StyleSheet.create({
   month: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.lg },
-  cell: { width: '25%' },
 });

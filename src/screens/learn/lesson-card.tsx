@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableCard } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { MediaImage } from '../shared/media-image';
@@ -23,7 +24,11 @@ export function formatLessonKind({ kind, level }: Lesson): string {
 }
 
 export function LessonThumbnail({ coverKey }: { coverKey: string | null }): ReactNode {
-  return <MediaImage mediaKey={coverKey} fallbackIcon="book-outline" style={styles.thumbnail} />;
+  return (
+    <RowDecoration>
+      <MediaImage mediaKey={coverKey} fallbackIcon="book-outline" style={styles.thumbnail} />
+    </RowDecoration>
+  );
 }
 
 export function LessonCard({ rankedLesson, archetypeName, onPress }: LessonCardProps): ReactNode {

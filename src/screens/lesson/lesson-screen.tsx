@@ -47,7 +47,7 @@ export function LessonScreen(): ReactNode {
     <Screen header={<NavigationHeader />}>
       {isContentReady ? (
         <EmptyState
-          art="skincare"
+          icon="book-outline"
           title="This lesson isn’t available"
           message="It may have been taken out of the library. There is plenty more to explore."
           action={{ label: 'Browse lessons', onPress: () => router.dismissTo('/learn') }}

@@ -1,9 +1,11 @@
+import { clampValue } from '@tonelle/engine/math/scalar';
 import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 import { useWindowDimensions } from 'react-native';
 import { SCREEN_INSET } from '../../constants/tokens';
 
+const MIN_HEIGHT = 240;
 const MAX_HEIGHT_TO_WIDTH = 1.1;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
+const WINDOW_HEIGHT_FRACTION = 0.385;
 
 /** Returns the size of a screen's main drawing, which leaves room for the text below it. */
 export function useCanvasSize(): ImageSize {
@@ -11,6 +13,8 @@ export function useCanvasSize(): ImageSize {
   const width = window.width - 2 * SCREEN_INSET;
   return {
     width,
-    height: Math.round(Math.min(width * MAX_HEIGHT_TO_WIDTH, window.height * MAX_WINDOW_HEIGHT_FRACTION)),
+    height: Math.round(
+      clampValue(window.height * WINDOW_HEIGHT_FRACTION, MIN_HEIGHT, width * MAX_HEIGHT_TO_WIDTH),
+    ),
   };
 }

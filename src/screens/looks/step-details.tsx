@@ -4,7 +4,6 @@ import { convertUnitsInText } from '@tonelle/engine/members/units';
 import { LOOK_ZONE_LABELS } from '@tonelle/engine/schemas/look-template';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/ui/card';
 import { Text } from '../../components/ui/text';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useStepProduct } from '../../state/looks';
@@ -39,15 +38,12 @@ export function StepDetails({ traits, step, stepIndex, stepCount }: StepDetailsP
           style={styles.image}
         />
       )}
-      <Card style={styles.shade}>
-        <ShadeDot hex={step.shade.hex} size={44} />
-        <View style={styles.shadeText}>
-          <Text variant="label">{step.shade.name}</Text>
-          <Text variant="small" color="secondaryText">
-            {step.reason}
-          </Text>
-        </View>
-      </Card>
+      <View style={styles.shade}>
+        <ShadeDot hex={step.shade.hex} size={36} />
+        <Text variant="small" color="secondaryText" style={styles.shadeText}>
+          <Text variant="smallLabel">{step.shade.name}.</Text> {step.reason}
+        </Text>
+      </View>
       {product && <ProductCard product={product} detail="Closest to this shade" />}
     </>
   );
@@ -55,6 +51,6 @@ export function StepDetails({ traits, step, stepIndex, stepCount }: StepDetailsP
 
 const styles = StyleSheet.create({
   image: { aspectRatio: 4 / 3, borderRadius: RADIUS.lg },
-  shade: { flexDirection: 'row', gap: SPACE.md, padding: 14 },
+  shade: { flexDirection: 'row', gap: SPACE.md },
   shadeText: { flex: 1 },
 });

@@ -60,7 +60,7 @@ function PermissionRow({ name, icon, title, purpose, alternative }: PermissionRo
       icon={icon}
       title={title}
       detail={isBlocked || (hasRequested && status === 'denied') ? alternative : purpose}
-      trailing={status === 'granted' ? <Tag label="On" tone="success" icon="checkmark" /> : requestButton}
+      accessory={status === 'granted' ? <Tag label="On" tone="success" icon="checkmark" /> : requestButton}
     />
   );
 }

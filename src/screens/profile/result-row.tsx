@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/icon';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Tag } from '../../components/ui/tag';
 import { Text } from '../../components/ui/text';
 import type { Tone } from '../../components/ui/tones';
@@ -23,7 +24,7 @@ export function ResultRow({ thumbnail, title, tag, detail, onPress }: ResultRowP
       onPress={onPress}
       style={styles.row}
     >
-      {thumbnail}
+      <RowDecoration>{thumbnail}</RowDecoration>
       <View style={styles.text}>
         <View style={styles.heading}>
           <Text variant="label">{title}</Text>

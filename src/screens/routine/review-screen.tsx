@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { EmptyState } from '../../components/ui/empty-state';
 import { navigateBack, NavigationHeader, PageTitle } from '../../components/ui/headers';
+import { RowDecoration } from '../../components/ui/large-text';
 import { CheckMark } from '../../components/ui/marks';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
@@ -50,7 +51,9 @@ function ProposalCard({ proposal, isAccepted, onPress }: ProposalCardProps): Rea
         style={styles.body}
       >
         <View style={styles.summary}>
-          <StepThumbnail product={proposedStep.product} size={64} />
+          <RowDecoration>
+            <StepThumbnail product={proposedStep.product} size={64} />
+          </RowDecoration>
           <View style={styles.fill}>
             <Text variant="overline" color="brand">
               {overline}

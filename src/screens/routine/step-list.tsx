@@ -8,6 +8,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
 import { Card } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { Touchable } from '../../components/ui/touchable';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
@@ -32,9 +33,11 @@ function StepListItem({ step, index }: { step: StepRecord; index: number }): Rea
         style={styles.body}
       >
         <View style={styles.summary}>
-          <View style={!step.active && styles.paused}>
-            <StepThumbnail product={step.product} size={64} />
-          </View>
+          <RowDecoration>
+            <View style={!step.active && styles.paused}>
+              <StepThumbnail product={step.product} size={64} />
+            </View>
+          </RowDecoration>
           <View style={styles.fill}>
             <Text variant="overline" color="brand">
               {index + 1} · {scheduleText}
@@ -43,7 +46,7 @@ function StepListItem({ step, index }: { step: StepRecord; index: number }): Rea
               {step.title}
             </Text>
             {step.product && (
-              <Text variant="small" color={step.active ? 'text' : 'secondaryText'} numberOfLines={2}>
+              <Text variant="small" color={step.active ? 'text' : 'secondaryText'}>
                 {step.product.name}
               </Text>
             )}

@@ -15,9 +15,9 @@ import { SPACE } from '../../constants/tokens';
 import { CaptureIllustration } from '../capture/capture-illustration';
 
 const STAGE_SUMMARIES: readonly { kind: CaptureKind; name: string; duration: string }[] = [
-  { kind: 'face_shape', name: 'Shape', duration: 'About 60 s' },
-  { kind: 'white_balance', name: 'Color', duration: 'About 3 min' },
-  { kind: 'skin', name: 'Skin', duration: 'About 1 min' },
+  { kind: 'face_shape', name: 'Shape', duration: 'About 60\u00A0s' },
+  { kind: 'white_balance', name: 'Color', duration: 'About 3\u00A0min' },
+  { kind: 'skin', name: 'Skin', duration: 'About 1\u00A0min' },
 ];
 
 interface ScanIntroductionProps {

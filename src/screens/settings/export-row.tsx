@@ -21,7 +21,7 @@ export function ExportRow(): ReactNode {
       icon="hourglass-outline"
       title="Preparing your export"
       detail={downloadedBytes > 0 ? `${formatFileSize(downloadedBytes)} so far` : 'Starting'}
-      trailing={<Button label="Cancel" variant="secondary" isCompact onPress={cancelExport} />}
+      accessory={<Button label="Cancel" variant="secondary" isCompact onPress={cancelExport} />}
     />
   );
 }

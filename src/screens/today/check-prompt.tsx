@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { PressableCard } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
+import { useHasLargeText } from '../../components/ui/large-text';
 import { Notice } from '../../components/ui/notice';
 import { ProgressRing } from '../../components/ui/progress';
 import { Text } from '../../components/ui/text';
@@ -23,6 +24,7 @@ const RESULT_TITLE = 'Today’s check is in';
 
 function CheckScores({ check }: { check: MemberRecord<'skinChecks'> }): ReactNode {
   const palette = usePalette();
+  const minWidth = useHasLargeText() ? '49%' : '24%';
   const { ageBand } = useProfile();
   const scores = getVisibleMetrics(ageBand).flatMap((metric) => {
     const score = check[metric];
@@ -45,7 +47,7 @@ function CheckScores({ check }: { check: MemberRecord<'skinChecks'> }): ReactNod
       </View>
       <View style={styles.scores}>
         {scores.map(({ metric, score }) => (
-          <View key={metric} style={styles.score}>
+          <View key={metric} style={[styles.score, { minWidth }]}>
             <ProgressRing fraction={score / 100} color={palette.metrics[metric]} size={42} strokeWidth={3}>
               <Text variant="smallLabel" maxFontSizeMultiplier={1.3}>
                 {score}
@@ -94,5 +96,5 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
   scores: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
-  score: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: 2 },
+  score: { flexGrow: 1, alignItems: 'center', gap: 2 },
 });

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
+import { RowDecoration } from '../../components/ui/large-text';
 import { CheckMark } from '../../components/ui/marks';
 import { Notice } from '../../components/ui/notice';
 import { ProgressBar } from '../../components/ui/progress';
@@ -50,12 +51,14 @@ function ChecklistRow({ item, date }: { item: ChecklistItem; date: LocalDate }):
           {step.title}
         </Text>
         {detail !== '' && (
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
+          <Text variant="small" color="secondaryText">
             {detail}
           </Text>
         )}
       </View>
-      <StepThumbnail product={step.product} size={40} />
+      <RowDecoration>
+        <StepThumbnail product={step.product} size={40} />
+      </RowDecoration>
     </Touchable>
   );
 }

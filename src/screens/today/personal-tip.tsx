@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/ui/icon';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
@@ -42,7 +43,9 @@ export function PersonalTip({ traits }: { traits: Traits }): ReactNode {
           onPress={() => router.push(`/lesson/${lesson.id}`)}
           style={styles.lesson}
         >
-          <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" style={styles.cover} />
+          <RowDecoration>
+            <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" style={styles.cover} />
+          </RowDecoration>
           <View style={styles.fill}>
             <Text variant="smallLabel">{lesson.title}</Text>
             <Text variant="caption" color="secondaryText">

@@ -24,6 +24,7 @@ import {
 } from './verdict-text';
 
 const BAR_LABEL_WIDTH = 44;
+const MIN_PRODUCT_NAME_WIDTH = 140;
 
 interface WindowBarProps {
   label: string;
@@ -74,10 +75,11 @@ function OtherMetrics({ verdict }: { verdict: Verdict }): ReactNode {
   );
 }
 
-/** The outcome of one product switch, with everything that it rests on. */
+/** The outcome of one product switch, with its evidence and caveats. */
 export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }): ReactNode {
   const styles = useStyles();
   const color = usePalette().metrics[productSwitch.targetMetric];
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const verdict = useVerdict(productSwitch);
   const adherence = useAdherence(productSwitch);
@@ -91,7 +93,11 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="overline" color="brand" numberOfLines={3} style={styles.productName}>
+        <Text
+          variant="smallLabel"
+          color="brand"
+          style={[styles.productName, { flexBasis: MIN_PRODUCT_NAME_WIDTH * fontScale }]}
+        >
           {productSwitch.newProduct.name}
         </Text>
         <Tag {...OUTCOME_TAGS[verdict.outcome]} />
@@ -145,7 +151,7 @@ const useStyles = createThemedStyles((palette) => ({
   card: { gap: SPACE.sm },
   skeleton: { height: 230 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  productName: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  productName: { flexGrow: 1, flexShrink: 1 },
   barRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   bar: { flex: 1 },
   barValue: { fontVariant: ['tabular-nums'] },

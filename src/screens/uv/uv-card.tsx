@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { Card, PressableCard } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
+import { useHasLargeText } from '../../components/ui/large-text';
 import { SkeletonList } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
 import { NARROW_SCREEN_WIDTH, SPACE } from '../../constants/tokens';
@@ -29,6 +30,7 @@ function ReadingCard({ reading }: { reading: UvReading }): ReactNode {
   const { city, timeFormat } = usePreferences();
   const now = useCurrentMinute();
   const curveWidth = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 80 : 120;
+  const hasLargeText = useHasLargeText();
   const view = { reading, now, timeFormat };
 
   const advice = getSpfAdvice(reading.current);
@@ -58,7 +60,9 @@ function ReadingCard({ reading }: { reading: UvReading }): ReactNode {
           </View>
           <Text variant="small">{outlookText}</Text>
         </View>
-        <UvCurve layout={computeCurveLayout(reading.hourly, now, curveWidth, CURVE_HEIGHT)} />
+        {!hasLargeText && (
+          <UvCurve layout={computeCurveLayout(reading.hourly, now, curveWidth, CURVE_HEIGHT)} />
+        )}
       </View>
       <Text variant="caption" color="secondaryText">
         {sourceText}
