@@ -63,6 +63,9 @@ test('step edit form', async ({ page, phone }) => {
 test('deleted step with Undo', async ({ page, phone }) => {
   await phone.openAsMember({ scans: [{ ageDays: 10 }] }, '/routine?period=AM');
   await page.getByRole('button', { name: /^Step \d, Cleanse/ }).click();
+  await expect(page.getByRole('button', { name: 'Delete step' })).toBeVisible();
+  await inspectScreen(page, 'routine-step-generated');
+
   await pressButton(page, 'Delete step');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
   // A toast does not time out while it is pressed.

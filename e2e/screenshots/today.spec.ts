@@ -60,5 +60,6 @@ test('Today with an expired session', async ({ page, phone, server }) => {
   await revokeSession(server.database, token);
   await page.getByRole('checkbox', { name: 'Cleanse' }).click();
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await page.getByText('Good morning').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'today-session-expired');
 });

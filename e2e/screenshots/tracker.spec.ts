@@ -93,8 +93,8 @@ test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
   await inspectScreen(page, 'today-pending-check');
 });
 
-test('tracker of a teenager', async ({ page, phone }) => {
-  const startDate = addCalendarDays(toLocalDate(new Date()), -9);
+test('tracker of a teenager', async ({ page, phone, server }) => {
+  const startDate = addCalendarDays(toLocalDate(server.clock.now()), -9);
   await phone.openAsMember(
     {
       ageBand: '13-17',
@@ -108,7 +108,7 @@ test('tracker of a teenager', async ({ page, phone }) => {
 });
 
 test('missing check', async ({ page, phone }) => {
-  await phone.openAsMember({}, `/check/${toLocalDate(new Date())}_${randomUUID()}`);
+  await phone.openAsMember({}, `/check/2027-01-01_${randomUUID()}`);
   await expectHeading(page, 'This check is gone');
   await inspectScreen(page, 'check-missing');
 });

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { FontScaleLimit } from './text';
 import { createThemedStyles, useIsDark, usePalette } from './theme';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
 
@@ -102,7 +103,9 @@ export function Screen({
           </View>
         )}
         {hasFooter && (
-          <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
         )}
       </KeyboardAvoidingView>
     </View>

@@ -43,7 +43,8 @@ export function SegmentedControl<Value extends string>({
                 variant={isSelected ? 'smallLabel' : 'small'}
                 color={color}
                 maxFontSizeMultiplier={1.4}
-                numberOfLines={1}
+                align="center"
+                style={styles.label}
               >
                 {option.label}
               </Text>
@@ -80,5 +81,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: palette.card, borderColor: `${palette.accent}80` },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, TEXT_STYLES, type TextVariant } from '../../constants/typography';
 import { usePalette } from './theme';
@@ -14,6 +14,14 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   subheading: 1.6,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+const LIMITED_MAX_FONT_SCALE = 1.4;
+
+const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
+
+/** Limits the font scale in an area that cannot grow or scroll, such as a footer or the camera frame. */
+export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={LIMITED_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,10 +33,11 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactNode {
   const palette = usePalette();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
       accessibilityLiveRegion={textProps['aria-live']}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -22,15 +22,15 @@ export function CameraUnavailable({
       <Text variant="subheading" align="center">
         {hasFailed ? 'The camera didn’t start' : 'The camera is off'}
       </Text>
-      <Text variant="small" color="secondaryText" align="center">
-        You can also choose a photo from your gallery, below.
-      </Text>
       <Button
         label={hasFailed ? 'Try again' : permissionLabel}
         variant="secondary"
         isCompact
         onPress={hasFailed ? onRestart : () => void permission.requestPermission()}
       />
+      <Text variant="small" color="secondaryText" align="center">
+        You can also choose a photo from your gallery, below.
+      </Text>
     </ScrollView>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/button';
 import { NavigationHeader } from '../../components/ui/headers';
 import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
+import { FontScaleLimit } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
@@ -147,12 +148,14 @@ export function CaptureView({
       footer={renderControls()}
       contentStyle={styles.content}
     >
-      {banner}
+      <FontScaleLimit>{banner}</FontScaleLimit>
       <View
         style={styles.frameArea}
         onLayout={({ nativeEvent }) => setFrameSize(fitFrame(nativeEvent.layout))}
       >
-        <View style={[styles.frame, frameSize]}>{renderFrameContent()}</View>
+        <View style={[styles.frame, frameSize]}>
+          <FontScaleLimit>{renderFrameContent()}</FontScaleLimit>
+        </View>
       </View>
       <CaptureCaption
         kind={kind}

@@ -3,7 +3,7 @@ import type { DoneScan } from '@tonelle/engine/schemas/scan';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckMark } from '../../components/ui/marks';
-import { Text } from '../../components/ui/text';
+import { FontScaleLimit, Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
 import { RADIUS, SPACE } from '../../constants/tokens';
@@ -48,12 +48,14 @@ export function DrapePanel({
           </View>
         )}
       </View>
-      <Text variant="label" align="center">
-        {swatch.name}
-      </Text>
-      <Text variant="caption" color="secondaryText" align="center">
-        {archetype.name}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="label" align="center">
+          {swatch.name}
+        </Text>
+        <Text variant="caption" color="secondaryText" align="center">
+          {archetype.name}
+        </Text>
+      </FontScaleLimit>
     </Touchable>
   );
 }

@@ -42,7 +42,7 @@ export function PaintedPhoto({
     return (
       <View style={[StyleSheet.absoluteFill, styles.unavailable]}>
         <Icon name="cloud-offline-outline" size={28} color="brand" />
-        <Text variant="small" color="secondaryText" align="center">
+        <Text variant="small" color="secondaryText" align="center" maxFontSizeMultiplier={1.3}>
           Your photo isn’t on this phone yet. It will appear when you’re back online.
         </Text>
       </View>

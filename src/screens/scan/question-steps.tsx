@@ -75,7 +75,7 @@ export function ColorGuideStep(props: StepProps): ReactNode {
         {COLOR_CAPTURE_KINDS.map((kind) => (
           <View key={kind} style={styles.capture}>
             <CaptureIllustration kind={kind} style={styles.illustration} />
-            <Text variant="caption" color="secondaryText" align="center">
+            <Text variant="caption" color="secondaryText" align="center" maxFontSizeMultiplier={1.6}>
               {CAPTURE_INSTRUCTIONS[kind].name}
             </Text>
           </View>

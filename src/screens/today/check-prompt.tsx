@@ -75,7 +75,7 @@ export function CheckPrompt(): ReactNode {
       <Notice
         icon="time-outline"
         title="Today’s check is saved"
-        message="Your scores will appear as soon as it reaches us."
+        message="Your scores appear once it reaches us."
       />
     );
   }

@@ -7,7 +7,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Text } from '../../components/ui/text';
+import { FontScaleLimit, Text } from '../../components/ui/text';
 import { createThemedStyles, usePalette } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
 import { NARROW_SCREEN_WIDTH, RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
@@ -79,9 +79,11 @@ export function TodayHeader(): ReactNode {
         <Text variant="overline" color="onHeader">
           {formatLocalDate(today, 'weekday')}
         </Text>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="onHeader">
-          {firstName === '' ? greeting : `${greeting}, ${firstName}`}
-        </Text>
+        <FontScaleLimit>
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="onHeader">
+            {firstName === '' ? greeting : `${greeting}, ${firstName}`}
+          </Text>
+        </FontScaleLimit>
         {traits && <HeaderTiles archetypeId={traits.archetypeId} />}
       </LinearGradient>
     </View>
