@@ -29,6 +29,7 @@ function dispatchTask(task: AnalyzerTask): Promise<TaskResult> {
   }
 }
 
+/** @public The pool loads this module by path and calls its default export. */
 export default async function runTask(task: AnalyzerTask): Promise<TaskResult> {
   try {
     return await dispatchTask(task);

@@ -10,7 +10,7 @@ import { AlwaysDark, createThemedStyles } from './theme';
 
 const SHORT_DURATION_MS = 3000;
 /** How long a toast with an action or an error stays on screen. */
-export const LONG_TOAST_DURATION_MS = 6000;
+const LONG_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 76;
 
@@ -25,7 +25,7 @@ function presentToast(content: ToastContent): void {
   Toast.show({
     type: 'message',
     props: content,
-    visibilityTime: content.isError || content.action ? LONG_TOAST_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: content.isError || content.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
 

@@ -56,7 +56,7 @@ export function isCollectionName(name: string): name is CollectionName {
 }
 
 /** Collections that grow with time. Their ids are dated, and the phone loads them one month at a time. */
-export const HISTORY_COLLECTIONS = ['routineCompletions', 'skinChecks', 'scans'] as const;
+const HISTORY_COLLECTIONS = ['routineCompletions', 'skinChecks', 'scans'] as const;
 export type HistoryCollectionName = (typeof HISTORY_COLLECTIONS)[number];
 
 export function isHistoryCollection(name: CollectionName): name is HistoryCollectionName {

@@ -36,15 +36,7 @@ export const LOOK_ZONE_LABELS: Record<LookZone, string> = {
 };
 
 /** A template names a role; the member's archetype and skin depth turn it into a shade for the step's zone. */
-export const COLOR_ROLES = [
-  'natural',
-  'soft',
-  'rich',
-  'deep',
-  'accent',
-  'second_accent',
-  'metallic',
-] as const;
+const COLOR_ROLES = ['natural', 'soft', 'rich', 'deep', 'accent', 'second_accent', 'metallic'] as const;
 export type ColorRole = (typeof COLOR_ROLES)[number];
 
 export const COLOR_ROLE_LABELS: Record<ColorRole, string> = {

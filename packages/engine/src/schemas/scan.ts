@@ -24,7 +24,7 @@ import {
 export const MIN_SCAN_CONFIDENCE = 0.6;
 export const LANDMARK_COUNT = 468;
 
-export const concernSchema = z.object({ type: z.enum(CONCERN_TYPES), severity: z.enum(SEVERITIES) });
+const concernSchema = z.object({ type: z.enum(CONCERN_TYPES), severity: z.enum(SEVERITIES) });
 export type Concern = z.infer<typeof concernSchema>;
 
 /** What a photo cannot show. */
@@ -37,7 +37,7 @@ export const scanAnswersSchema = z.object({
 export type ScanAnswers = z.infer<typeof scanAnswersSchema>;
 
 /** White-balanced sRGB colors. `hairHex` is null when no hair is visible. */
-export const coloringSchema = z.object({
+const coloringSchema = z.object({
   skinHex: hexColorSchema,
   hairHex: hexColorSchema.nullable(),
   eyeHex: hexColorSchema,
@@ -46,7 +46,7 @@ export const coloringSchema = z.object({
 export type Coloring = z.infer<typeof coloringSchema>;
 
 /** Each distance divided by the cheekbone width (landmarks 234-454). */
-export const faceRatiosSchema = z.object({
+const faceRatiosSchema = z.object({
   /** Landmarks 10-152. */
   length: z.number(),
   /** Landmarks 54-284. */

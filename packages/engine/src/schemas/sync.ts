@@ -7,7 +7,7 @@ export const PULL_PAGE_SIZE = 1000;
  * One version of a member record. `collection` and `data` are validated per item against
  * `COLLECTIONS`, so that one bad item does not refuse its batch.
  */
-export const recordVersionSchema = z.object({
+const recordVersionSchema = z.object({
   collection: z.string().max(40),
   id: z.string().max(100),
   /** Milliseconds since the epoch on the server's clock. */

@@ -165,4 +165,3 @@ export const LESSON_KINDS = ['epic', 'article', 'massage'] as const;
 export type LessonKind = (typeof LESSON_KINDS)[number];
 
 export const REMINDER_TYPES = ['routine', 'skin_check', 'uv_reapply', 'rescan', 'tip'] as const;
-export type ReminderType = (typeof REMINDER_TYPES)[number];

@@ -10,7 +10,7 @@ export const MAX_IMPORT_COLUMN_COUNT = 250;
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** Values for new products whose row has no such column, or an empty cell. */
-export const importDefaultsSchema = z.object({
+const importDefaultsSchema = z.object({
   brand: productSchema.shape.brand.default(''),
   category: productSchema.shape.category.nullable().default(null),
   currency: productSchema.shape.currency.default('USD'),
