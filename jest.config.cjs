@@ -16,6 +16,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     setupFiles: ['<rootDir>/src/testing/jest-setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/jest-clock-setup.ts'],
     fakeTimers: { enableGlobally: true },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

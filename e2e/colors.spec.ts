@@ -9,7 +9,7 @@ test.beforeEach(async ({ page, phone }) => {
   await expectHeading(page, 'Foundation');
 });
 
-test('picks from the server are still there after an offline restart', async ({ page, phone }) => {
+test('picks from the server are cached across an offline restart', async ({ page, phone }) => {
   await phone.goOffline();
 
   await page.reload();

@@ -1,4 +1,4 @@
-import { pullResponseSchema } from '@tonelle/engine/schemas/sync';
+import { ApiClient } from '../server/src/testing/api-client';
 import { expect, test } from './support/fixtures';
 import { waitForVideoPosition } from './support/lesson-steps';
 
@@ -23,15 +23,8 @@ test('a lesson is left, resumed from Today and completed', async ({ page, phone,
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
   await expect(page.getByRole('button', { name: /step \d of 6/i })).toBeHidden();
   await expect
-    .poll(async () => {
-      const response = await fetch(`${server.url}/sync/pull?cursor=0`, {
-        headers: { authorization: `Bearer ${token}` },
-      });
-      return pullResponseSchema
-        .parse(await response.json())
-        .records.find(({ id }) => id === 'blush-that-lifts')?.data;
-    })
-    .toMatchObject({ completedAt: expect.any(String) });
+    .poll(() => new ApiClient(server.url, token).pullData('lessonProgress'))
+    .toMatchObject([{ completedAt: expect.any(String) }]);
 });
 
 test('a downloaded lesson plays after an offline restart', async ({ page, phone }) => {

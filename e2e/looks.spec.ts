@@ -55,8 +55,7 @@ test('a favorite that was added offline survives a restart', async ({ page, phon
   await pressButton(page, 'Add Watercolor to favorites');
   await expect(page.getByRole('button', { name: 'Remove Watercolor from favorites' })).toBeVisible();
 
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Looks' }).click();
+  await page.goto('/looks');
   await pressButton(page, 'Show favorites');
 
   await expect(page.getByRole('button', { name: LOOK_CARD_NAME })).toHaveText([/Watercolor/]);

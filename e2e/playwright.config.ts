@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { PHONE_VIEWPORT } from './support/screen-inspection';
+import { MUNICH_TIME_ZONE } from './support/summer-day';
+
+// Members are seeded in this process, whose local date must equal the browser's.
+process.env.TZ = MUNICH_TIME_ZONE;
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -10,6 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: PHONE_VIEWPORT,
+    timezoneId: MUNICH_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -1,17 +1,32 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { expectHeading, pressButton } from './support/scan-steps';
 
-test('the profile shows the scan photo and the rendered moodboard', async ({ page, phone }) => {
+async function expectScanPhoto(page: Page): Promise<void> {
+  const photo = page.getByRole('img', { name: 'Your scan photo with the outline of your face' });
+  await photo.scrollIntoViewIfNeeded();
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 720);
+}
+
+test('the profile shows the rendered moodboard', async ({ page, phone }) => {
   await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/profile');
 
-  const photo = page.getByRole('img', { name: 'Your scan photo with the outline of your face' });
-  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 720);
   await expect(
     page.getByRole('img', { name: 'A moodboard in Soft Autumn colors' }).locator('img'),
   ).toHaveCount(7);
 });
 
-test('a face shape corrected offline survives a restart and steers the looks', async ({ page, phone }) => {
+test('the scan photo is cached across an offline restart', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/profile');
+  await expectScanPhoto(page);
+  await phone.goOffline();
+
+  await page.goto('/profile');
+
+  await expectScanPhoto(page);
+});
+
+test('a face shape corrected offline filters the looks after a restart', async ({ page, phone }) => {
   await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/profile');
   await expectHeading(page, 'Moodboard');
   await phone.goOffline();

@@ -10,17 +10,13 @@ function getTraitButton(page: Page, trait: string) {
 }
 
 test.describe('with the production analyzer', () => {
-  test.use({ hasRealAnalyzer: true, timezoneId: 'UTC' });
+  test.use({ hasRealAnalyzer: true });
 
   test('acceptance 2: a scan in good light gives a profile and a rescan date six weeks ahead', async ({
     page,
     phone,
-    server,
     setCameraImage,
   }) => {
-    const scanTime = new Date('2027-06-11T12:00:00Z');
-    server.clock.setTime(scanTime);
-    await page.clock.install({ time: scanTime });
     await setCameraImage();
     await phone.open();
     await phone.signIn('member@example.com');
@@ -98,7 +94,17 @@ test('a smile is reported after the first photo', async ({ page, phone, fakeAnal
   await expectHeading(page, 'Relax your face');
 });
 
-test('a scan continues where it stopped after a restart', async ({ page, phone }) => {
+test('a truncated gallery photo is refused as unreadable', async ({ page, phone }) => {
+  const { jpeg } = await renderPortrait();
+  await phone.openAsMember({}, '/scan');
+  await pressButton(page, 'Begin');
+
+  await phone.choosePhoto(jpeg.subarray(0, Math.floor(jpeg.length / 2)));
+
+  await expectHeading(page, 'We can’t open that photo');
+});
+
+test('a scan resumes at its next step after a restart', async ({ page, phone }) => {
   await phone.openAsMember({}, '/scan');
   await pressButton(page, 'Begin');
   await phone.choosePhoto((await renderPortrait()).jpeg);
@@ -113,7 +119,9 @@ test('a scan continues where it stopped after a restart', async ({ page, phone }
 test('retaking one photo from the review uploads only that one', async ({ page, phone, setCameraImage }) => {
   await setCameraImage();
   await phone.openAsMember({}, '/scan');
+  const lastUpload = page.waitForResponse(/kind=skin/, { timeout: 0 });
   await captureScan(page, () => phone.takePhoto());
+  await lastUpload;
   const uploadUrls = recordUploads(page);
 
   await pressButton(page, 'Retake jaw photo');

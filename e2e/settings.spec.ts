@@ -3,6 +3,7 @@ import { createDemoHistory } from '../dev/demo/demo-history';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding-steps';
 import { expectHeading, pressButton } from './support/scan-steps';
+import { SUMMER_DATE } from './support/summer-day';
 
 const EMAIL = 'member@example.com';
 
@@ -10,7 +11,7 @@ test('acceptance 12: after deleting the account, signing in again starts onboard
   page,
   phone,
 }) => {
-  await phone.openAsMember({ ...createDemoHistory(70), email: EMAIL }, '/profile');
+  await phone.openAsMember({ ...createDemoHistory(70, SUMMER_DATE), email: EMAIL }, '/profile');
   await pressButton(page, 'Settings');
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete my account');

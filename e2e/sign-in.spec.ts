@@ -1,19 +1,21 @@
-import type { Page } from '@playwright/test';
 import { createDemoMember } from '../dev/demo/demo-member';
 import { expect, test } from './support/fixtures';
 import { expectHeading, pressButton } from './support/scan-steps';
 
 const EMAIL = 'member@example.com';
 
-async function requestCode(page: Page, email = EMAIL) {
-  await pressButton(page, 'Continue with email');
-  await page.getByLabel('Email address').fill(email);
-  await pressButton(page, 'Send code');
-}
-
-test('an untidy address and a code pasted with a space sign in', async ({ page, phone, server }) => {
+test('an address with capitals and surrounding spaces signs in', async ({ page, phone, server }) => {
   await phone.open();
-  await requestCode(page, '  Member@Example.COM ');
+
+  await phone.requestCode('  Member@Example.COM ');
+  await page.getByLabel('Six-digit code').fill(await server.inbox.waitForCode(EMAIL));
+
+  await expectHeading(page, 'A little about you');
+});
+
+test('a code pasted with a space signs in', async ({ page, phone, server }) => {
+  await phone.open();
+  await phone.requestCode(EMAIL);
   const code = await server.inbox.waitForCode(EMAIL);
 
   await page.getByLabel('Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
@@ -23,7 +25,7 @@ test('an untidy address and a code pasted with a space sign in', async ({ page, 
 
 test('a wrong code shows a message', async ({ page, phone, server }) => {
   await phone.open();
-  await requestCode(page);
+  await phone.requestCode(EMAIL);
   const code = await server.inbox.waitForCode(EMAIL);
 
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
@@ -33,7 +35,7 @@ test('a wrong code shows a message', async ({ page, phone, server }) => {
 
 test('a code expires after ten minutes', async ({ page, phone, server }) => {
   await phone.open();
-  await requestCode(page);
+  await phone.requestCode(EMAIL);
   const code = await server.inbox.waitForCode(EMAIL);
   await expectHeading(page, 'Enter your code');
   server.clock.advanceTime({ minutes: 10 });
@@ -44,9 +46,8 @@ test('a code expires after ten minutes', async ({ page, phone, server }) => {
 });
 
 test('a resent code signs in', async ({ page, phone, server }) => {
-  await page.clock.install();
   await phone.open();
-  await requestCode(page);
+  await phone.requestCode(EMAIL);
   await server.inbox.waitForCode(EMAIL);
   await expectHeading(page, 'Enter your code');
   await page.clock.fastForward(31_000);

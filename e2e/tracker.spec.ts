@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { addCalendarDays, toLocalDate } from '@tonelle/engine/dates/local-date';
+import { addCalendarDays } from '@tonelle/engine/dates/local-date';
 import { createChecks } from '@tonelle/engine/tracker/testing/checks';
 import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import type { DemoMemberOptions } from '../dev/demo/demo-member';
 import { expect, test } from './support/fixtures';
 import { expectHeading, pressButton } from './support/scan-steps';
+import { SUMMER_DATE } from './support/summer-day';
 
 const SCANNED_MEMBER = { scans: [{ ageDays: 0 }] };
 
 /** Five checks with a hydration of 60 before a switch, and `afterCount` with 67 from its 14th day. */
 function createSwitchHistory(afterCount: number): DemoMemberOptions {
-  const startedOn = addCalendarDays(toLocalDate(new Date()), -20);
+  const startedOn = addCalendarDays(SUMMER_DATE, -20);
   return {
     ...SCANNED_MEMBER,
     checks: [

@@ -3,7 +3,6 @@ import { pressButton } from './support/scan-steps';
 import { MUNICH_PHONE, setSummerTime } from './support/summer-day';
 
 test.use(MUNICH_PHONE);
-test.beforeEach(({ page, server }) => setSummerTime(page, server, '12:00'));
 
 test('acceptance 8: an index of 7.2 shows "SPF 30–50"', async ({ page, phone }) => {
   await phone.openAsMember();

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, toLocalDate } from '@tonelle/engine/dates/local-date';
+import { addCalendarDays } from '@tonelle/engine/dates/local-date';
 import { createChecks } from '@tonelle/engine/tracker/testing/checks';
 import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import { createDemoHistory } from '../../dev/demo/demo-history';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/scan-steps';
 import { inspectScreen } from '../support/screen-inspection';
+import { SUMMER_DATE } from '../support/summer-day';
 
 test('tracker with a history', async ({ page, phone }) => {
-  await phone.openAsMember(createDemoHistory(70), '/tracker');
+  await phone.openAsMember(createDemoHistory(70, SUMMER_DATE), '/tracker');
   await expect(page.getByText('Keep', { exact: true })).toBeVisible();
   await inspectScreen(page, 'tracker');
 
@@ -32,7 +33,7 @@ test('tracker with a history', async ({ page, phone }) => {
 });
 
 test('tracker with several switches', async ({ page, phone }) => {
-  const today = toLocalDate(new Date());
+  const today = SUMMER_DATE;
   const switches = [
     { ageDays: 6, name: 'Niacinamide 10% and zinc pore-refining serum' },
     { ageDays: 21, name: 'Rich night cream' },

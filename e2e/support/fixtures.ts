@@ -9,6 +9,10 @@ import { startDevServer, type DevServer } from '../../dev/server/start-dev-serve
 import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 import { PreviewPhone } from './preview-phone';
 import { startPreviewServer } from './preview-server';
+import { getSummerTime } from './summer-day';
+
+/** The clocks of `server` and `phone` start here, so that no test depends on when it runs. */
+const START_TIME = getSummerTime('12:00');
 
 interface TestFixtures {
   /** Set with `test.use` to run the production analyzer in place of `fakeAnalyzer`. */
@@ -64,12 +68,16 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       analyzer: hasRealAnalyzer ? undefined : fakeAnalyzer,
       uvSource: new FakeUvSource(),
     });
+    server.clock.setTime(START_TIME);
     await provide(server);
+    // Stopping aborts the requests that a page still has open, whose handlers then fail on the closed pool.
+    server.logger.level = 'silent';
     await server.stop();
   },
   phone: async ({ server, page }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    await page.clock.setSystemTime(server.clock.now());
     await provide(new PreviewPhone(page, server));
     expect(pageErrors, 'Uncaught errors in the app').toEqual([]);
   },

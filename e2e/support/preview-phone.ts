@@ -41,11 +41,16 @@ export class PreviewPhone {
     return session;
   }
 
-  /** Signs in from the welcome screen with the code that the server emails. */
-  async signIn(email: string): Promise<void> {
+  /** Goes from the welcome screen to the code field. */
+  async requestCode(email: string): Promise<void> {
     await this.page.getByRole('button', { name: 'Continue with email' }).click();
     await this.page.getByLabel('Email address').fill(email);
     await this.page.getByRole('button', { name: 'Send code' }).click();
+  }
+
+  /** Signs in from the welcome screen with the code that the server emails. */
+  async signIn(email: string): Promise<void> {
+    await this.requestCode(email);
     await this.page.getByLabel('Six-digit code').fill(await this.server.inbox.waitForCode(email));
   }
 

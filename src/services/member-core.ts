@@ -9,6 +9,7 @@ import { RecordStore } from './sync/record-store';
 import { loadSyncCheckpoint, type SyncCheckpoint } from './sync/sync-checkpoint';
 import { synchronizeRecords } from './sync/sync-engine';
 import { SyncScheduler } from './sync/sync-scheduler';
+import { unsubscribeOnAbort } from './unsubscribe-on-abort';
 
 export interface MemberContext {
   userId: string;
@@ -47,7 +48,7 @@ export async function loadMemberCore(context: MemberContext): Promise<MemberCore
   const media = new MediaCache(storage.cache, createUrlSigner(api, adapters.apiUrl));
   const captures = new CaptureStore({ adapters, api, documents: storage.documents, media });
 
-  const subscriptions = [
+  unsubscribeOnAbort(stopSignal, [
     records.edits.subscribe(() => sync.scheduleDebouncedRun()),
     sync.successes.subscribe(() => void content.refresh()),
     adapters.subscribeToConnectivity(() => void sync.run()),
@@ -55,8 +56,7 @@ export async function loadMemberCore(context: MemberContext): Promise<MemberCore
     checkpoint.store.subscribe(({ value }) => {
       if (value.needsFullPull) sync.scheduleDebouncedRun();
     }),
-  ];
-  stopSignal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
+  ]);
 
   return { ...context, storage, checkpoint, records, sync, content, media, captures };
 }

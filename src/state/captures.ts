@@ -13,7 +13,11 @@ interface CaptureTools extends Pick<PhotoTools, 'pickFromGallery' | 'openPhoto' 
 export function useCaptureTools(): CaptureTools {
   const { adapters, captures } = useMemberServices();
   useEffect(() => void captures.loadDetector(), [captures]);
-  return { ...adapters.photoTools, addCapture: (kind, source, crop) => captures.add(kind, source, crop) };
+  return {
+    ...adapters.photoTools,
+    openPhoto: (uri) => captures.openPhoto(uri),
+    addCapture: (kind, source, crop) => captures.add(kind, source, crop),
+  };
 }
 
 /** Returns the local URI of a capture that is still stored on this phone. */

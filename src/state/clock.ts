@@ -1,8 +1,7 @@
 import { getRoutineDate, toLocalDate, type LocalDate } from '@tonelle/engine/dates/local-date';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useAdapters } from './contexts';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Re-evaluates `select` at each minute and on return to the foreground, and re-renders when its result changes. */
 export function useClockValue<Value extends string | number | boolean>(select: (time: Date) => Value): Value {
@@ -13,7 +12,7 @@ export function useClockValue<Value extends string | number | boolean>(select: (
       let timer: ReturnType<typeof setTimeout> | undefined;
       const handleTick = (): void => {
         clearTimeout(timer);
-        timer = setTimeout(handleTick, MS_PER_MINUTE - (getTime() % MS_PER_MINUTE));
+        timer = setTimeout(handleTick, millisecondsInMinute - (getTime() % millisecondsInMinute));
         listener();
       };
       handleTick();
@@ -40,6 +39,6 @@ export function useRoutineDate(): LocalDate {
 
 /** Returns the start of the current minute. */
 export function useCurrentMinute(): Date {
-  const minuteIndex = useClockValue((time) => Math.floor(time.getTime() / MS_PER_MINUTE));
-  return useMemo(() => new Date(minuteIndex * MS_PER_MINUTE), [minuteIndex]);
+  const minuteIndex = useClockValue((time) => Math.floor(time.getTime() / millisecondsInMinute));
+  return useMemo(() => new Date(minuteIndex * millisecondsInMinute), [minuteIndex]);
 }

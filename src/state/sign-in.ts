@@ -1,4 +1,5 @@
 import { sessionSchema, type SocialProvider } from '@tonelle/engine/schemas/api';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { ApiClient, type ApiFailure } from '../services/api/api-client';
 import { useAdapters, useAppServices } from './contexts';
 
@@ -13,7 +14,7 @@ function describeFailure(failure: ApiFailure): string {
   if (failure.kind === 'unreachable') return 'We can’t reach Tonelle. Check your connection and try again.';
   if (failure.kind !== 'retryable') return MESSAGES_BY_CODE[failure.code] ?? SIGN_IN_FAILED_MESSAGE;
   if (failure.status !== 429) return 'Something went wrong on our side. Please try again in a moment.';
-  const waitMinutes = Math.ceil(failure.retryAfterMs / 60_000);
+  const waitMinutes = Math.ceil(failure.retryAfterMs / millisecondsInMinute);
   return `Too many tries. Please wait ${waitMinutes > 1 ? `${waitMinutes} minutes` : 'a minute'} and try again.`;
 }
 

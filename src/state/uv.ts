@@ -5,9 +5,10 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { UvFailure, UvState } from '../services/uv/uv-service';
 import { useMemberServices } from './contexts';
-import { usePreferences, useProfile } from './member';
+import { usePreferences } from './member';
 import { usePermission } from './permissions';
-import { useRecord, useRecordWriter } from './records';
+import { useRecordWriter } from './records';
+import { useReminderSettings } from './reminders';
 
 export type { UvFailure };
 
@@ -64,15 +65,10 @@ export function useUvLocation(): UvLocation {
   return { isLocationBlocked: status === 'blocked', selectCity: saveCity, selectDevicePosition };
 }
 
-/** The reminder is off until the member has a `uv_reapply` record that enables it. */
 export function useReapplyReminder(): { isEnabled: boolean; setEnabled: (enabled: boolean) => void } {
-  const reminder = useRecord('reminders', 'uv_reapply');
-  const { reminderTime } = useProfile();
-  const { saveRecord } = useRecordWriter();
-  const time = reminder?.time ?? reminderTime;
+  const { settings, updateReminder } = useReminderSettings();
   return {
-    isEnabled: reminder?.enabled ?? false,
-    setEnabled: (enabled) =>
-      void saveRecord('reminders', 'uv_reapply', { type: 'uv_reapply', time, enabled }),
+    isEnabled: settings.uv_reapply.enabled,
+    setEnabled: (enabled) => updateReminder('uv_reapply', { enabled }),
   };
 }

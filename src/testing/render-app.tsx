@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { ControlsContext } from '../platform/controls';
@@ -6,11 +6,20 @@ import { nativeControls } from '../platform/native/controls';
 import { AdaptersContext } from '../state/contexts';
 import { startTestMember, type TestDevice } from './test-device';
 
+/** Longer than the debounce between an edit and its push. */
+const PRESS_DELAY_MS = 500;
+
 type RenderedApp = ReturnType<typeof renderRouter>;
 
 /** Advances the fake timers, and lets the promises and renders that follow settle. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses a control, and waits until an edit that it makes has been pushed. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(PRESS_DELAY_MS);
 }
 
 /** Launches the whole app at `url`, with whatever session and data `device` has stored. */

@@ -28,6 +28,7 @@ export const TEST_PROFILE: Profile = {
   createdAt: '2020-01-01T12:00:00.000Z',
 };
 
+const STORAGE_LATENCY_MS = 5;
 const PHOTO_KEY = 'photos/scan.jpg';
 
 export const TEST_SCAN: DoneScan = {
@@ -90,6 +91,15 @@ export function createTestDevice({ profile = {}, scan, content }: TestDeviceOpti
       ...scan,
     });
   return { api, adapters };
+}
+
+/** Delays each storage read, so that the router mounts before the app's navigator does, as on a phone. */
+export function addStorageLatency({ adapters: { keyValueStore } }: TestDevice): void {
+  const getValue = keyValueStore.get.bind(keyValueStore);
+  keyValueStore.get = async (key) => {
+    await new Promise((resolve) => setTimeout(resolve, STORAGE_LATENCY_MS));
+    return getValue(key);
+  };
 }
 
 interface TestMember {

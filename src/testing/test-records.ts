@@ -12,3 +12,9 @@ export const TEST_STEP: RoutineStep = {
   startedOn: '2020-01-01',
   active: true,
 };
+
+export const TEST_ANTI_AGING_STEP: RoutineStep = {
+  ...TEST_STEP,
+  title: 'Treat',
+  product: { productId: null, name: 'Retinol serum', linkUrl: null, isAntiAging: true },
+};

@@ -5,8 +5,8 @@ import { encode } from 'jpeg-js';
 import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { acceptChecks, listCheckRequests } from '../../services/checks/testing/check-api';
 import type { CheckRecord } from '../../state/tracker';
-import { renderApp } from '../../testing/render-app';
-import { createTrackerDevice, pressControl, setToday } from '../tracker/testing/tracker-device';
+import { pressControl, renderApp } from '../../testing/render-app';
+import { createTrackerDevice, setToday } from '../tracker/testing/tracker-device';
 
 const PHOTO = { uri: 'file:///photo.jpg', width: 96, height: 128 };
 /** Colored stripes: they pass the light and blur checks, which are all that run without a face detector. */
@@ -35,7 +35,7 @@ async function openCamera(checks: CheckRecord[], result: Partial<SkinCheck> = {}
 }
 
 function submitPhoto() {
-  return pressControl('Choose from gallery');
+  return pressControl('button', 'Choose from gallery');
 }
 
 beforeEach(() => setToday('2027-04-05'));
@@ -69,8 +69,8 @@ describe('a daily check', () => {
     const { api } = await openCamera(allChecks, { quality: 'not_comparable', mismatch: 'light_color' });
     await submitPhoto();
 
-    await pressControl('Start a new baseline');
-    await pressControl('Take the new baseline');
+    await pressControl('button', 'Start a new baseline');
+    await pressControl('button', 'Take the new baseline');
     await submitPhoto();
 
     expect(listCheckRequests(api).map((request) => request.startsNewBaseline)).toEqual([false, true]);
@@ -99,8 +99,8 @@ describe('a day’s detail', () => {
   it('steps to the previous check across a month boundary', async () => {
     await renderApp(createTrackerDevice(allChecks), `/check/${yesterdayCheck.id}`);
 
-    await pressControl('Previous check');
-    await pressControl('Previous check');
+    await pressControl('button', 'Previous check');
+    await pressControl('button', 'Previous check');
 
     expect(screen.getByRole('radio', { name: 'Hydration, 52' })).toBeOnTheScreen();
   });
@@ -109,8 +109,8 @@ describe('a day’s detail', () => {
     const device = createTrackerDevice(allChecks);
     await renderApp(device, `/check/${yesterdayCheck.id}`);
 
-    await pressControl('Delete this check');
-    await pressControl('Delete check');
+    await pressControl('button', 'Delete this check');
+    await pressControl('button', 'Delete check');
 
     expect(device.api.findRecord('skinChecks', yesterdayCheck.id)).toBeNull();
   });
@@ -134,9 +134,9 @@ describe('the comparison', () => {
   it('takes its before photo from any month', async () => {
     await renderApp(createTrackerDevice(allChecks), '/check/compare');
 
-    await pressControl(/^Change the before photo/);
-    await pressControl('Previous month');
-    await pressControl(/^Check of February 20/);
+    await pressControl('button', /^Change the before photo/);
+    await pressControl('button', 'Previous month');
+    await pressControl('button', /^Check of February 20/);
 
     expect(screen.getByText('52 to 60')).toBeOnTheScreen();
   });

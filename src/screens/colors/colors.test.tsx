@@ -1,18 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createPicksDevice } from '../../testing/picks-device';
-import { advanceTime, launchApp, renderApp } from '../../testing/render-app';
+import { advanceTime, launchApp, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice, startTestMember } from '../../testing/test-device';
 
 // Jest has no native view to capture.
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const SYNC_DELAY_MS = 5000;
-
-async function pressControl(role: 'button' | 'radio' | 'link', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(100);
-}
 
 describe('Color guide', () => {
   it.each(['/colors', '/colors/drape'])('offers the first scan at %s', async (url) => {
@@ -38,7 +33,7 @@ describe('Color guide', () => {
     expect(device.adapters.openedLinks).toEqual(['https://duckduckgo.com/?q=Clay%20rose%20lipstick']);
   });
 
-  it('says so for each category without a match', async () => {
+  it('shows an empty state for each category without a match', async () => {
     await renderApp(createPicksDevice(), '/colors');
 
     expect(await screen.findAllByText(/Nothing in the catalog is close enough/)).toHaveLength(4);

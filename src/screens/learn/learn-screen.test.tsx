@@ -4,16 +4,11 @@ import { createCompletedProgress, createStepProgress } from '@tonelle/engine/lea
 import { createTestLesson } from '@tonelle/engine/learn/testing/lesson-fixtures';
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
 import { enableMediaSigning } from '../../testing/media-signing';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice, startTestMember, type TestDeviceOptions } from '../../testing/test-device';
 
 function createDevice(options: TestDeviceOptions = {}) {
   return createTestDevice({ scan: {}, content: { lessons: STARTER_LESSONS }, ...options });
-}
-
-async function selectChip(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(100);
 }
 
 async function searchLibrary(query: string) {
@@ -39,7 +34,7 @@ describe('Learn tab', () => {
   it('lists massages before a scan', async () => {
     await renderApp(createDevice({ scan: undefined }), '/learn');
 
-    await selectChip('Massage');
+    await pressControl('radio', 'Massage');
 
     expect(listLessonTitles()).toContain('Morning de-puff');
   });
@@ -65,7 +60,7 @@ describe('Learn tab', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says so when every Epic is completed', async () => {
+  it('shows the completed state when every Epic is completed', async () => {
     const device = createDevice({ content: { lessons: [createTestLesson()] } });
     device.api.putRecord('lessonProgress', 'lesson', createCompletedProgress(new Date()));
 
@@ -85,9 +80,9 @@ describe('Learn tab', () => {
 
   it('filters Epics by level', async () => {
     await renderApp(createDevice(), '/learn');
-    await selectChip('Epics');
+    await pressControl('radio', 'Epics');
 
-    await selectChip('Advanced');
+    await pressControl('radio', 'Advanced');
 
     expect(listLessonTitles().sort()).toEqual([
       'A bronze smoky eye',
@@ -126,7 +121,7 @@ describe('Learn tab', () => {
     const lessons = Array.from({ length: 2000 }, (_, index) => createTestLesson({ id: `lesson-${index}` }));
     await renderApp(createDevice({ content: { lessons } }), '/learn');
 
-    await selectChip('Epics');
+    await pressControl('radio', 'Epics');
 
     expect(listLessonTitles().length).toBeGreaterThan(0);
     expect(listLessonTitles().length).toBeLessThan(30);

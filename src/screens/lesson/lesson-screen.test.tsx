@@ -9,7 +9,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { FakeVideoProps } from '../../testing/fake-video';
 import { enableMediaSigning } from '../../testing/media-signing';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -33,11 +33,6 @@ async function openLesson(overrides: Partial<Lesson> = {}, device = createTestDe
   return device;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
-
 function getVideoProps() {
   return screen.getByTestId('video').props as FakeVideoProps;
 }
@@ -52,7 +47,7 @@ function loadVideo() {
 
 async function startPlayer(overrides?: Partial<Lesson>) {
   const device = await openLesson(overrides);
-  await pressButton(/^Start/);
+  await pressControl('button', /^Start/);
   loadVideo();
   return device;
 }
@@ -97,9 +92,9 @@ describe('lesson page', () => {
 
   it('plays the downloaded file in place of the stream', async () => {
     await openLesson();
-    await pressButton('Download Studio blush');
+    await pressControl('button', 'Download Studio blush');
 
-    await pressButton('Start lesson');
+    await pressControl('button', 'Start lesson');
 
     expect(getVideoProps().source).toEqual({ uri: expect.stringMatching(/^file:.*studio\.mp4$/) });
   });
@@ -145,7 +140,7 @@ describe('Epic player', () => {
   it('stays on a selected step while the player reports earlier positions', async () => {
     await startPlayer();
     fireEvent.press(screen.getByRole('switch', { name: 'Repeat this step' }));
-    await pressButton('Go to step 3: Blend');
+    await pressControl('button', 'Go to step 3: Blend');
 
     await reportPositions(42, 499.98);
 
@@ -174,7 +169,7 @@ describe('Epic player', () => {
 
   it('restarts the last chapter when the video ends', async () => {
     await startPlayer();
-    await pressButton('Go to step 3: Blend');
+    await pressControl('button', 'Go to step 3: Blend');
 
     fireVideoEvent('end');
 
@@ -198,7 +193,7 @@ describe('Epic player', () => {
     await startPlayer();
     fireVideoEvent('error');
 
-    await pressButton('Next step');
+    await pressControl('button', 'Next step');
 
     expect(screen.getByText('The video can’t play right now')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Apply' })).toBeOnTheScreen();
@@ -207,9 +202,9 @@ describe('Epic player', () => {
   it('returns to the current chapter when a failed video is retried', async () => {
     await startPlayer();
     fireVideoEvent('error');
-    await pressButton('Next step');
+    await pressControl('button', 'Next step');
 
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
     loadVideo();
 
     expect(getVideoProps().commands.seek).toHaveBeenLastCalledWith(200);
@@ -237,7 +232,7 @@ describe('massage player', () => {
     await startPlayer({ kind: 'massage' });
     await advanceTime(10_000);
 
-    await pressButton('Pause');
+    await pressControl('button', 'Pause');
     await advanceTime(60_000);
 
     expect(screen.getByRole('timer', { name: '0:20 left in this step' })).toBeOnTheScreen();

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { STARTER_PRODUCTS } from '@tonelle/content/products/index';
 import { createTestLook, createTestLookStep } from '@tonelle/engine/looks/testing/look-fixtures';
 import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { FaceChart } from '../../components/face-chart/face-chart';
 import { enableMediaSigning } from '../../testing/media-signing';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import {
   createTestDevice,
   TEST_SCAN,
@@ -28,11 +28,6 @@ const LOOKS = [
 function createDevice({ scan = {} }: TestDeviceOptions = {}): TestDevice {
   const products = STARTER_PRODUCTS.filter(({ category }) => category === 'blush');
   return createTestDevice({ scan, content: { looks: LOOKS, products } });
-}
-
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
 }
 
 function listCardLabels(): unknown[] {

@@ -1,14 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice, TEST_SCAN, type TestDevice } from '../../testing/test-device';
 
 const SYNC_DELAY_MS = 5000;
 const EARLIER_SCAN_ID = '2027-04-20_00000000-0000-4000-8000-0000000000aa';
-
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
 
 async function readSyncedOverrides({ api }: TestDevice) {
   await advanceTime(SYNC_DELAY_MS);
@@ -101,7 +96,7 @@ describe('Trait correction', () => {
     expect(await readSyncedOverrides(device)).toEqual({ eyeShape: 'monolid' });
   });
 
-  it('still tells what the scan suggested', async () => {
+  it('still shows the result of the scan', async () => {
     await renderApp(createTestDevice({ scan: {} }), '/trait/undertone');
 
     await pressControl('radio', 'Olive');

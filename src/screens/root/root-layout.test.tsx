@@ -1,20 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { advanceTime, launchApp } from '../../testing/render-app';
-import { createTestDevice, startTestMember, type TestDevice } from '../../testing/test-device';
+import {
+  addStorageLatency,
+  createTestDevice,
+  startTestMember,
+  type TestDevice,
+} from '../../testing/test-device';
 
-const STORAGE_LATENCY_MS = 5;
-
-/** With latency in storage, the router mounts before the app's navigator does, as on a phone. */
 async function createSignedInDevice() {
   const device = createTestDevice();
   (await startTestMember(device)).session.stop();
-  const { keyValueStore } = device.adapters;
-  const getValue = keyValueStore.get.bind(keyValueStore);
-  keyValueStore.get = async (key) => {
-    await new Promise((resolve) => setTimeout(resolve, STORAGE_LATENCY_MS));
-    return getValue(key);
-  };
+  addStorageLatency(device);
   return device;
 }
 

@@ -1,12 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createJsonResponse } from '../../../dev/memory/memory-api';
-import { advanceTime, launchApp, renderApp } from '../../testing/render-app';
-import { createTestDevice, TEST_SESSION, type TestDevice } from '../../testing/test-device';
+import { advanceTime, launchApp, pressControl, renderApp } from '../../testing/render-app';
+import {
+  addStorageLatency,
+  createTestDevice,
+  startTestMember,
+  TEST_SESSION,
+  type TestDevice,
+} from '../../testing/test-device';
 
 async function signInWithGoogle({ api }: TestDevice) {
   api.setHandler('POST /auth/social', () => createJsonResponse(TEST_SESSION));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
-  await advanceTime(100);
+  await pressControl('button', 'Continue with Google');
 }
 
 function createSignedOutDevice(options?: Parameters<typeof createTestDevice>[0]) {
@@ -25,13 +30,37 @@ describe('RouteGuard', () => {
     expect(app.getPathname()).toBe('/welcome');
   });
 
-  it('opens a deep link after sign-in', async () => {
+  it.each(['/scan', '/tracker', '/look/daylight'])('opens the deep link %s after sign-in', async (url) => {
     const device = createSignedOutDevice();
-    const app = await launchApp(device, '/scan');
+    addStorageLatency(device);
+    const app = await launchApp(device, url);
 
     await signInWithGoogle(device);
 
-    expect(app.getPathname()).toBe('/scan');
+    expect(app.getPathname()).toBe(url);
+  });
+
+  it('keeps the query of a deep link through sign-in', async () => {
+    const device = createSignedOutDevice();
+    const app = await launchApp(device, '/routine?period=PM');
+
+    await signInWithGoogle(device);
+
+    expect(app.getPathnameWithParams()).toBe('/routine?period=PM');
+  });
+
+  it('opens the tab of a deep link that arrived during the first sync', async () => {
+    const device = createTestDevice();
+    device.api.isOffline = true;
+    (await startTestMember(device)).session.stop();
+    addStorageLatency(device);
+    await launchApp(device, '/tracker');
+    await screen.findByText('We can’t reach Tonelle');
+    device.api.isOffline = false;
+
+    await pressControl('button', 'Try again');
+
+    expect(screen.getByRole('tab', { name: 'Tracker' })).toBeSelected();
   });
 
   it('opens a deep link of a signed-in member directly', async () => {

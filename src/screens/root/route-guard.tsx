@@ -1,4 +1,4 @@
-import { router, useIsFocused, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, useIsFocused, usePathname } from 'expo-router';
 import { Fragment, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAccountStage, useSession, type AccountStage } from '../../state/session';
 import { FirstSyncScreen } from './first-sync-screen';
@@ -58,10 +58,11 @@ export function RouteGuard({
 function StackReset({ path, onReset }: { path: string; onReset: (fromPath: string) => void }): ReactNode {
   const isFocused = useIsFocused();
   const pathname = usePathname();
+  const query = new URLSearchParams(useGlobalSearchParams<Record<string, string>>()).toString();
   const resetStack = useEffectEvent(() => {
     if (router.canDismiss()) router.dismissAll();
     router.replace(path);
-    onReset(pathname);
+    onReset(query === '' ? pathname : `${pathname}?${query}`);
   });
   useEffect(() => {
     if (isFocused) resetStack();

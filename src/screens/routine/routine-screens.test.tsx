@@ -1,9 +1,9 @@
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import { createRoutineStep } from '@tonelle/engine/routine/testing/routine-fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { TEST_PROFILE, TEST_SCAN, type TestDevice } from '../../testing/test-device';
-import { createRoutineDevice, listPushedMutations, pressControl } from './testing/routine-device';
+import { createRoutineDevice, listPushedMutations } from './testing/routine-device';
 
 const RESCAN_ID = '2099-01-01_11111111-1111-4111-8111-111111111111';
 
@@ -203,7 +203,7 @@ describe('a step', () => {
     expect(screen.queryByText('Treat')).toBeNull();
   });
 
-  it('is reported as gone for an unknown id', async () => {
+  it('shows the not-found state for an unknown id', async () => {
     await renderApp(createRoutineDevice(), '/routine/unknown');
 
     expect(screen.getByRole('heading', { name: 'This step is gone' })).toBeOnTheScreen();

@@ -1,14 +1,9 @@
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
-import { TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(1000);
-}
+import { TEST_ANTI_AGING_STEP, TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
 
 describe('Settings', () => {
   it.each([
@@ -113,6 +108,19 @@ describe('a due reminder', () => {
 
   it('shows no banner when notifications are granted', async () => {
     await openTodayAfterMorningReminder('granted');
+
+    expect(screen.queryByText('Your morning routine')).toBeNull();
+  });
+
+  it('is hidden once a teenager has completed every visible step', async () => {
+    jest.setSystemTime(new Date('2027-06-11T08:30:00'));
+    const device = createTestDevice({ scan: {}, profile: { ageBand: '13-17' } });
+    device.api.putRecord('routineSteps', TEST_STEP_ID, TEST_ANTI_AGING_STEP);
+    device.adapters.notifications.permission.status = 'blocked';
+    await renderApp(device);
+    await screen.findByText('Your morning routine');
+
+    for (const title of ['Cleanse', 'Moisturize', 'Protect']) await pressControl('checkbox', title);
 
     expect(screen.queryByText('Your morning routine')).toBeNull();
   });

@@ -19,9 +19,9 @@ import { Touchable } from '../../components/ui/touchable';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useClockValue, useRoutineDate } from '../../state/clock';
 import { useContent } from '../../state/content';
-import { useRecords } from '../../state/records';
 import { useChecklist, type ChecklistItem } from '../../state/routine';
 import { useIsRoutinePending } from '../../state/routine-review';
+import { useProductSwitches } from '../../state/tracker';
 import { StepThumbnail } from '../routine/step-thumbnail';
 import { ContentFallback } from '../shared/content-fallback';
 
@@ -33,7 +33,7 @@ const COMPLETION_TEXTS: Record<Period, string> = {
 
 function ChecklistRow({ item, date }: { item: ChecklistItem; date: LocalDate }): ReactNode {
   const { step, isDone, toggleDone } = item;
-  const trialDay = getTrialDay(step, useRecords('productSwitches'), date);
+  const trialDay = getTrialDay(step, useProductSwitches(), date);
   const trialText = trialDay !== null && (trialDay === 0 ? 'new' : `day ${trialDay}`);
   const detail = [step.product?.name, trialText].filter(Boolean).join(' · ');
   return (

@@ -5,14 +5,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/ui/notice';
 import { useRoutineDate, useToday } from '../../state/clock';
-import { useHistory, useRecords } from '../../state/records';
+import { useHistory } from '../../state/records';
 import { useDueReminders } from '../../state/reminders';
+import { useSteps } from '../../state/routine';
 
 /** Maps a reminder's id to whether the member has already done what it asks for. */
 function useFulfilledReminders(): Partial<Record<string, boolean>> {
   const today = useToday();
   const routineDate = useRoutineDate();
-  const steps = useRecords('routineSteps');
+  const steps = useSteps();
   const completions = useHistory('routineCompletions', routineDate, routineDate).records;
   const checks = useHistory('skinChecks', today, today).records;
 

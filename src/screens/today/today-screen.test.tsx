@@ -8,10 +8,10 @@ import { createDatedId, parseDatedId } from '@tonelle/engine/schemas/primitives'
 import type { SkinCheck } from '@tonelle/engine/schemas/skin-check';
 import { createCheck } from '@tonelle/engine/tracker/testing/checks';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../testing/test-device';
-import { restoreTimeZone, setTimeZone } from '../../testing/time-zone';
-import { createRoutineDevice, listPushedMutations, pressControl } from '../routine/testing/routine-device';
+import { setTimeZone } from '../../testing/time-zone';
+import { createRoutineDevice, listPushedMutations } from '../routine/testing/routine-device';
 
 const MINUTE_MS = 60_000;
 
@@ -32,7 +32,7 @@ function addStreak({ api, adapters }: TestDevice, date: string, dayCount: number
 }
 
 /** Moves the clock while the app stays in the foreground, and lets the next minute pass. */
-async function waitUntil(localTime: string) {
+async function advanceClockTo(localTime: string) {
   jest.setSystemTime(new Date(localTime).getTime() - MINUTE_MS);
   await advanceTime(MINUTE_MS);
 }
@@ -47,10 +47,9 @@ function getCleanseCheckbox() {
 }
 
 beforeEach(() => setTimeZone('Europe/Berlin'));
-afterAll(restoreTimeZone);
 
 describe('the checklist', () => {
-  it('gives way to "Start your scan" before the first scan', async () => {
+  it('is replaced by "Start your scan" before the first scan', async () => {
     await renderApp(createTestDevice());
 
     expect(screen.getByRole('button', { name: 'Start your scan' })).toBeOnTheScreen();
@@ -82,7 +81,7 @@ describe('the checklist', () => {
     await pressControl('checkbox', 'Cleanse');
     await pressControl('radio', 'PM');
 
-    await waitUntil('2027-07-01T07:30');
+    await advanceClockTo('2027-07-01T07:30');
 
     expect(screen.getByText('Thursday, July 1')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Morning routine' })).toBeOnTheScreen();
@@ -104,7 +103,7 @@ describe('the checklist', () => {
     await renderApp(createDeviceAt('2027-06-11T23:50'));
     await pressControl('checkbox', 'Cleanse');
 
-    await waitUntil('2027-06-12T02:59');
+    await advanceClockTo('2027-06-12T02:59');
 
     expect(getCleanseCheckbox()).toBeChecked();
   });
@@ -113,7 +112,7 @@ describe('the checklist', () => {
     await renderApp(createDeviceAt('2027-10-31T02:30+02:00'));
     await pressControl('checkbox', 'Cleanse');
 
-    await waitUntil('2027-10-31T02:45+01:00');
+    await advanceClockTo('2027-10-31T02:45+01:00');
 
     expect(getCleanseCheckbox()).toBeChecked();
   });
@@ -166,7 +165,7 @@ it('shows the earlier evening with its ticks after flying west', async () => {
   const device = createDeviceAt('2027-06-11T22:00');
   await renderApp(device);
   await pressControl('checkbox', 'Cleanse');
-  await waitUntil('2027-06-12T08:00');
+  await advanceClockTo('2027-06-12T08:00');
 
   setTimeZone('America/Los_Angeles');
   await returnToForeground(device);
@@ -182,7 +181,7 @@ describe('the rescan prompt, for a scan on February 1 and an interval of 8 weeks
   ])('at %s, after a clock change, appears %d times', async (localTime, expectedCount) => {
     await renderApp(createDeviceAt('2027-02-01T12:00', { profile: { rescanWeeks: 8 } }));
 
-    await waitUntil(localTime);
+    await advanceClockTo(localTime);
 
     expect(screen.queryAllByText('Time to rescan')).toHaveLength(expectedCount);
   });

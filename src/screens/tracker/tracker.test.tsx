@@ -4,10 +4,10 @@ import { createCheck, createChecks, SECOND_BASELINE_ID } from '@tonelle/engine/t
 import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { CheckRecord } from '../../state/tracker';
-import { advanceTime, renderApp } from '../../testing/render-app';
+import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
 import { TEST_STEP } from '../../testing/test-records';
-import { createTrackerDevice, pressControl, setToday } from './testing/tracker-device';
+import { createTrackerDevice, setToday } from './testing/tracker-device';
 
 /** The windows are March 1-14 and March 29 to April 12. */
 const SERUM_SWITCH = createSwitch('2027-03-15');
@@ -53,7 +53,7 @@ describe('the chart', () => {
   it('follows the selected score', async () => {
     await openTracker([createCheck({ date: '2027-04-05', pores: 48 })]);
 
-    await pressControl('Pores, 48', 'radio');
+    await pressControl('radio', 'Pores, 48');
 
     expect(screen.getByLabelText('Pores chart. 1 check, latest 48 on April 5')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('the chart', () => {
   it('loads older months for a longer range', async () => {
     await openTracker(['2026-06-01', '2027-03-01', '2027-04-05'].map((date) => createCheck({ date })));
 
-    await pressControl('1Y', 'radio');
+    await pressControl('radio', '1Y');
 
     expect(screen.getByLabelText(/^Hydration chart\. 3 checks/)).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('the weekly table', () => {
   it('adds earlier weeks on request', async () => {
     await openTracker([createCheck({ date: '2027-02-10' }), createCheck({ date: '2027-04-05' })]);
 
-    await pressControl('Show earlier weeks');
+    await pressControl('button', 'Show earlier weeks');
 
     expect(screen.getByLabelText(/^Feb 9 – Feb 15\. 1 check/)).toBeOnTheScreen();
   });

@@ -4,15 +4,13 @@ import { DEFAULT_PREFERENCES } from '@tonelle/engine/schemas/profile';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { createUvDevice } from '../../services/uv/testing/uv-device';
-import { advanceTime, launchApp, renderApp } from '../../testing/render-app';
-import { restoreTimeZone, setTimeZone } from '../../testing/time-zone';
-import { pressControl } from '../routine/testing/routine-device';
+import { advanceTime, launchApp, pressControl, renderApp } from '../../testing/render-app';
+import { setTimeZone } from '../../testing/time-zone';
+import {} from '../routine/testing/routine-device';
 
 beforeEach(() => {
-  setTimeZone('UTC');
   jest.setSystemTime(new Date('2027-06-11T12:05:00Z'));
 });
-afterAll(restoreTimeZone);
 
 describe('the UV card', () => {
   it('gives the peak’s advice too in the morning', async () => {

@@ -14,6 +14,7 @@ import type { FileStore } from '../../platform/storage';
 import type { ApiClient, ApiFailure } from '../api/api-client';
 import { retryRequest } from '../api/retry';
 import type { MediaCache } from '../media/media-cache';
+import { isTruncatedJpeg } from './truncated-jpeg';
 
 const MAX_LONG_SIDE_PX = 1600;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -51,6 +52,14 @@ export class CaptureStore {
   loadDetector(): Promise<ModelRunner | null> {
     this.detector ??= this.dependencies.adapters.loadFaceDetector().catch(() => null);
     return this.detector;
+  }
+
+  /** Rejects when the file is not a complete image. A decoder may accept a truncated JPEG and leave rows blank. */
+  async openPhoto(uri: string): Promise<Photo> {
+    const { photoTools } = this.dependencies.adapters;
+    if (isTruncatedJpeg(await photoTools.readBytes(uri)))
+      throw new Error(`The JPEG at ${uri} has no end marker`);
+    return photoTools.openPhoto(uri);
   }
 
   /** Checks the `crop` of `source` and stores it if it passes. Uses no network. Rejects when storage is full. */

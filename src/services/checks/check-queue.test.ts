@@ -40,7 +40,7 @@ afterEach(() => {
 });
 
 describe('a check taken online', () => {
-  it('leaves the queue once its record is on the phone', async () => {
+  it('is dequeued once its record is on the phone', async () => {
     const { member } = await startQueue();
 
     const id = await takeCheck(member);
@@ -49,7 +49,7 @@ describe('a check taken online', () => {
     expect(member.checkQueue.state.get().pendingChecks).toEqual([]);
   });
 
-  it('leaves no capture file behind', async () => {
+  it('deletes its capture file', async () => {
     const { member } = await startQueue();
 
     const id = await takeCheck(member);

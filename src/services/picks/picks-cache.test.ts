@@ -16,8 +16,6 @@ function listLipstickIds(cache: PicksCache) {
   return cache.cached.get()?.picks.lipstick.map((pick) => pick.product.id);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('PicksCache', () => {
   it('sends no request when another screen selects the same one', async () => {
     const { api, member } = await startWithPicks();

@@ -5,6 +5,7 @@ import type { ApiClient } from '../api/api-client';
 import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
+import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
 const STORAGE_KEY = 'picks';
 
@@ -63,16 +64,13 @@ export async function loadPicksCache({
     api,
     await loadPersistedValue(storage.values, STORAGE_KEY, cachedPicksSchema, null),
   );
-  const subscriptions = [
+  unsubscribeOnAbort(stopSignal, [
     sync.successes.subscribe(() => {
       if (cache.status.getState().failedPath !== null) void cache.refresh();
     }),
     content.store.subscribe(({ bundle }, previousState) => {
       if (bundle !== previousState.bundle) void cache.refresh();
     }),
-  ];
-  stopSignal.addEventListener('abort', () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-  });
+  ]);
   return cache;
 }

@@ -1,6 +1,7 @@
-import { createTestDevice, startTestMember } from '../../testing/test-device';
-import { TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
-import { restoreTimeZone, setTimeZone } from '../../testing/time-zone';
+import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
+import { createTestDevice, startTestMember, TEST_PROFILE } from '../../testing/test-device';
+import { TEST_ANTI_AGING_STEP, TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
+import { setTimeZone } from '../../testing/time-zone';
 
 async function startDevice(permissionStatus: 'granted' | 'blocked' = 'granted') {
   const device = createTestDevice();
@@ -18,7 +19,6 @@ async function enterForeground({ adapters }: ReturnType<typeof createTestDevice>
 
 beforeEach(() => setTimeZone('Europe/Berlin'));
 afterEach(() => jest.clearAllTimers());
-afterAll(restoreTimeZone);
 
 describe('ReminderScheduler', () => {
   it('replaces a reminder whose time changed, without a duplicate', async () => {
@@ -32,7 +32,17 @@ describe('ReminderScheduler', () => {
     ]);
   });
 
-  it('leaves the schedule alone when nothing changed', async () => {
+  it('cancels the reminder of a period whose only step is hidden by the age band', async () => {
+    const { member, notifications } = await startDevice();
+    await member.records.save('routineSteps', TEST_STEP_ID, TEST_ANTI_AGING_STEP);
+
+    await member.records.save('profile', SINGLETON_ID, { ...TEST_PROFILE, ageBand: '13-17' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(notifications.scheduled).toEqual([]);
+  });
+
+  it('does not reschedule when nothing changed', async () => {
     const device = await startDevice();
     const replaceScheduled = jest.spyOn(device.notifications, 'replaceScheduled');
 

@@ -4,6 +4,7 @@ import { resolveTraits } from '@tonelle/engine/members/traits';
 import { listUpcomingReminders } from '@tonelle/engine/reminders/due-reminders';
 import { planReminders, type PlannedReminder } from '@tonelle/engine/reminders/plan-reminders';
 import { resolveReminderSettings } from '@tonelle/engine/reminders/reminder-settings';
+import { listVisibleSteps } from '@tonelle/engine/routine/schedule';
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -11,6 +12,7 @@ import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
 import { selectLatestScan, selectRecord, selectRecords } from '../sync/record-selectors';
+import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 import type { UvService } from '../uv/uv-service';
 
 /** More than can be due at one time. */
@@ -29,7 +31,7 @@ function computePlan({ records, content }: MemberCore, uv: UvService, now: Date)
     settings: resolveReminderSettings(selectRecords(state, 'reminders'), profile.reminderTime),
     traits:
       scan && resolveTraits(scan, selectRecord(state, 'traitOverrides', SINGLETON_ID) ?? {}, profile.ageBand),
-    steps: selectRecords(state, 'routineSteps'),
+    steps: listVisibleSteps(selectRecords(state, 'routineSteps'), profile.ageBand),
     content: bundle
       ? filterContentForAge({ ...bundle, products: [] }, profile.ageBand)
       : { tips: [], lessons: [] },
@@ -60,13 +62,12 @@ export class ReminderScheduler {
     );
     const scheduler = new ReminderScheduler(core, uv, dismissals);
     const requestRefresh = (): void => void scheduler.refresh();
-    const subscriptions = [
+    unsubscribeOnAbort(core.stopSignal, [
       core.records.store.subscribe(requestRefresh),
       core.content.store.subscribe(requestRefresh),
       uv.store.subscribe(requestRefresh),
       core.adapters.subscribeToForeground(requestRefresh),
-    ];
-    core.stopSignal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
+    ]);
     requestRefresh();
     return scheduler;
   }

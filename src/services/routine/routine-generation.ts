@@ -9,6 +9,7 @@ import type { RoutineReview } from '@tonelle/engine/schemas/routine';
 import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { selectLatestScan, selectRecord, selectRecords } from '../sync/record-selectors';
+import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
 /**
  * Creates the routine after the first scan. After a rescan that proposes no change it saves the review,
@@ -46,9 +47,9 @@ export function startRoutineGeneration(core: MemberCore): void {
   }
 
   const runUpdate = createSerialTask(updateRoutine);
-  const subscriptions = [records, content, checkpoint].map(({ store }) =>
-    store.subscribe(() => void runUpdate()),
+  unsubscribeOnAbort(
+    stopSignal,
+    [records, content, checkpoint].map(({ store }) => store.subscribe(() => void runUpdate())),
   );
-  stopSignal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
   void runUpdate();
 }

@@ -115,7 +115,7 @@ describe('an edit', () => {
   });
 });
 
-describe('a refused edit among good ones', () => {
+describe('a refused edit among valid ones', () => {
   async function pushStepAndTick(refusalScope: 'item' | 'request') {
     const device = await startDevice();
     device.api.setHandler('POST /sync/push', ({ body }) => {
@@ -180,7 +180,7 @@ describe('a failed push', () => {
     expect(member.records.listUnsent()).toHaveLength(1);
   });
 
-  it('is retried with growing delays', async () => {
+  it('is retried with exponential backoff', async () => {
     const { api, member } = await startDevice();
     const attemptTimes: number[] = [];
     api.setHandler('POST /sync/push', () => {

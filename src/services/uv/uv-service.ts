@@ -22,6 +22,7 @@ import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
 import { selectRecord, type RecordState } from '../sync/record-selectors';
+import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
 const STORAGE_KEY = 'uv';
 const POSITION_TIMEOUT_MS = 15_000;
@@ -74,14 +75,13 @@ export class UvService {
     private readonly stored: PersistedValue<StoredUv>,
   ) {
     this.store = createStore(() => this.computeState());
-    const subscriptions = [
+    unsubscribeOnAbort(core.stopSignal, [
       core.sync.successes.subscribe(() => void this.refresh()),
       core.adapters.subscribeToForeground(() => void this.refresh()),
       core.records.store.subscribe((state, previousState) => {
         if (!shallow(selectCity(state), selectCity(previousState))) this.handleCityChange();
       }),
-    ];
-    core.stopSignal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
+    ]);
   }
 
   /** Requests a reading unless a fresh one is cached. Never rejects, and never prompts for permission. */

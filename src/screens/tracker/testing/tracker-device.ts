@@ -1,8 +1,6 @@
 import type { LocalDate } from '@tonelle/engine/dates/local-date';
 import type { Profile } from '@tonelle/engine/schemas/profile';
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { CheckRecord } from '../../../state/tracker';
-import { advanceTime } from '../../../testing/render-app';
 import { createTestDevice, type TestDevice } from '../../../testing/test-device';
 
 export function setToday(date: LocalDate): void {
@@ -17,9 +15,4 @@ export function createTrackerDevice(
   const device = createTestDevice({ profile, scan: {} });
   for (const check of checks) device.api.putRecord('skinChecks', check.id, check);
   return device;
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(500);
 }
