@@ -94,8 +94,8 @@ test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
   await inspectScreen(page, 'today-pending-check');
 });
 
-test('tracker of a teenager', async ({ page, phone, server }) => {
-  const startDate = addCalendarDays(toLocalDate(server.clock.now()), -9);
+test('tracker of a teenager', async ({ page, phone }) => {
+  const startDate = addCalendarDays(SUMMER_DATE, -9);
   await phone.openAsMember(
     {
       ageBand: '13-17',

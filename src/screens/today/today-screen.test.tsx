@@ -7,9 +7,11 @@ import {
 import { createDatedId, parseDatedId } from '@tonelle/engine/schemas/primitives';
 import type { SkinCheck } from '@tonelle/engine/schemas/skin-check';
 import { createCheck } from '@tonelle/engine/tracker/testing/checks';
+import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../testing/test-device';
+import { TEST_STEP } from '../../testing/test-records';
 import { setTimeZone } from '../../testing/time-zone';
 import { createRoutineDevice, listPushedMutations } from '../routine/testing/routine-device';
 
@@ -65,6 +67,26 @@ describe('the checklist', () => {
     expect(screen.getByRole('heading', { name: expectedGreeting })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
+
+  it.each([
+    ['30-44', 1],
+    ['13-17', 0],
+  ] as const)(
+    'for the age band %s shows the day of an aging trial %d times',
+    async (ageBand, expectedCount) => {
+      const device = createDeviceAt('2027-06-11T07:30', { profile: { ageBand } });
+      const productSwitch = { ...createSwitch('2027-06-08'), targetMetric: 'aging' } as const;
+      device.api.putRecord('routineSteps', productSwitch.stepId, {
+        ...TEST_STEP,
+        product: productSwitch.newProduct,
+      });
+      device.api.putRecord('productSwitches', device.adapters.createUuid(), productSwitch);
+
+      await renderApp(device);
+
+      expect(screen.queryAllByText(/day 3/)).toHaveLength(expectedCount);
+    },
+  );
 
   it('shows a tick while its request is unanswered', async () => {
     const device = createDeviceAt('2027-06-11T07:30');
