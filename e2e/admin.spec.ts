@@ -9,7 +9,7 @@ import { revokeSession } from '@tonelle/server/auth/sessions';
 import { renderPortrait } from '../dev/portraits/render-portrait';
 import { test } from './support/admin-fixtures';
 import { expect } from './support/fixtures';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 
 test('a member sees a lesson while it is published, and keeps their progress', async ({
   admin,

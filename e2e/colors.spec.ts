@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 
 const SOFT_TEAL_RGB = Buffer.from([0x5c, 0x80, 0x7b]);
 

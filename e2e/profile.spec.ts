@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 
 async function expectScanPhoto(page: Page): Promise<void> {
   const photo = page.getByRole('img', { name: 'Your scan photo with the outline of your face' });

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { ApiClient } from '../server/src/testing/api-client';
 import { expect, test } from './support/fixtures';
 import { createRescannedMember } from './support/rescanned-member';
-import { pressButton } from './support/scan-steps';
+import { pressButton } from './support/page-steps';
 
 const SCANNED_MEMBER = { scans: [{ ageDays: 3 }] };
 const DRAG_DISTANCE_PX = 20;

@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { renderPortrait } from '../dev/portraits/render-portrait';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding-steps';
-import { captureScan, expectHeading, pressButton, recordUploads } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
+import { captureScan, recordUploads } from './support/scan-steps';
 
 function getTraitButton(page: Page, trait: string) {
   return page.getByRole('button', { name: new RegExp(`^${trait}, \\w+`) }).first();

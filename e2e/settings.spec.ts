@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createDemoHistory } from '../dev/demo/demo-history';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding-steps';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 import { SUMMER_DATE } from './support/summer-day';
 
 const EMAIL = 'member@example.com';

@@ -1,6 +1,6 @@
 import { createDemoMember } from '../dev/demo/demo-member';
 import { expect, test } from './support/fixtures';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 
 const EMAIL = 'member@example.com';
 

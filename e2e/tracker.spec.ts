@@ -5,7 +5,7 @@ import { createChecks } from '@tonelle/engine/tracker/testing/checks';
 import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import type { DemoMemberOptions } from '../dev/demo/demo-member';
 import { expect, test } from './support/fixtures';
-import { expectHeading, pressButton } from './support/scan-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 import { SUMMER_DATE } from './support/summer-day';
 
 const SCANNED_MEMBER = { scans: [{ ageDays: 0 }] };

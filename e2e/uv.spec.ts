@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/scan-steps';
+import { pressButton } from './support/page-steps';
 import { MUNICH_PHONE, setSummerTime } from './support/summer-day';
 
 test.use(MUNICH_PHONE);

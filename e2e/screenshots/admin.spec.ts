@@ -2,7 +2,7 @@ import { createDraftTip } from '@tonelle/engine/admin/testing/content-fixtures';
 import type { AdminBrowser } from '../support/admin-browser';
 import { test } from '../support/admin-fixtures';
 import { expect } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 const NARROW_VIEWPORT = { width: 375, height: 800 };

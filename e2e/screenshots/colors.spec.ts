@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 test('color guide, palette card and draping', async ({ page, phone }) => {

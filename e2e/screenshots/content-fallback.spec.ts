@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { expectHeading } from '../support/scan-steps';
+import { expectHeading } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 const SCANS = [{ ageDays: 3 }];

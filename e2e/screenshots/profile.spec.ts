@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 test('profile and its corrections', async ({ page, phone }) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import { createRescannedMember } from '../support/rescanned-member';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 test('routine, a step and its forms', async ({ page, phone }) => {

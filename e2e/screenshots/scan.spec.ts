@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { renderPortrait } from '../../dev/portraits/render-portrait';
 import { expect, test } from '../support/fixtures';
-import { captureScan, expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
+import { captureScan } from '../support/scan-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 test('scan from introduction to failure', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {

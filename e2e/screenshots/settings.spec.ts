@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 const MEMBER = { email: 'member@example.com', scans: [{ ageDays: 3 }] };

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding } from '../support/onboarding-steps';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
 test('welcome and sign-in', async ({ page, phone }) => {

@@ -2,7 +2,7 @@ import { revokeSession } from '@tonelle/server/auth/sessions';
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import { createDemoHistory } from '../../dev/demo/demo-history';
 import { expect, test } from '../support/fixtures';
-import { expectHeading } from '../support/scan-steps';
+import { expectHeading } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 import { MUNICH_PHONE, setSummerTime, SUMMER_DATE } from '../support/summer-day';
 

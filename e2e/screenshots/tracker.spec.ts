@@ -4,7 +4,7 @@ import { createChecks } from '@tonelle/engine/tracker/testing/checks';
 import { createSwitch } from '@tonelle/engine/tracker/testing/switches';
 import { createDemoHistory } from '../../dev/demo/demo-history';
 import { expect, test } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 import { SUMMER_DATE } from '../support/summer-day';
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { expectHeading, pressButton } from '../support/scan-steps';
+import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 import { MUNICH_PHONE, setSummerTime } from '../support/summer-day';
 

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { getVideoFixturePath } from '@tonelle/engine/admin/testing/video-fixtures';
 import type { EditorClient } from '@tonelle/server/admin/testing/editor-client';
 import type { DevServer } from '../../dev/server/start-dev-server';
-import { pressButton } from './scan-steps';
+import { pressButton } from './page-steps';
 
 /** An editor's browser on the built admin page. `api` acts as the same editor in another window. */
 export class AdminBrowser {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from './scan-steps';
+import { pressButton } from './page-steps';
 
 /** Answers every onboarding question. `onStep` runs when each step is filled in. */
 export async function completeOnboarding(

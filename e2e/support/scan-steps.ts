@@ -1,12 +1,5 @@
-import { expect, type Page } from '@playwright/test';
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function expectHeading(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
+import type { Page } from '@playwright/test';
+import { expectHeading, pressButton } from './page-steps';
 
 async function answerQuestions(page: Page, answers: string[]): Promise<void> {
   for (const name of answers) await page.getByRole('radio', { name }).click();

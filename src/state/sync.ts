@@ -11,11 +11,6 @@ export function useUnsentCount(): number {
   return useStore(useMemberServices().records.store, (state) => state.unsentCount);
 }
 
-/** Returns false until this phone holds everything that the server had at some point. */
-export function useHasPulled(): boolean {
-  return useStore(useMemberServices().checkpoint.store, ({ value }) => value.hasPulled);
-}
-
 /** Synchronizes records and content on request, for pull-to-refresh and Retry buttons. */
 export function useRefresh(): { isRefreshing: boolean; onRefresh: () => void } {
   const { sync, content } = useMemberServices();

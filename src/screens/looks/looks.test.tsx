@@ -95,15 +95,15 @@ describe('step view', () => {
     expect(screen.getByText(/mattifying primer/)).toBeOnTheScreen();
   });
 
-  it('draws the layers up to the current step, and marks its zone', async () => {
+  it.each([
+    ['draws the layers up to the current step', { layers: [{ zone: 'blush' }] }],
+    ['marks the zone of the current step', { markedZone: { zone: 'blush' } }],
+  ])('%s', async (_title, expectedProps) => {
     await renderApp(createDevice(), '/look/daylight');
 
     await pressControl('button', 'Start this look');
 
-    expect(screen.UNSAFE_getAllByType(FaceChart).at(-1)?.props).toMatchObject({
-      layers: [{ zone: 'blush' }],
-      markedZone: { zone: 'blush' },
-    });
+    expect(screen.UNSAFE_getAllByType(FaceChart).at(-1)?.props).toMatchObject(expectedProps);
   });
 
   it('links the product that matches the shade', async () => {

@@ -70,10 +70,15 @@ describe('Profile', () => {
     expect(screen.getByText(/feels comfortable after washing and shines in the T-zone/)).toBeOnTheScreen();
   });
 
-  it('keeps the name of an unpublished archetype and offers another palette', async () => {
+  it('keeps the name of an unpublished archetype', async () => {
     await renderApp(createTestDevice({ scan: {}, content: { archetypes: [] } }), '/profile');
 
     expect(screen.getByRole('heading', { name: 'Soft Autumn' })).toBeOnTheScreen();
+  });
+
+  it('offers another palette for an unpublished archetype', async () => {
+    await renderApp(createTestDevice({ scan: {}, content: { archetypes: [] } }), '/profile');
+
     expect(screen.getByRole('button', { name: 'Choose a palette' })).toBeOnTheScreen();
   });
 });

@@ -63,13 +63,21 @@ describe('DownloadManager', () => {
     ]);
   });
 
-  it('leaves a failed download incomplete and reports it', async () => {
-    const { download, downloads, problems, runDownload } = await startMember();
+  it('leaves a failed download incomplete', async () => {
+    const { download, downloads, runDownload } = await startMember();
     download.mockRejectedValueOnce(new Error('No space left on device'));
 
     await runDownload(2000);
 
     expect(downloads.entries.get()).toMatchObject([{ sizeBytes: null }]);
+  });
+
+  it('reports a failed download', async () => {
+    const { download, problems, runDownload } = await startMember();
+    download.mockRejectedValueOnce(new Error('No space left on device'));
+
+    await runDownload(2000);
+
     expect(problems).toEqual([expect.stringContaining('didn’t finish')]);
   });
 

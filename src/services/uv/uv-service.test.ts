@@ -69,7 +69,10 @@ it('never shows one location’s reading for another', async () => {
   expect(member.uv.store.getState()).toMatchObject({ reading: null, failure: 'no_response' });
 });
 
-it('keeps the reading and the last application across an offline restart', async () => {
+it.each([
+  ['reading', { reading: { current: 7.2, fetchedAt: '2027-06-11T12:00:00.000Z' } }],
+  ['last application', { lastAppliedAt: '2027-06-11T12:00:00.000Z' }],
+])('keeps the %s across an offline restart', async (_name, expectedState) => {
   const device = createUvDevice();
   const { member, session } = await startServices(device);
   await member.uv.recordApplication();
@@ -79,10 +82,7 @@ it('keeps the reading and the last application across an offline restart', async
   jest.setSystemTime(new Date('2027-06-11T15:00:00Z'));
   const restarted = await startServices(device);
 
-  expect(restarted.member.uv.store.getState()).toMatchObject({
-    reading: { current: 7.2, fetchedAt: '2027-06-11T12:00:00.000Z' },
-    lastAppliedAt: '2027-06-11T12:00:00.000Z',
-  });
+  expect(restarted.member.uv.store.getState()).toMatchObject(expectedState);
 });
 
 it('stops using the position when the permission is revoked', async () => {
