@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
+const PHOTO_URL_PATTERN = '**/media/photos/*';
 const SCANS = [{ ageDays: 3 }];
 
 test('looks without a scan', async ({ page, phone }) => {
@@ -24,6 +25,7 @@ test('looks list and favorites', async ({ page, phone }) => {
 });
 
 test('a look from overview to finish', async ({ page, phone }) => {
+  await page.route(PHOTO_URL_PATTERN, (route) => route.abort());
   await phone.openAsMember({ scans: SCANS }, '/look/candlelight');
   await expect(page.getByText('First, for your skin')).toBeVisible();
   await inspectScreen(page, 'look-overview');
@@ -42,6 +44,7 @@ test('a look from overview to finish', async ({ page, phone }) => {
   await expect(page.getByText('Your photo isn’t on this phone yet')).toBeVisible();
   await inspectScreen(page, 'look-photo-offline');
 
+  await page.unroute(PHOTO_URL_PATTERN);
   await phone.goOnline();
   for (const label of ['Next: lashes', 'Next: lips', 'Finish']) await pressButton(page, label);
   await expect(page.getByRole('img', { name: 'Your photo wearing Candlelight' })).toBeVisible();

@@ -1,5 +1,6 @@
 import { loadCheckQueue, type CheckQueue } from './checks/check-queue';
 import { loadDownloadManager, type DownloadManager } from './downloads/download-manager';
+import { startMediaPrefetch } from './media/media-prefetch';
 import { loadMemberCore, type MemberContext, type MemberCore } from './member-core';
 import { loadPicksCache, type PicksCache } from './picks/picks-cache';
 import { ReminderScheduler } from './reminders/reminder-scheduler';
@@ -31,6 +32,7 @@ export async function startMemberServices(context: MemberContext): Promise<Membe
   ]);
   const reminders = await ReminderScheduler.load(core, uv);
   startRoutineGeneration(core);
+  startMediaPrefetch(core);
   void core.sync.run();
   return { ...core, checkQueue, downloads, picks, reminders, scan, stepDeletions, uv };
 }
