@@ -16,9 +16,9 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'must list IP addresses or CIDR ranges',
 });
 
-/** Leaves one core to the event loop, so that sync stays responsive while analysis is saturated. */
+/** Leaves two cores to the event loop and the image codec's threads, so that saturation does not delay sync. */
 export function getDefaultWorkerCount(): number {
-  return clampValue(os.availableParallelism() - 1, 1, MAX_DEFAULT_WORKER_COUNT);
+  return clampValue(os.availableParallelism() - 2, 1, MAX_DEFAULT_WORKER_COUNT);
 }
 
 const configSchema = z.object({
