@@ -126,7 +126,8 @@ export const TREATMENT_PRODUCTS: Product[] = [
     id: 'hydrocolloid-patches',
     name: 'Hydrocolloid spot patches',
     category: 'treatment',
-    description: 'Cover a spot overnight on clean, dry skin, and keep fingers off it.',
+    description:
+      'Cover a spot overnight. Patches stick to bare, dry skin, so apply your other products around it.',
     keyIngredients: ['Hydrocolloid'],
     targetConcerns: ['breakouts'],
   }),
