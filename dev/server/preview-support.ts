@@ -10,7 +10,7 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
 const tokenRequestSchema = socialRequestSchema
-  .omit({ identityToken: true })
+  .pick({ provider: true, nonce: true })
   .extend({ email: emailSchema.optional() });
 
 /** Lets the browser preview, which has its own origin, call the API and sign in with a provider. */

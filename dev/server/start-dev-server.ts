@@ -15,6 +15,7 @@ import type { RateLimits } from '@tonelle/server/http/rate-limits';
 import { createLogger } from '@tonelle/server/logger';
 import { createSmtpMailer } from '@tonelle/server/mail/mailer';
 import { DirectoryMediaStore } from '@tonelle/server/media/directory-media-store';
+import { DeletionLog, getDefaultDeletionLogDirectory } from '@tonelle/server/restore/deletion-log';
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import type { FastifyInstance } from 'fastify';
 import { createDatabaseIfMissing, createThrowawayDatabaseUrl, dropDatabase } from './databases';
@@ -74,6 +75,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     mailer: createSmtpMailer(inbox.url, 'Tonelle <hello@example.com>'),
     identityVerifier: createJwtIdentityVerifier({ apple: identityIssuer, google: identityIssuer }, clock),
     mediaStore: new DirectoryMediaStore(mediaDirectory),
+    deletionLog: new DeletionLog(getDefaultDeletionLogDirectory(mediaDirectory)),
     secret: 'a-secret-key-for-development-only',
     trustedProxies: [],
     ...options,
@@ -83,6 +85,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     clock,
     logger,
   };
+  await dependencies.deletionLog.createDirectories();
   await migrateDatabase(dependencies.database);
   await loadStarterContent(dependencies.database, options.content ?? STARTER_CONTENT);
 

@@ -29,6 +29,7 @@ const configSchema = z.object({
   ),
   MAIL_FROM: requiredTextSchema.includes('@', { error: 'must hold an email address' }),
   MEDIA_DIRECTORY: requiredTextSchema,
+  DELETION_LOG_DIRECTORY: z.string().trim().optional(),
   HOST: z.string().trim().default('127.0.0.1'),
   PORT: z.coerce
     .number({ error: 'must be an integer from 0 to 65535' })
@@ -54,7 +55,7 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
-/** The message names each invalid variable, and never its value. */
+/** An operator's mistake. The message names each invalid variable, and never a secret. */
 export class ConfigError extends Error {}
 
 /** Validates the environment. An empty variable counts as unset. */

@@ -8,19 +8,25 @@ import type { RateLimits } from './http/rate-limits';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/media-store';
+import type { DeletionLog } from './restore/deletion-log';
 import type { UvSource } from './uv/uv-source';
 
-export interface ServerDependencies {
+/** What code needs to change stored data, also outside a server. */
+export interface StorageDependencies {
   database: Database;
-  analyzer: Analyzer;
-  uvSource: UvSource;
-  mailer: Mailer;
-  identityVerifier: IdentityVerifier;
   mediaStore: MediaStore;
+  deletionLog: DeletionLog;
   clock: Clock;
   logger: Logger;
   /** The key of media URL signatures and of the hashes of sign-in codes and addresses. */
   secret: string;
+}
+
+export interface ServerDependencies extends StorageDependencies {
+  analyzer: Analyzer;
+  uvSource: UvSource;
+  mailer: Mailer;
+  identityVerifier: IdentityVerifier;
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;

@@ -73,6 +73,24 @@ describe('a second account on the same phone', () => {
   });
 });
 
+describe('a sign-in that opens a different account', () => {
+  it('says that the earlier account is gone when the address is the same', async () => {
+    const { session, problems } = await startRejectedDevice();
+
+    await session.signIn({ ...OTHER_SESSION, email: TEST_SESSION.email });
+
+    expect(problems).toEqual(['Your earlier account no longer exists, so this is a fresh start.']);
+  });
+
+  it('says nothing when the address differs', async () => {
+    const { session, problems } = await startRejectedDevice();
+
+    await session.signIn(OTHER_SESSION);
+
+    expect(problems).toEqual([]);
+  });
+});
+
 describe('erasing a member', () => {
   it('removes records, files and photos on sign-out, also offline', async () => {
     const device = createTestDevice();

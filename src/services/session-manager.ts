@@ -1,5 +1,4 @@
-import { sessionSchema, type Session } from '@tonelle/engine/schemas/api';
-import type { z } from 'zod';
+import { accountSchema, type Account, type Session } from '@tonelle/engine/schemas/api';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../platform/adapters';
 import { ApiClient, type ApiFailure } from './api/api-client';
@@ -8,9 +7,6 @@ import { ACCOUNT_KEY, getTokenKey } from './storage/device-keys';
 import { loadPersistedValue, type PersistedValue } from './storage/persisted-value';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
-
-const accountSchema = sessionSchema.omit({ token: true });
-export type Account = z.infer<typeof accountSchema>;
 
 interface SessionState {
   member: MemberServices | null;
@@ -48,6 +44,7 @@ export class SessionManager {
 
   /** Another account's data stays on the phone, with its queue, until that member signs in again. */
   async signIn({ token, ...account }: Session): Promise<void> {
+    const previousAccount = this.account.get();
     await this.adapters.secretStore.set(getTokenKey(account.userId), token);
     await this.account.set(account);
     const { member } = this.store.getState();
@@ -56,6 +53,10 @@ export class SessionManager {
       void member.sync.run();
     } else {
       await this.startMember(account.userId);
+      // The address has a new user id: its account was deleted, or was lost in a restore.
+      if (account.email !== null && account.email === previousAccount?.email) {
+        this.reportProblem('Your earlier account no longer exists, so this is a fresh start.');
+      }
     }
   }
 

@@ -31,7 +31,8 @@ export function useSignIn(): SignInActions {
   const { session } = useAppServices();
   const api = new ApiClient(adapters);
 
-  async function createSession(path: string, body: object): Promise<string | null> {
+  async function createSession(path: string, credentials: object): Promise<string | null> {
+    const body = { ...credentials, previousAccount: session.account.get() ?? undefined };
     const result = await api.requestJson('POST', path, sessionSchema, { body });
     if (!result.ok) return describeFailure(result.failure);
     await session.signIn(result.data);

@@ -12,6 +12,10 @@ function throwProblem(message: string): never {
   throw new Error(`Unexpected sync problem: ${message}`);
 }
 
+function createApiClient(adapters: MemoryAdapters, { token }: Session): ApiClient {
+  return new ApiClient(adapters, { getToken: () => Promise.resolve(token), onUnauthorized: throwProblem });
+}
+
 async function loadDependencies(adapters: MemoryAdapters, api: ApiClient): Promise<SyncDependencies> {
   const values = adapters.keyValueStore;
   const checkpoint = await loadSyncCheckpoint(values);
@@ -36,10 +40,7 @@ export class SimulatedDevice {
   /** Signs in, which includes one successful synchronization. */
   static async start(apiUrl: string, session: Session, getTime = Date.now): Promise<SimulatedDevice> {
     const adapters = { ...createMemoryAdapters({ apiUrl, fetch }), getTime };
-    const api = new ApiClient(adapters, {
-      getToken: () => Promise.resolve(session.token),
-      onUnauthorized: throwProblem,
-    });
+    const api = createApiClient(adapters, session);
     const device = new SimulatedDevice(adapters, await loadDependencies(adapters, api));
     await device.synchronize();
     return device;
@@ -63,6 +64,12 @@ export class SimulatedDevice {
 
   async restart(): Promise<void> {
     this.dependencies = await loadDependencies(this.adapters, this.dependencies.api);
+  }
+
+  /** Signs the same member in again, which includes one synchronization. */
+  async renewSession(session: Session): Promise<void> {
+    this.dependencies.api = createApiClient(this.adapters, session);
+    await this.synchronize();
   }
 
   getStepTitles(): Record<string, string> {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { sessionSchema } from '@tonelle/engine/schemas/api';
 import { like } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
@@ -8,7 +9,13 @@ import { purgeDeletedMedia } from '../media/media-deletions';
 import { ApiClient, readBody, readError } from '../testing/api-client';
 import { readAllRows } from '../testing/database-rows';
 import { it } from '../testing/server-test';
-import { countMediaFiles, createStepMutation, createTestMember } from '../testing/test-members';
+import { requestCode } from '../testing/sign-in-requests';
+import {
+  countMediaFiles,
+  createMutation,
+  createStepMutation,
+  createTestMember,
+} from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 import { createTestUser } from '../testing/test-users';
 
@@ -52,6 +59,18 @@ it("leaves only other members' files", async ({ server }) => {
   expect(await countMediaFiles(server)).toBe(expectedFileCount);
 });
 
+it('leaves only the user id in the deletion log', async ({ server, member }) => {
+  const { id } = await member.takeCheck();
+  await member.pushMutations(createMutation('skinChecks', id, null));
+
+  await member.delete('/me');
+
+  const entryPaths = await readdir(server.deletionLog.directory, { recursive: true });
+  expect(entryPaths.filter((entryPath) => entryPath.includes(member.userId))).toEqual([
+    `accounts/${member.userId}`,
+  ]);
+});
+
 it('removes every file when an interrupted purge is run again', async ({ server }) => {
   const expectedFileCount = await countMediaFiles(server);
   await (await createActiveMember(server)).delete('/me');
@@ -91,11 +110,9 @@ it("answers a second device's queue with account_deleted", async ({ server, memb
 });
 
 it('starts an empty account with a new id on the next sign-in', async ({ server, member, guest }) => {
-  const { email } = member;
   await member.delete('/me');
-  await guest.post('/auth/code', { email });
 
-  const response = await guest.post('/auth/verify', { email, code: await server.inbox.waitForCode(email) });
+  const response = await guest.post('/auth/verify', await requestCode(server, member.email));
 
   const session = await readBody(response, sessionSchema);
   expect(session.userId).not.toBe(member.userId);

@@ -9,12 +9,15 @@ import {
   signInCodes,
   users,
 } from '../database/schema';
-import type { ServerDependencies } from '../dependencies';
+import type { StorageDependencies } from '../dependencies';
 import { hashRateLimitSubject } from '../http/rate-limits';
 import { deletePhotos } from '../media/media-deletions';
 
 /** Deletes every row of the member in one transaction, and queues their files for the purge job. */
-export async function deleteAccount({ database, secret }: ServerDependencies, userId: string): Promise<void> {
+export async function deleteAccount(
+  { database, deletionLog, secret }: StorageDependencies,
+  userId: string,
+): Promise<void> {
   await database.transaction(async (transaction) => {
     const { email } = await lockUser(transaction, userId);
     await transaction
@@ -37,5 +40,7 @@ export async function deleteAccount({ database, secret }: ServerDependencies, us
 
     // Every other table of the member cascades from this row.
     await transaction.delete(users).where(eq(users.id, userId));
+    // Last before the commit, so that no committed deletion lacks its entry.
+    await deletionLog.addAccount(userId);
   });
 }

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { getVisibleMetrics } from '@tonelle/engine/members/age-rules';
 import {
+  COLLECTION_NAMES,
   COLLECTIONS,
-  isCollectionName,
   type CollectionName,
   type MemberRecord,
 } from '@tonelle/engine/schemas/collections';
@@ -79,7 +79,7 @@ export async function* iterateExportEntries(
   const { userId, email } = caller;
   const account = JSON.stringify({ userId, email, exportedAt: clock.now() }, null, 2);
   yield { name: 'account.json', source: Readable.from(account), isCompressed: false };
-  for (const collection of Object.keys(COLLECTIONS).filter(isCollectionName)) {
+  for (const collection of COLLECTION_NAMES) {
     const source = Readable.from(serializeJsonArray(iterateRecords(dependencies, caller, collection)));
     yield { name: `records/${collection}.json`, source, isCompressed: false };
   }
@@ -93,7 +93,7 @@ export async function* iterateExportEntries(
     database
       .select({ key: photos.key })
       .from(photos)
-      .where(and(eq(photos.userId, userId), gt(photos.key, lastKey)))
+      .where(and(eq(photos.userId, userId), eq(photos.isStored, true), gt(photos.key, lastKey)))
       .orderBy(photos.key)
       .limit(pageSize),
   );

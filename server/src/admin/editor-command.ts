@@ -1,10 +1,10 @@
 import { emailSchema } from '@tonelle/engine/schemas/primitives';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { isConnectionError } from '../database/connection-errors';
 import { openDatabase, type Database } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
 import { users } from '../database/schema';
+import { exitWithError } from '../exit-with-error';
 import { createLogger } from '../logger';
 
 const USAGE = 'Usage: DATABASE_URL=postgres://... npm run editor -- grant EMAIL | revoke EMAIL | list';
@@ -58,10 +58,7 @@ try {
   if (action === 'list') await printEditors(database);
   else if (action === 'grant') await grantEditorRole(database, email);
   else await revokeEditorRole(database, email);
-} catch (error) {
-  if (!isConnectionError(error)) throw error;
-  console.error('The database at DATABASE_URL is unreachable');
-  process.exitCode = 1;
-} finally {
   await database.$client.end();
+} catch (error) {
+  exitWithError(error);
 }

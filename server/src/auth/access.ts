@@ -12,6 +12,7 @@ export interface Caller {
   email: string | null;
   isEditor: boolean;
   ageBand: AgeBand;
+  restoredAt: Date | null;
 }
 
 declare module 'fastify' {
@@ -56,6 +57,7 @@ export function addAccessControl(app: FastifyInstance, { database, clock }: Serv
       email: user.email,
       isEditor: user.isEditor,
       ageBand: getEffectiveAgeBand(user),
+      restoredAt: user.restoredAt,
     };
     reply.header('cache-control', 'no-store');
   });

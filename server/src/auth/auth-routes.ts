@@ -7,6 +7,7 @@ import {
 } from '@tonelle/engine/schemas/api';
 import type { RoutePlugin } from '../dependencies';
 import { enforceRateLimit } from '../http/rate-limits';
+import { recreateLostAccount } from '../restore/recreate-lost-account';
 import { getBearerToken } from './access';
 import { createSession, revokeSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
@@ -38,9 +39,10 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
       },
     },
     async (request) => {
-      const { email, code } = request.body;
+      const { email, code, previousAccount } = request.body;
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
       await redeemSignInCode(dependencies, email, code);
+      await recreateLostAccount(dependencies, email, previousAccount);
       return createSession(database, await findOrCreateUser(database, email), clock.now());
     },
   );
@@ -58,6 +60,7 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
     async (request) => {
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
       const identity = await identityVerifier.verifyIdentity(request.body);
+      await recreateLostAccount(dependencies, identity.email, request.body.previousAccount);
       const user = await findOrCreateSocialUser(database, request.body.provider, identity);
       return createSession(database, user, clock.now());
     },

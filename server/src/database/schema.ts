@@ -34,6 +34,8 @@ export const users = pgTable('users', {
   /** Rows in `member_records` by collection, tombstones included. */
   recordCounts: jsonb().$type<Partial<Record<CollectionName, number>>>().notNull().default({}),
   createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
+  /** When the account was last restored from a backup. A change makes phones resend their records. */
+  restoredAt: timestamp(WITH_TIME_ZONE),
 });
 
 export const identities = pgTable(

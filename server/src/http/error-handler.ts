@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@tonelle/engine/schemas/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { AnalyzerBusyError } from '../analysis/analyzer';
 import { isConnectionError } from '../database/connection-errors';
-import { MediaStorageError } from '../media/media-store';
+import { StorageError } from '../storage-error';
 import { ApiError } from './api-error';
 
 const BUSY_RETRY_SECONDS = 2;
@@ -33,8 +33,8 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
     });
   }
   const outageOptions = { retryAfterSeconds: OUTAGE_RETRY_SECONDS };
-  if (error instanceof MediaStorageError) {
-    return new ApiError(503, 'storage_unavailable', 'Media storage refused the write', outageOptions);
+  if (error instanceof StorageError) {
+    return new ApiError(503, 'storage_unavailable', 'File storage refused the write', outageOptions);
   }
   if (isConnectionError(error)) {
     return new ApiError(503, 'database_unavailable', 'The database is unreachable', outageOptions);

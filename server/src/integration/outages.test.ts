@@ -8,7 +8,7 @@ import { createSmtpMailer } from '../mail/mailer';
 import { findPhotoBytes } from '../media/photos';
 import { readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { createStepMutation, type TestMember } from '../testing/test-members';
+import { createMutation, createStepMutation, type TestMember } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 
 const POLL_OPTIONS = { timeout: 30_000 };
@@ -99,6 +99,26 @@ describe('media storage', () => {
     const key = await member.uploadPhoto({ id });
 
     expect(await findPhotoBytes(server, member.userId, key)).not.toBeNull();
+  });
+});
+
+describe('the deletion log', () => {
+  it('keeps the account and answers 503 while it refuses writes', async ({ server, member }) => {
+    const response = await runDuringStorageOutage(server, () => member.delete('/me'));
+
+    expect(await readError(response)).toBe('503 storage_unavailable');
+    expect(await member.pullData('profile')).toHaveLength(1);
+  });
+
+  it('keeps the record and answers 503 while it refuses writes', async ({ server, member }) => {
+    const step = createStepMutation(randomUUID());
+    await member.pushMutations(step);
+    const mutations = [createMutation('routineSteps', step.id, null)];
+
+    const response = await runDuringStorageOutage(server, () => member.post('/sync/push', { mutations }));
+
+    expect(await readError(response)).toBe('503 storage_unavailable');
+    expect(await member.pullData('routineSteps')).toMatchObject([{ title: 'Step' }]);
   });
 });
 

@@ -3,8 +3,9 @@ import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { STARTER_MEDIA_DIRECTORY } from '@tonelle/content/starter-content';
-import { mediaKeySchema } from '@tonelle/engine/schemas/primitives';
-import { MediaStorageError, type MediaFile, type MediaSource, type MediaStore } from './media-store';
+import { mediaKeySchema, PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
+import { StorageError } from '../storage-error';
+import type { MediaFile, MediaSource, MediaStore } from './media-store';
 
 /** Three hexadecimal digits of a UUID spread the files over 4,096 directories. */
 const SHARD_NAME_LENGTH = 3;
@@ -50,13 +51,25 @@ export class DirectoryMediaStore implements MediaStore {
       await rename(partialPath, filePath);
     } catch (error) {
       const isSystemError = error instanceof Error && 'syscall' in error;
-      throw isSystemError ? new MediaStorageError(`Failed to write ${key}`, { cause: error }) : error;
+      throw isSystemError ? new StorageError(`Failed to write ${key}`, { cause: error }) : error;
     }
   }
 
   async findFile(key: string): Promise<MediaFile | null> {
     const uploadedFile = await findFileAtPath(this.getFilePath(key));
     return uploadedFile ?? findFileAtPath(path.join(STARTER_MEDIA_DIRECTORY, key));
+  }
+
+  async *iteratePhotoKeys(): AsyncGenerator<string[]> {
+    const photoDirectory = path.join(this.rootDirectory, PHOTO_KEY_PREFIX);
+    await mkdir(photoDirectory, { recursive: true });
+    for (const shard of await readdir(photoDirectory, { withFileTypes: true })) {
+      if (!shard.isDirectory()) continue;
+      const fileNames = await readdir(path.join(photoDirectory, shard.name));
+      yield fileNames
+        .map((fileName) => PHOTO_KEY_PREFIX + fileName)
+        .filter((key) => mediaKeySchema.safeParse(key).success);
+    }
   }
 
   async removeFile(key: string): Promise<void> {

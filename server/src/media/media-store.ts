@@ -18,15 +18,14 @@ export type MediaSource = Uint8Array | AsyncIterable<Uint8Array>;
 export interface MediaStore {
   /**
    * Stores the whole of `source` or nothing. Rejects with the error of a failing `source`, or with a
-   * `MediaStorageError`.
+   * `StorageError`.
    */
   writeFile: (key: string, source: MediaSource) => Promise<void>;
   findFile: (key: string) => Promise<MediaFile | null>;
+  /** Yields the key of every member's photo, in batches. */
+  iteratePhotoKeys: () => AsyncIterable<string[]>;
   /** Succeeds when the file is already absent. */
   removeFile: (key: string) => Promise<void>;
   /** Removes the partial files that killed processes last wrote before `cutoff`. */
   removePartialFiles: (cutoff: Date) => Promise<void>;
 }
-
-/** The storage refused a write; the API answers 503. */
-export class MediaStorageError extends Error {}

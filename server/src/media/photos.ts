@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
+import { isPhotoKey, PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { createAccountDeletedError, lockUser } from '../auth/users';
 import type { Queryable } from '../database/database';
@@ -55,6 +55,25 @@ export async function storePhoto(
     throw createAccountDeletedError();
   }
   return key;
+}
+
+/**
+ * Adds a row without a file for each of `keys` that a restore lost, so that a record can reference it.
+ * Returns whether every key now belongs to the member.
+ */
+export async function registerLostPhotos(
+  database: Queryable,
+  userId: string,
+  keys: string[],
+  now: Date,
+): Promise<boolean> {
+  if (!keys.every(isPhotoKey)) return false;
+  await database
+    .insert(photos)
+    .values(keys.map((key) => ({ key, userId, uploadId: randomUUID(), uploadedAt: now })))
+    .onConflictDoNothing();
+  const ownedCount = await database.$count(photos, and(inArray(photos.key, keys), eq(photos.userId, userId)));
+  return ownedCount === new Set(keys).size;
 }
 
 /** Returns those of `keys` that name the member's stored photos. */

@@ -14,7 +14,7 @@ import { memberRecords, users } from '../database/schema';
 export type StoredVersion = Omit<typeof memberRecords.$inferSelect, 'userId' | 'revision'>;
 export type RecordAddress = Pick<StoredVersion, 'collection' | 'id'>;
 
-export function getRecordKey({ collection, id }: RecordAddress): string {
+export function getRecordKey({ collection, id }: { collection: string; id: string }): string {
   return `${collection}/${id}`;
 }
 

@@ -5,9 +5,11 @@ import type { Mutation, PushResponse } from '@tonelle/engine/schemas/sync';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
 import { and, eq, inArray } from 'drizzle-orm';
 import { getEffectiveAgeBand, lockUser, type User } from '../auth/users';
-import type { Database, Queryable } from '../database/database';
+import type { Queryable } from '../database/database';
 import { clampedMutations, users } from '../database/schema';
+import type { StorageDependencies } from '../dependencies';
 import { releasePhoto } from '../media/photos';
+import type { DeletionLog } from '../restore/deletion-log';
 import { AGE_FILTERED_COLLECTIONS, filterVersionForAge } from './age-filter';
 import {
   findVersions,
@@ -40,8 +42,22 @@ async function changeAgeBand(transaction: Queryable, user: User, ageBand: AgeBan
   }
 }
 
+/** Releases the photos of `deletedVersions` and logs their ids. Runs last before the commit. */
+async function completeDeletions(
+  transaction: Queryable,
+  deletionLog: DeletionLog,
+  userId: string,
+  deletedVersions: StoredVersion[],
+): Promise<void> {
+  for (const { collection, data } of deletedVersions) {
+    if (collection === 'skinChecks') await releasePhoto(transaction, skinCheckSchema.parse(data).photoKey);
+  }
+  for (const version of deletedVersions) await deletionLog.addRecord(userId, version);
+}
+
 async function applyVersions(
   transaction: Queryable,
+  deletionLog: DeletionLog,
   userId: string,
   pushedVersions: StoredVersion[],
   now: Date,
@@ -72,14 +88,13 @@ async function applyVersions(
       .values(clampedMutationIds.map((mutationId) => ({ userId, mutationId })));
   }
 
+  const deletedVersions = newVersions
+    .filter((version) => version.data === null)
+    .flatMap((tombstone) => storedVersions.get(getRecordKey(tombstone)) ?? []);
+  await completeDeletions(transaction, deletionLog, userId, deletedVersions);
+
   const currentVersions = new Map(storedVersions);
-  for (const version of newVersions) {
-    const replacedVersion = storedVersions.get(getRecordKey(version));
-    if (replacedVersion?.collection === 'skinChecks') {
-      await releasePhoto(transaction, skinCheckSchema.parse(replacedVersion.data).photoKey);
-    }
-    currentVersions.set(getRecordKey(version), version);
-  }
+  for (const version of newVersions) currentVersions.set(getRecordKey(version), version);
   return {
     refusals,
     records: [...currentVersions.values()].map((version) => filterVersionForAge(version, ageBand)),
@@ -88,11 +103,11 @@ async function applyVersions(
 
 /** Applies the valid mutations of a batch in one transaction, and refuses each of the others. */
 export async function pushMutations(
-  database: Database,
+  { database, deletionLog, clock }: StorageDependencies,
   userId: string,
   mutations: Mutation[],
-  now: Date,
 ): Promise<PushResponse> {
+  const now = clock.now();
   const validVersions: StoredVersion[] = [];
   const invalidMutations: PushResponse['refusals'] = [];
   for (const mutation of mutations) {
@@ -102,7 +117,7 @@ export async function pushMutations(
   }
 
   const { refusals, records } = await database.transaction((transaction) =>
-    applyVersions(transaction, userId, validVersions, now),
+    applyVersions(transaction, deletionLog, userId, validVersions, now),
   );
   return { refusals: [...invalidMutations, ...refusals], records, serverTime: now.getTime() };
 }

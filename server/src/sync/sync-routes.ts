@@ -1,8 +1,16 @@
-import { pullResponseSchema, pushRequestSchema, pushResponseSchema } from '@tonelle/engine/schemas/sync';
+import {
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  recoverRequestSchema,
+  recoverResponseSchema,
+} from '@tonelle/engine/schemas/sync';
 import { z } from 'zod';
 import { getCaller } from '../auth/access';
 import type { RoutePlugin } from '../dependencies';
+import { ApiError } from '../http/api-error';
 import { enforceRateLimit } from '../http/rate-limits';
+import { recoverRecords } from '../restore/recover-records';
 import { pullRecords } from './pull-records';
 import { pushMutations } from './push-mutations';
 
@@ -12,7 +20,7 @@ const MAX_PUSH_BYTES = 4 * 1024 * 1024;
 const pullQuerySchema = z.object({ cursor: z.coerce.number().int().nonnegative().default(0) });
 
 export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
-  const { database, clock } = dependencies;
+  const { clock } = dependencies;
 
   app.post(
     '/sync/push',
@@ -28,7 +36,7 @@ export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
     async (request) => {
       const { userId } = getCaller(request);
       await enforceRateLimit(dependencies, 'pushesPerMember', userId);
-      return pushMutations(database, userId, request.body.mutations, clock.now());
+      return pushMutations(dependencies, userId, request.body.mutations);
     },
   );
 
@@ -43,8 +51,28 @@ export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
       },
     },
     async (request) => {
-      const page = await pullRecords(dependencies, getCaller(request).userId, request.query.cursor);
-      return { ...page, serverTime: clock.now().getTime() };
+      const { userId, restoredAt } = getCaller(request);
+      const page = await pullRecords(dependencies, userId, request.query.cursor);
+      return { ...page, serverTime: clock.now().getTime(), restoredAt: restoredAt?.getTime() };
+    },
+  );
+
+  app.post(
+    '/sync/recover',
+    {
+      config: { access: 'member' },
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: "Store those of a phone's records that a restore from backup lost",
+        body: recoverRequestSchema,
+        response: { 200: recoverResponseSchema },
+      },
+    },
+    async (request) => {
+      const { userId, restoredAt } = getCaller(request);
+      if (restoredAt === null) throw new ApiError(409, 'not_restored', 'The account was never restored');
+      await enforceRateLimit(dependencies, 'pushesPerMember', userId);
+      return { refusedCount: await recoverRecords(dependencies, userId, request.body.records) };
     },
   );
 

@@ -14,16 +14,11 @@ function describeIssues(field: string, error: z.ZodError): string {
     .join('; ');
 }
 
-/** Checks one mutation against its collection's definition, and normalizes its data. */
-export function validateMutation({ collection, id, data, editedAt, mutationId }: Mutation): Validation {
+/** Checks the id and data against their collection's schemas, and normalizes the data. */
+export function validateVersion({ collection, id, data, editedAt, mutationId }: Mutation): Validation {
   if (!isCollectionName(collection)) return { isValid: false, message: `Unknown collection "${collection}"` };
 
-  const { operations, idSchema, dataSchema } = COLLECTIONS[collection];
-  const operation = data === null ? 'delete' : 'put';
-  if (!operations.includes(operation)) {
-    return { isValid: false, message: `${collection} does not accept the ${operation} operation` };
-  }
-
+  const { idSchema, dataSchema } = COLLECTIONS[collection];
   const parsedId = idSchema.safeParse(id);
   if (!parsedId.success) return { isValid: false, message: describeIssues('id', parsedId.error) };
 
@@ -34,4 +29,14 @@ export function validateMutation({ collection, id, data, editedAt, mutationId }:
   const parsedData = dataSchema.safeParse(data);
   if (!parsedData.success) return { isValid: false, message: describeIssues('data', parsedData.error) };
   return { isValid: true, version: { ...version, data: parsedData.data } };
+}
+
+/** Also checks that the collection accepts the operation from a phone. */
+export function validateMutation(mutation: Mutation): Validation {
+  const { collection, data } = mutation;
+  const operation = data === null ? 'delete' : 'put';
+  if (isCollectionName(collection) && !COLLECTIONS[collection].operations.includes(operation)) {
+    return { isValid: false, message: `${collection} does not accept the ${operation} operation` };
+  }
+  return validateVersion(mutation);
 }

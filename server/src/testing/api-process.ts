@@ -18,23 +18,24 @@ export interface ApiProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
+/** Inherits no variable, so that no test reaches a real provider or directory. */
+export function createProcessEnvironment(settings: ApiProcessSettings): Record<string, string> {
+  return {
+    DATABASE_URL: settings.databaseUrl,
+    MEDIA_DIRECTORY: settings.mediaDirectory,
+    SMTP_URL: settings.inbox.url,
+    SECRET_KEY: 'a-secret-key-for-test-processes-only',
+    MAIL_FROM: 'hello@example.com',
+    TRUSTED_PROXIES: '127.0.0.1',
+    PORT: '0',
+  };
+}
+
 /** Runs the production entry point on a free loopback port. */
 export async function startApiProcess(settings: ApiProcessSettings, workerCount = 1): Promise<ApiProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      ...process.env,
-      DATABASE_URL: settings.databaseUrl,
-      MEDIA_DIRECTORY: settings.mediaDirectory,
-      SMTP_URL: settings.inbox.url,
-      SECRET_KEY: 'a-secret-key-for-test-processes-only',
-      MAIL_FROM: 'hello@example.com',
-      ANALYSIS_WORKER_COUNT: String(workerCount),
-      TRUSTED_PROXIES: '127.0.0.1',
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-    },
+    env: { ...createProcessEnvironment(settings), ANALYSIS_WORKER_COUNT: String(workerCount) },
   });
   const exit = once(child, 'exit');
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {

@@ -8,6 +8,7 @@ import type { Mutation } from '@tonelle/engine/schemas/sync';
 import { createDemoMember, type DemoMemberOptions } from '../../../dev/demo/demo-member';
 import { DEMO_PROFILE } from '../../../dev/demo/demo-records';
 import type { DevServer } from '../../../dev/server/start-dev-server';
+import { getDefaultDeletionLogDirectory } from '../restore/deletion-log';
 import { ApiClient } from './api-client';
 
 export type TestMember = ApiClient & { userId: string; token: string; email: string };
@@ -51,10 +52,11 @@ export function createProfileMutation(fields: Partial<Profile>, editedAt?: numbe
   return createMutation('profile', SINGLETON_ID, { ...DEMO_PROFILE, ...fields }, editedAt);
 }
 
-/** Counts the files in the media directory, partial ones included. */
+/** Counts the files in the media directory, with partial ones and without the deletion log. */
 export async function countMediaFiles({
   mediaDirectory,
 }: Pick<DevServer, 'mediaDirectory'>): Promise<number> {
   const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
+  const logDirectory = getDefaultDeletionLogDirectory(mediaDirectory);
+  return entries.filter((entry) => entry.isFile() && !entry.parentPath.startsWith(logDirectory)).length;
 }

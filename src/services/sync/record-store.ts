@@ -1,7 +1,7 @@
 import type { LocalMonth } from '@tonelle/engine/dates/local-date';
 import {
+  COLLECTION_NAMES,
   COLLECTIONS,
-  isCollectionName,
   isHistoryCollection,
   type CollectionName,
   type HistoryCollectionName,
@@ -95,9 +95,7 @@ export class RecordStore {
     const months = this.listMonths();
     this.store.setState({ months, unsentCount: this.queue.size });
 
-    const wholeCollections = Object.keys(COLLECTIONS)
-      .filter(isCollectionName)
-      .filter((name) => !isHistoryCollection(name));
+    const wholeCollections = COLLECTION_NAMES.filter((name) => !isHistoryCollection(name));
     await Promise.all([
       this.loadPartitions(wholeCollections.map((collection) => ({ collection, month: null }))),
       this.loadMonths('routineCompletions', months.routineCompletions.slice(-1)),
@@ -132,6 +130,23 @@ export class RecordStore {
 
   listUnsent(): Validated<Mutation>[] {
     return this.queue.list();
+  }
+
+  /** Loads every partition, and returns the records as the server last confirmed them. */
+  async loadConfirmedVersions(): Promise<RecordVersion[]> {
+    const { months } = this.store.getState();
+    const partitionIds = COLLECTION_NAMES.flatMap((collection) =>
+      (isHistoryCollection(collection) ? months[collection] : [null]).map((month) => ({ collection, month })),
+    );
+    await this.loadPartitions(partitionIds);
+    return partitionIds.flatMap((partitionId) =>
+      [...(this.partitions.get(getPartitionKey(partitionId)) ?? [])].map(([id, { editedAt, data }]) => ({
+        collection: partitionId.collection,
+        id,
+        editedAt,
+        data: { ...data },
+      })),
+    );
   }
 
   /** Stores the server's `versions`, then dequeues `answeredMutations`. Calls must not overlap. */

@@ -11,6 +11,8 @@ const checkpointSchema = z.object({
   hasPulled: z.boolean(),
   /** True when a partition was corrupt, so the next pull must start from revision 0. */
   needsFullPull: z.boolean(),
+  /** The time of the latest server restore after which this phone has resent its records. */
+  restoredAt: z.int().optional(),
 });
 
 export type SyncCheckpoint = PersistedValue<z.infer<typeof checkpointSchema>>;

@@ -7,6 +7,7 @@ import {
 import type { Adapters } from '../../platform/adapters';
 import type { ApiClient, ApiFailure } from '../api/api-client';
 import type { Validated } from './mutation-queue';
+import { resendConfirmedRecords } from './record-recovery';
 import type { RecordStore } from './record-store';
 import { getRefusalMessage } from './refusal-message';
 import type { SyncCheckpoint } from './sync-checkpoint';
@@ -59,12 +60,8 @@ async function pushBatch(
   return null;
 }
 
-async function pullChanges({
-  adapters,
-  api,
-  records,
-  checkpoint,
-}: SyncDependencies): Promise<ApiFailure | null> {
+async function pullChanges(dependencies: SyncDependencies): Promise<ApiFailure | null> {
+  const { adapters, api, records, checkpoint } = dependencies;
   for (;;) {
     if (checkpoint.get().needsFullPull)
       await checkpoint.set({ ...checkpoint.get(), cursor: 0, needsFullPull: false });
@@ -75,13 +72,27 @@ async function pullChanges({
     );
     if (!result.ok) return result.failure;
 
-    const { cursor, hasMore, serverTime } = result.data;
+    const { cursor, hasMore, serverTime, restoredAt } = result.data;
+    if (restoredAt !== undefined && restoredAt !== checkpoint.get().restoredAt) {
+      // The page is discarded and pulled again, because it may hold older versions than this phone does.
+      const failure = await resendConfirmedRecords(dependencies);
+      if (failure) return failure;
+      await checkpoint.set({ ...checkpoint.get(), restoredAt });
+      continue;
+    }
+
     const clockOffsetMs = serverTime - adapters.getTime();
     await records.applyServerVersions(result.data.records);
 
     const { hasPulled, needsFullPull } = checkpoint.get();
     const isComplete = !hasMore && !needsFullPull;
-    await checkpoint.set({ cursor, clockOffsetMs, needsFullPull, hasPulled: hasPulled || isComplete });
+    await checkpoint.set({
+      cursor,
+      clockOffsetMs,
+      needsFullPull,
+      restoredAt,
+      hasPulled: hasPulled || isComplete,
+    });
     if (isComplete) return null;
   }
 }

@@ -17,11 +17,16 @@ export function normalizeSignInCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 
+export const accountSchema = z.object({ userId: z.uuid(), email: z.string().nullable() });
+export type Account = z.infer<typeof accountSchema>;
+
 export const codeRequestSchema = z.object({ email: emailSchema });
 
 export const verifyRequestSchema = z.object({
   email: emailSchema,
   code: z.string().max(40).overwrite(normalizeSignInCode),
+  /** The account whose session on this phone has ended. */
+  previousAccount: accountSchema.optional(),
 });
 
 export const SOCIAL_PROVIDERS = ['apple', 'google'] as const;
@@ -31,10 +36,11 @@ export const socialRequestSchema = z.object({
   provider: z.enum(SOCIAL_PROVIDERS),
   identityToken: z.string().min(1).max(8192),
   nonce: z.string().min(16).max(128),
+  previousAccount: accountSchema.optional(),
 });
 export type SocialRequest = z.infer<typeof socialRequestSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), userId: z.uuid(), email: z.string().nullable() });
+export const sessionSchema = accountSchema.extend({ token: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const uploadResponseSchema = z.object({ key: mediaKeySchema });

@@ -55,6 +55,8 @@ export function isCollectionName(name: string): name is CollectionName {
   return Object.hasOwn(COLLECTIONS, name);
 }
 
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS).filter(isCollectionName);
+
 /** Collections that grow with time. Their ids are dated, and the phone loads them one month at a time. */
 const HISTORY_COLLECTIONS = ['routineCompletions', 'skinChecks', 'scans'] as const;
 export type HistoryCollectionName = (typeof HISTORY_COLLECTIONS)[number];

@@ -37,5 +37,13 @@ export const pullResponseSchema = z.object({
   cursor: z.int().nonnegative(),
   hasMore: z.boolean(),
   serverTime: z.int(),
+  /** When the account was last restored from a backup, in milliseconds since the epoch. */
+  restoredAt: z.int().optional(),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+export const recoverRequestSchema = z.object({
+  records: z.array(recordVersionSchema).min(1).max(MAX_PUSH_BATCH_SIZE),
+});
+
+export const recoverResponseSchema = z.object({ refusedCount: z.int() });

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "restored_at" timestamp with time zone;

@@ -1,0 +1,60 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { describe, expect } from 'vitest';
+import { users } from '../database/schema';
+import { createPhotoKey } from '../media/photos';
+import { createProcessEnvironment } from '../testing/api-process';
+import { it } from '../testing/server-test';
+import { createMutation, createStepMutation } from '../testing/test-members';
+import { finishRestore } from './finish-restore';
+
+const COMMAND_PATH = fileURLToPath(new URL('finish-restore-command.ts', import.meta.url));
+
+function runCommand(environment: Record<string, string>) {
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', COMMAND_PATH], { env: environment });
+}
+
+it('removes a photo file that no row names', async ({ server }) => {
+  const key = createPhotoKey();
+  await server.mediaStore.writeFile(key, Buffer.from('photo'));
+
+  await finishRestore(server);
+
+  expect(await server.mediaStore.findFile(key)).toBeNull();
+});
+
+it('changes no record whose deletion the database already holds', async ({ server, member }) => {
+  const stepId = randomUUID();
+  await member.pushMutations(createStepMutation(stepId));
+  await member.pushMutations(createMutation('routineSteps', stepId, null));
+  const { cursor } = await member.pullPage();
+
+  await finishRestore(server);
+
+  expect(await member.pullPage(cursor)).toMatchObject({ records: [] });
+});
+
+describe('the command', () => {
+  it('refuses to run without the deletion log', async ({ server }) => {
+    const directory = path.join(server.mediaDirectory, 'missing');
+
+    const result = runCommand({ ...createProcessEnvironment(server), DELETION_LOG_DIRECTORY: directory });
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`The deletion log ${directory} does not exist`),
+    });
+  });
+
+  it('refuses a database without accounts', async ({ server }) => {
+    await server.database.delete(users);
+
+    await expect(runCommand(createProcessEnvironment(server))).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Run pg_restore first'),
+    });
+  });
+});
