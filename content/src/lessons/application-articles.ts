@@ -1,4 +1,5 @@
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
+import { ACID_CAUTION } from './cautions';
 import { createArticle } from './create-lesson';
 
 export const APPLICATION_ARTICLES: Lesson[] = [
@@ -101,8 +102,7 @@ export const APPLICATION_ARTICLES: Lesson[] = [
     summary:
       'Skin changes from day to day by itself. Here is how to tell whether something new is really helping.',
     result: 'Change one thing, keep the light the same, and wait at least four weeks.',
-    caution:
-      'Stop at once if a product causes burning, swelling, blisters or hives, and get medical advice if they don’t settle.',
+    caution: `Stop at once if a product causes burning, swelling, blisters or hives, and get medical advice if they don’t settle. ${ACID_CAUTION}`,
     level: 'intermediate',
     goals: ['smooth_texture', 'clear_skin', 'even_tone'],
     productIds: ['niacinamide-serum', 'azelaic-cream', 'lactic-exfoliant'],

@@ -1,4 +1,5 @@
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
+import { ACID_CAUTION } from './cautions';
 import { createEpic } from './create-lesson';
 
 export const DAILY_CARE_EPICS: Lesson[] = [
@@ -138,8 +139,7 @@ export const DAILY_CARE_EPICS: Lesson[] = [
     summary:
       'A short routine that treats spots kindly. It takes six to eight weeks of steady use to judge, so gentle beats strong.',
     result: 'Clean, comfortable skin, with each open spot covered and left alone.',
-    caution:
-      'Skip salicylic acid if you are allergic to aspirin. See a dermatologist about deep, painful or scarring breakouts.',
+    caution: `Skip salicylic acid if you are allergic to aspirin. See a dermatologist about deep, painful or scarring breakouts. ${ACID_CAUTION}`,
     level: 'beginner',
     goals: ['clear_skin'],
     skinTypes: ['oily', 'combination'],

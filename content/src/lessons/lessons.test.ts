@@ -1,5 +1,6 @@
 import { filterContentForAge } from '@tonelle/engine/members/age-rules';
-import { lessonSchema } from '@tonelle/engine/schemas/lesson';
+import { detectActives, detectProductActives } from '@tonelle/engine/routine/actives';
+import { lessonSchema, type Lesson } from '@tonelle/engine/schemas/lesson';
 import {
   GOALS,
   SEASONAL_ARCHETYPE_IDS,
@@ -15,6 +16,13 @@ const AGING_TERM_PATTERN = /\baging|wrinkle|fine[ _]lines|retin(ol|al|oid)|colla
 
 function listLessons(kind: LessonKind) {
   return lessons.filter((lesson) => lesson.kind === kind);
+}
+
+function listRecommendedActives({ steps, productIds }: Lesson) {
+  return [
+    ...steps.flatMap(({ text }) => detectActives(text)),
+    ...products.filter(({ id }) => productIds.includes(id)).flatMap(detectProductActives),
+  ];
 }
 
 describe('starter lessons', () => {
@@ -88,6 +96,22 @@ describe('starter lessons', () => {
       expect(descriptions.join(' ').toLowerCase()).toContain(technique);
     },
   );
+
+  it('recommend no active in the teenage skin article that a teenager’s routine withholds', () => {
+    const articles = lessons.filter(({ id }) => id === 'teenage-skin');
+
+    expect(articles.map(listRecommendedActives)).toEqual([[]]);
+  });
+
+  it('caution a teenager wherever they recommend an exfoliating acid', () => {
+    const acidLessons = filterContentForAge(STARTER_CONTENT, '13-17').lessons.filter((lesson) =>
+      listRecommendedActives(lesson).includes('exfoliating_acid'),
+    );
+
+    expect(acidLessons.filter(({ caution }) => !caution.includes('under 18')).map(({ id }) => id)).toEqual(
+      [],
+    );
+  });
 
   it.each(['lessons', 'tips'] as const)('never mention aging in the %s that a teenager sees', (kind) => {
     const visibleText = JSON.stringify(filterContentForAge(STARTER_CONTENT, '13-17')[kind]);

@@ -15,7 +15,7 @@ export const LIFE_STAGE_ARTICLES: Lesson[] = [
       'gentle-gel-cleanser',
       'oil-free-gel-moisturizer',
       'fluid-sunscreen',
-      'salicylic-exfoliant',
+      'niacinamide-serum',
       'hydrocolloid-patches',
     ],
     steps: [
@@ -30,7 +30,8 @@ export const LIFE_STAGE_ARTICLES: Lesson[] = [
         title: 'The whole routine',
         paragraphs: [
           'Morning: a gentle cleanser, a light moisturizer and sunscreen. Evening: cleanser and moisturizer. Wash after sports too, and always take makeup off before bed. Drugstore products do all of this well.',
-          'If you break out, add one treatment. Salicylic acid suits blackheads and small bumps. Benzoyl peroxide at 2.5% suits red, tender spots, though it bleaches towels. Spread a thin layer over the whole area every other evening, and give it six to eight weeks.',
+          'If you break out, add one gentle product, such as a niacinamide serum. Spread a thin layer over the whole area each evening, and give it six to eight weeks.',
+          'Stronger spot treatments work, but they can sting and peel, so your routine leaves them out. If two months bring no change, ask a pharmacist or doctor which one suits you.',
         ],
       },
       {

@@ -1,4 +1,5 @@
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
+import { ACID_CAUTION } from './cautions';
 import { createArticle } from './create-lesson';
 
 export const SKIN_TYPE_ARTICLES: Lesson[] = [
@@ -57,7 +58,7 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
     summary:
       'You can’t wash oiliness away, but you can manage shine and keep pores clear without stripping your face.',
     result: 'Cleanse gently twice a day, moisturize lightly, and blot instead of washing again.',
-    caution: 'If oiliness arrives suddenly, or comes with deep or painful breakouts, talk to a doctor.',
+    caution: `If oiliness arrives suddenly, or comes with deep or painful breakouts, talk to a doctor. ${ACID_CAUTION}`,
     level: 'beginner',
     goals: ['clear_skin', 'smooth_texture'],
     skinTypes: ['oily'],
@@ -111,7 +112,7 @@ export const SKIN_TYPE_ARTICLES: Lesson[] = [
     summary:
       'An oily center and drier cheeks don’t need two routines. They need one routine, applied unevenly.',
     result: 'Keep one gentle base routine, and change the amount from zone to zone.',
-    caution: 'Greasy flakes that keep returning around your nose or brows are worth showing to a doctor.',
+    caution: `Greasy flakes that keep returning around your nose or brows are worth showing to a doctor. ${ACID_CAUTION}`,
     level: 'beginner',
     goals: ['hydration', 'clear_skin'],
     skinTypes: ['combination'],

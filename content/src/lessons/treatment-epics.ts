@@ -1,4 +1,5 @@
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
+import { ACID_CAUTION } from './cautions';
 import { createEpic } from './create-lesson';
 
 export const TREATMENT_EPICS: Lesson[] = [
@@ -8,8 +9,7 @@ export const TREATMENT_EPICS: Lesson[] = [
     summary:
       'A mild acid loosens dull surface cells more evenly than a scrub. One or two evenings a week is plenty.',
     result: 'Skin that feels smoother by morning, with no redness or flaking.',
-    caution:
-      'Skip this on sunburned, broken or freshly shaved or waxed skin. Acids make skin burn more easily, so wear sunscreen daily for the next week.',
+    caution: `Skip this on sunburned, broken or freshly shaved or waxed skin. Acids make skin burn more easily, so wear sunscreen daily for the next week. ${ACID_CAUTION}`,
     level: 'intermediate',
     goals: ['smooth_texture', 'even_tone'],
     productIds: ['ceramide-cream-cleanser', 'lactic-exfoliant', 'ceramide-cream'],
