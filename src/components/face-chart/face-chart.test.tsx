@@ -20,6 +20,14 @@ describe('FaceChart', () => {
     expect(screen.getByRole('img', { name: 'Your face chart' })).toBeOnTheScreen();
   });
 
+  it('draws a bare face with at most 105 native SVG views', () => {
+    render(<FaceChart face={{ ...REFERENCE_FACES.medium, hairStyle: 'pulled-back' }} />);
+
+    const nativeViews = JSON.stringify(screen.toJSON()).match(/"type":"RNSVG/g);
+
+    expect(nativeViews?.length).toBeLessThanOrEqual(105);
+  });
+
   it('shares no gradient id with another chart', () => {
     render(
       <View>

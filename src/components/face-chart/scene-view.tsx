@@ -14,6 +14,9 @@ interface SceneViewProps {
   fit?: 'contain' | 'cover';
 }
 
+/** A recycled list cell and the next step of a look change only the makeup's paths. */
+const MemoizedPath = memo(Path);
+
 function renderGradient(gradient: SvgDocument['gradients'][number]): ReactElement {
   const stops = gradient.stops.map(({ offset, hex, opacity }) => (
     <Stop key={offset} offset={offset} stopColor={hex} stopOpacity={opacity} />
@@ -51,7 +54,7 @@ function getElementKey({ attributes }: SvgElement, index: number): string {
 
 function renderElement(element: SvgElement, index: number): ReactElement {
   const key = getElementKey(element, index);
-  if (element.tag === 'path') return <Path key={key} {...element.attributes} />;
+  if (element.tag === 'path') return <MemoizedPath key={key} {...element.attributes} />;
   // iOS and Android read clipRule from the clipped element, whereas SVG reads it from the clip path.
   return (
     <G key={key} {...element.attributes} clipRule="evenodd">

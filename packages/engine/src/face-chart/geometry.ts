@@ -10,7 +10,8 @@ import {
   type Curve,
 } from './curves';
 import { createFaceHalf, type AnchorName, type CurveName, type FaceHalf } from './face-half';
-import { transformNodes, type SceneNode } from './scene';
+import { mergeNodes, mirrorNode } from './merge-nodes';
+import type { SceneNode } from './scene';
 
 /** The cheekbone width of every face in chart coordinates, whose origin lies between the level eyes. */
 const FACE_WIDTH = 180;
@@ -122,5 +123,5 @@ export function drawBothHalves(
 ): SceneNode[] {
   const rightNodes = drawHalf(geometry.right);
   const leftNodes = geometry.left === geometry.right ? rightNodes : drawHalf(geometry.left);
-  return [transformNodes('scale(-1,1)', leftNodes), ...rightNodes];
+  return mergeNodes(leftNodes.map(mirrorNode), rightNodes);
 }

@@ -25,10 +25,14 @@ export interface SvgDocument {
   elements: SvgElement[];
 }
 
+function isVisible(node: SceneNode): boolean {
+  return node.kind === 'path' ? node.opacity > 0 : node.children.some(isVisible);
+}
+
 /** Ids are global to a web page, so each drawing on one page needs its own `idPrefix`. */
 export function createSvgDocument(scene: Scene, idPrefix: string): SvgDocument {
   const gradientsByKey = new Map<string, Gradient & { id: string }>();
-  const clipPaths: SvgDocument['clipPaths'] = [];
+  const clipIdsByPath = new Map<string, string>();
 
   function defineGradient(gradient: Gradient): string {
     const key = JSON.stringify(gradient);
@@ -38,8 +42,8 @@ export function createSvgDocument(scene: Scene, idPrefix: string): SvgDocument {
   }
 
   function defineClipPath(path: string): string {
-    const id = `${idPrefix}-c${clipPaths.length}`;
-    clipPaths.push({ id, path });
+    const id = clipIdsByPath.get(path) ?? `${idPrefix}-c${clipIdsByPath.size}`;
+    clipIdsByPath.set(path, id);
     return `url(#${id})`;
   }
 
@@ -66,16 +70,16 @@ export function createSvgDocument(scene: Scene, idPrefix: string): SvgDocument {
     return {
       tag: 'g',
       attributes: { clipPath, transform: node.transform },
-      children: node.children.map(createElement),
+      children: node.children.filter(isVisible).map(createElement),
     };
   }
 
-  const elements = scene.nodes.map(createElement);
+  const elements = scene.nodes.filter(isVisible).map(createElement);
   const { x, y, width, height } = scene.viewBox;
   return {
     viewBox: `${x} ${y} ${width} ${height}`,
     gradients: [...gradientsByKey.values()],
-    clipPaths,
+    clipPaths: [...clipIdsByPath].map(([path, id]) => ({ id, path })),
     elements,
   };
 }

@@ -21,6 +21,16 @@ describe('renderSceneToSvg', () => {
     expect(renderNodes(createGradientNode(), createGradientNode()).match(/<radialGradient/g)).toHaveLength(1);
   });
 
+  it('defines equal clip paths once', () => {
+    const group = clipNodes(SQUARE_PATH, [createGradientNode()]);
+
+    expect(renderNodes(group, group).match(/<clipPath/g)).toHaveLength(1);
+  });
+
+  it('omits a group that paints nothing', () => {
+    expect(renderNodes(clipNodes(SQUARE_PATH, [fillPath(SQUARE_PATH, '#000000', 0)]))).not.toContain('<path');
+  });
+
   it('starts every id with idPrefix', () => {
     const svg = renderNodes(clipNodes(SQUARE_PATH, [createGradientNode()]));
 

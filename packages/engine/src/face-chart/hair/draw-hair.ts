@@ -3,6 +3,7 @@ import type { Point } from '../../schemas/primitives';
 import { createCurvePath, createTaperedPath, joinCurves, mirrorPoint, type Curve } from '../curves';
 import { createHeadPath } from '../features/head';
 import type { FaceGeometry } from '../geometry';
+import { mergeNodes } from '../merge-nodes';
 import { clipNodes, fillPath, strokeSoftPath, type SceneNode } from '../scene';
 import { adjustColor, type FaceTones } from '../tones';
 import { drawBraidedSection } from './braided-texture';
@@ -65,10 +66,14 @@ function drawDesign(
     innerEdge: fitCurve(section.innerEdge, geometry),
     outerEdge: fitCurve(section.outerEdge, geometry),
   });
-  const drawSections = (sections: HairSection[]): SceneNode[] =>
-    sections.flatMap((section, index) =>
+  const drawSections = (sections: HairSection[]): SceneNode[] => {
+    const drawings = sections.map((section, index) =>
       SECTION_RENDERERS[design.texture](section, tones, index * SEED_STEP),
     );
+    // Two smooth sections meet only at the parting; further sections and other textures overlap.
+    const isPartedPair = design.texture === 'smooth' && drawings.length === 2;
+    return isPartedPair ? drawings.reduce(mergeNodes) : drawings.flat();
+  };
 
   const frontSections = design.front.map(fitSection);
   const edgePath = frontSections
