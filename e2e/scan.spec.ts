@@ -10,6 +10,13 @@ function getTraitButton(page: Page, trait: string) {
   return page.getByRole('button', { name: new RegExp(`^${trait}, \\w+`) }).first();
 }
 
+async function renderDistantPortrait(): Promise<Buffer> {
+  return sharp((await renderPortrait()).jpeg)
+    .extend({ left: 450, right: 450, top: 600, bottom: 600, background: '#C8C8C8' })
+    .jpeg({ quality: 95 })
+    .toBuffer();
+}
+
 test.describe('with the production analyzer', () => {
   test.use({ hasRealAnalyzer: true });
 
@@ -33,16 +40,23 @@ test.describe('with the production analyzer', () => {
     await expect(page.getByRole('button', { name: 'Next scan, July 23' })).toBeVisible();
   });
 
-  test('a distant gallery photo passes once it is cropped', async ({ page, phone }) => {
-    const { jpeg } = await renderPortrait();
+  test('a distant face passes once the camera is zoomed in', async ({ page, phone, setCameraImage }) => {
+    await setCameraImage(await renderDistantPortrait());
     await phone.openAsMember({}, '/scan');
     await pressButton(page, 'Begin');
-    await phone.choosePhoto(
-      await sharp(jpeg)
-        .extend({ left: 450, right: 450, background: '#DEDEDE' })
-        .jpeg({ quality: 95 })
-        .toBuffer(),
-    );
+    await phone.takePhoto();
+    await expectHeading(page, 'Come a little closer');
+
+    for (let pressIndex = 0; pressIndex < 4; pressIndex += 1) await pressButton(page, 'Zoom in');
+    await phone.takePhoto();
+
+    await expectHeading(page, 'Now, your colors');
+  });
+
+  test('a distant gallery photo passes once it is cropped', async ({ page, phone }) => {
+    await phone.openAsMember({}, '/scan');
+    await pressButton(page, 'Begin');
+    await phone.choosePhoto(await renderDistantPortrait());
 
     await pressButton(page, 'Use this crop');
 

@@ -18,10 +18,10 @@ import { CaptureHelpSheet } from './capture-help-sheet';
 import { CaptureIllustration } from './capture-illustration';
 import { CAPTURE_INSTRUCTIONS } from './capture-text';
 import { CropEditor } from './crop-editor';
-import { fitFrame } from './frame-geometry';
+import { fitFrame, MAX_CROP_ZOOM } from './frame-geometry';
 import { FrameGuide } from './frame-guide';
 import { ShutterBar } from './shutter-bar';
-import { useCamera } from './use-camera';
+import { MAX_CAMERA_ZOOM, useCamera } from './use-camera';
 import { usePhotoIntake } from './use-photo-intake';
 import { ZoomButtons } from './zoom-buttons';
 
@@ -72,6 +72,8 @@ export function CaptureView({
           <CropEditor {...cropping} frameWidth={frameSize.width} onViewChange={intake.updateCropView} />
           <FrameGuide kind={kind} hasError={false} />
           <ZoomButtons
+            zoom={cropping.view.zoom}
+            maxZoom={MAX_CROP_ZOOM}
             onStep={(direction) =>
               intake.updateCropView((view) => ({ ...view, zoom: view.zoom * CROP_ZOOM_FACTOR ** direction }))
             }
@@ -84,7 +86,9 @@ export function CaptureView({
     return (
       <>
         {isFocused && permission.status === 'granted' && (
-          <CameraView {...camera.viewProps} style={StyleSheet.absoluteFill} />
+          <View style={[StyleSheet.absoluteFill, { transform: [{ scale: camera.zoom }] }]}>
+            <CameraView {...camera.viewProps} style={StyleSheet.absoluteFill} />
+          </View>
         )}
         <View
           aria-hidden
@@ -94,7 +98,7 @@ export function CaptureView({
         </View>
         <FrameGuide kind={kind} hasError={errorCode !== null} />
         {ILLUSTRATED_KINDS.includes(kind) && <CaptureIllustration kind={kind} style={styles.example} />}
-        <ZoomButtons onStep={camera.stepZoom} />
+        <ZoomButtons zoom={camera.zoom} maxZoom={MAX_CAMERA_ZOOM} onStep={camera.stepZoom} />
       </>
     );
   }
@@ -126,7 +130,7 @@ export function CaptureView({
       <ShutterBar
         isCameraReady={camera.isReady}
         isChecking={isChecking}
-        onShutter={() => intake.submitCameraPhoto(camera.takePicture)}
+        onShutter={() => intake.submitCameraPhoto(camera.takePicture, camera.zoom)}
         onGallery={intake.submitGalleryPhoto}
         onFlip={camera.switchFacing}
       />

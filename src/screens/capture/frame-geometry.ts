@@ -4,7 +4,7 @@ import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 
 /** Width over height of the viewfinder, and so of every camera capture. */
 export const FRAME_ASPECT_RATIO = 3 / 4;
-const MAX_CROP_ZOOM = 6;
+export const MAX_CROP_ZOOM = 6;
 
 /** The face oval in fractions of the frame. At 62% of the width, a face that fills it is well above the 35% minimum. */
 export const FACE_OVAL: Rectangle = { x: 0.19, y: 0.13, width: 0.62, height: 0.68 };
@@ -23,8 +23,8 @@ export function fitFrame(bounds: ImageSize): ImageSize {
 }
 
 /** Returns the view that the camera preview showed of `photo`. */
-export function getCenteredView(photo: ImageSize): CropView {
-  return { centerX: photo.width / 2, centerY: photo.height / 2, zoom: 1 };
+export function getCenteredView(photo: ImageSize, zoom = 1): CropView {
+  return { centerX: photo.width / 2, centerY: photo.height / 2, zoom };
 }
 
 /** Limits `view` so that its crop lies inside `photo`. */

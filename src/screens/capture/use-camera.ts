@@ -2,12 +2,17 @@ import { clampValue } from '@tonelle/engine/math/scalar';
 import type { CameraType, CameraView, CameraViewProps } from 'expo-camera';
 import { useCallback, useState } from 'react';
 
-/** `zoom` is a fraction of the device's maximum; past one half the image is too soft to measure. */
-const MAX_ZOOM = 0.5;
-const ZOOM_STEP = 0.0625;
+/** At this magnification a 12-megapixel photo still has the 1,600 px that are uploaded. */
+export const MAX_CAMERA_ZOOM = 2.5;
+const ZOOM_STEP = 0.25;
 
 interface Camera {
   viewProps: CameraViewProps & { ref: (view: CameraView | null) => void };
+  /**
+   * The factor by which to enlarge the preview and crop the photo. `CameraView`'s own `zoom` is a fraction
+   * of a maximum that it does not report, and on Android a small fraction has no effect.
+   */
+  zoom: number;
   isReady: boolean;
   hasFailed: boolean;
   takePicture: () => Promise<string>;
@@ -19,7 +24,7 @@ interface Camera {
 export function useCamera(): Camera {
   const [view, setView] = useState<CameraView | null>(null);
   const [facing, setFacing] = useState<CameraType>('front');
-  const [zoom, setZoom] = useState(0);
+  const [zoom, setZoom] = useState(1);
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -32,10 +37,10 @@ export function useCamera(): Camera {
     viewProps: {
       ref: attachView,
       facing,
-      zoom,
       onCameraReady: () => setIsReady(true),
       onMountError: () => setHasFailed(true),
     },
+    zoom,
     isReady,
     hasFailed,
     takePicture: async () => {
@@ -44,9 +49,9 @@ export function useCamera(): Camera {
     },
     switchFacing: () => {
       setFacing(facing === 'front' ? 'back' : 'front');
-      setZoom(0);
+      setZoom(1);
     },
-    stepZoom: (direction) => setZoom(clampValue(zoom + direction * ZOOM_STEP, 0, MAX_ZOOM)),
+    stepZoom: (direction) => setZoom(clampValue(zoom + direction * ZOOM_STEP, 1, MAX_CAMERA_ZOOM)),
     clearFailure: () => setHasFailed(false),
   };
 }

@@ -13,7 +13,7 @@ interface PhotoIntake {
   errorCode: CaptureErrorCode | null;
   /** A refused gallery photo that the member is cropping. */
   cropping: { photo: Photo; view: CropView } | null;
-  submitCameraPhoto: (takePicture: () => Promise<string>) => void;
+  submitCameraPhoto: (takePicture: () => Promise<string>, zoom: number) => void;
   submitGalleryPhoto: () => void;
   submitCrop: () => void;
   updateCropView: (update: (view: CropView) => CropView) => void;
@@ -58,11 +58,11 @@ export function usePhotoIntake(
     return outcome.faceBox ? getFaceView(photo, outcome.faceBox) : getCenteredView(photo);
   }
 
-  async function checkCameraPhoto(takePicture: () => Promise<string>): Promise<void> {
+  async function checkCameraPhoto(takePicture: () => Promise<string>, zoom: number): Promise<void> {
     const uri = await takePicture();
     try {
       const photo = await openPhoto(uri);
-      await checkPhoto(photo, getCropRectangle(photo, getCenteredView(photo)));
+      await checkPhoto(photo, getCropRectangle(photo, getCenteredView(photo, zoom)));
     } finally {
       deleteTemporaryFile(uri);
     }
@@ -82,7 +82,7 @@ export function usePhotoIntake(
     isChecking,
     errorCode,
     cropping,
-    submitCameraPhoto: (takePicture) => runCheck(() => checkCameraPhoto(takePicture)),
+    submitCameraPhoto: (takePicture, zoom) => runCheck(() => checkCameraPhoto(takePicture, zoom)),
     submitGalleryPhoto: () => runCheck(checkGalleryPhoto),
     submitCrop: () => {
       if (cropping)
