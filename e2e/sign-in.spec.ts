@@ -77,3 +77,14 @@ test('a link opened while signed out opens after sign-in', async ({ page, phone,
 
   await expectHeading(page, 'Three steps to your profile');
 });
+
+test('a link to a tab keeps its address through a failed first sync', async ({ page, phone }) => {
+  await page.route('**/sync/pull?*', (route) => route.abort());
+  await phone.openAsMember({}, '/tracker');
+  await expectHeading(page, 'We can’t reach Tonelle');
+
+  await page.unroute('**/sync/pull?*');
+
+  await expectHeading(page, 'Skin tracker');
+  await expect(page).toHaveURL('/tracker');
+});

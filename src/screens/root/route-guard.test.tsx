@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createErrorResponse, createJsonResponse } from '../../../dev/memory/memory-api';
 import { advanceTime, launchApp, pressControl, renderApp } from '../../testing/render-app';
 import {
@@ -47,6 +48,16 @@ describe('RouteGuard', () => {
     await signInWithGoogle(device);
 
     expect(app.getPathnameWithParams()).toBe('/routine?period=PM');
+  });
+
+  it('does not repeat the path parameter of a deep link in its query', async () => {
+    const device = createSignedOutDevice();
+    await launchApp(device, '/look/daylight');
+    const navigate = jest.spyOn(router, 'navigate');
+
+    await signInWithGoogle(device);
+
+    expect(navigate).toHaveBeenLastCalledWith('/look/daylight');
   });
 
   it('opens the tab of a deep link that arrived during the first sync', async () => {

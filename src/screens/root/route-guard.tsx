@@ -1,7 +1,7 @@
-import { router, useGlobalSearchParams, useIsFocused, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, useIsFocused, usePathname, useSegments } from 'expo-router';
 import { Fragment, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAccountStage, useSession, type AccountStage } from '../../state/session';
-import { FirstSyncScreen } from './first-sync-screen';
+import { FirstSyncGuard } from './first-sync-guard';
 
 const HOME_PATH = '/';
 
@@ -50,19 +50,30 @@ export function RouteGuard({
   }
 
   if (redirectPath !== null) return <StackReset path={redirectPath} onReset={handleRedirect} />;
-  if (stage === 'syncing' && !isExpired) return <FirstSyncScreen />;
-  return <Fragment key={userId}>{children}</Fragment>;
+  // The router reports a tab's path only while the tab navigator is mounted, so that has the guard inside it.
+  if (routeName === '(tabs)') return <Fragment key={userId}>{children}</Fragment>;
+  return <FirstSyncGuard key={userId}>{children}</FirstSyncGuard>;
+}
+
+/** Returns the path with its query. The router's search parameters also hold the dynamic segments. */
+function useCurrentPath(): string {
+  const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const parameters = Object.entries(useGlobalSearchParams<Record<string, string>>());
+  const query = new URLSearchParams(
+    parameters.filter(([name]) => !segments.includes(`[${name}]`)),
+  ).toString();
+  return query === '' ? pathname : `${pathname}?${query}`;
 }
 
 /** Replaces the whole stack with `path`, so that Back cannot return to a screen of the previous stage. */
 function StackReset({ path, onReset }: { path: string; onReset: (fromPath: string) => void }): ReactNode {
   const isFocused = useIsFocused();
-  const pathname = usePathname();
-  const query = new URLSearchParams(useGlobalSearchParams<Record<string, string>>()).toString();
+  const currentPath = useCurrentPath();
   const resetStack = useEffectEvent(() => {
     if (router.canDismiss()) router.dismissAll();
     router.replace(path);
-    onReset(query === '' ? pathname : `${pathname}?${query}`);
+    onReset(currentPath);
   });
   useEffect(() => {
     if (isFocused) resetStack();

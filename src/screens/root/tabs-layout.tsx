@@ -6,6 +6,7 @@ import { Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
 import { RADIUS, SPACE } from '../../constants/tokens';
+import { FirstSyncGuard } from './first-sync-guard';
 
 const TABS: readonly { name: string; label: string; icon: IconName; activeIcon: IconName }[] = [
   { name: 'index', label: 'Today', icon: 'sunny-outline', activeIcon: 'sunny' },
@@ -17,7 +18,11 @@ const TABS: readonly { name: string; label: string; icon: IconName; activeIcon: 
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      layout={({ children }) => <FirstSyncGuard>{children}</FirstSyncGuard>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

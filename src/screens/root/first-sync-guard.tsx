@@ -2,10 +2,17 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/empty-state';
 import { Screen } from '../../components/ui/screen';
 import { SkeletonList } from '../../components/ui/skeleton';
+import { useAccountStage, useSession } from '../../state/session';
 import { useRefresh, useSyncOutcome } from '../../state/sync';
 
-/** Shown after sign-in until the first pull tells whether the member already has a profile. */
-export function FirstSyncScreen(): ReactNode {
+/** Withholds `children` after sign-in until the first pull tells whether the member already has a profile. */
+export function FirstSyncGuard({ children }: { children: ReactNode }): ReactNode {
+  const stage = useAccountStage();
+  const { isExpired } = useSession();
+  return stage === 'syncing' && !isExpired ? <FirstSyncScreen /> : children;
+}
+
+function FirstSyncScreen(): ReactNode {
   const outcome = useSyncOutcome();
   const { isRefreshing, onRefresh } = useRefresh();
   return (
