@@ -3,22 +3,21 @@ import { expect, test } from './support/fixtures';
 import { expectHeading, pressButton } from './support/page-steps';
 
 const SOFT_TEAL_RGB = Buffer.from([0x5c, 0x80, 0x7b]);
+const SCANNED_MEMBER = { scans: [{ ageDays: 1 }] };
 
-test.beforeEach(async ({ page, phone }) => {
-  await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/colors');
-  await expectHeading(page, 'Foundation');
-});
-
-test('picks from the server are cached across an offline restart', async ({ page, phone }) => {
+test('picks from the server open offline although they were never viewed', async ({ page, phone }) => {
+  await phone.openAsMember(SCANNED_MEMBER);
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('/picks')));
   await phone.goOffline();
 
-  await page.reload();
+  await page.goto('/colors');
 
   await expect(page.getByRole('link', { name: /^Warm \w+ foundation, Matches the depth/ })).toBeVisible();
   await expect(page.getByRole('link', { name: /^Clay rose lipstick/ })).toBeVisible();
 });
 
-test('switching to the runner-up in the draping view changes the picks', async ({ page }) => {
+test('switching to the runner-up in the draping view changes the picks', async ({ page, phone }) => {
+  await phone.openAsMember(SCANNED_MEMBER, '/colors');
   await pressButton(page, 'Try colors on');
 
   await page.getByRole('radio', { name: /^Right: .*Warm Autumn$/ }).click();
@@ -27,7 +26,8 @@ test('switching to the runner-up in the draping view changes the picks', async (
   await expect(page.getByRole('link', { name: /^Cinnamon lipstick/ })).toBeVisible();
 });
 
-test('the shared palette card is a PNG that holds the palette colors', async ({ page }) => {
+test('the shared palette card is a PNG that holds the palette colors', async ({ page, phone }) => {
+  await phone.openAsMember(SCANNED_MEMBER, '/colors');
   await pressButton(page, 'Share palette');
   const download = page.waitForEvent('download');
 

@@ -19,9 +19,9 @@ test('color guide, palette card and draping', async ({ page, phone }) => {
   await inspectScreen(page, 'colors-draping');
 });
 
-test('color guide without picks', async ({ page, phone }) => {
+test('color guide before the server has matched foundations', async ({ page, phone }) => {
   await page.route('**/picks?*', (route) => route.abort());
   await phone.openAsMember({ skinDepth: 'very_fair', scans: [{ ageDays: 3 }] }, '/colors');
-  await expectHeading(page, 'We couldn’t load your picks');
-  await inspectScreen(page, 'colors-unavailable');
+  await expectHeading(page, 'Foundation');
+  await inspectScreen(page, 'colors-provisional');
 });

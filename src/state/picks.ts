@@ -1,39 +1,42 @@
-import { convertHexToLab } from '@tonelle/engine/color/color';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { filterPicksForAge } from '@tonelle/engine/picks/age-filter';
+import { computePicks } from '@tonelle/engine/picks/compute-picks';
+import { listProductShades } from '@tonelle/engine/picks/shades';
 import type { Picks } from '@tonelle/engine/schemas/picks';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getPicksPath } from '../services/picks/picks-cache';
+import { getPicksPath, getPicksQuery } from '../services/picks/picks-cache';
+import { useContent } from './content';
 import { useMemberServices } from './contexts';
 import { useProfile } from './member';
 
 interface PicksState {
-  /** Null until picks for these traits are on this phone. */
+  /** Null when the archetype is not published. */
   picks: Picks | null;
-  hasFailed: boolean;
-  retry: () => void;
+  /** True until the server, which alone has every foundation shade, has matched these traits. */
+  isProvisional: boolean;
 }
 
-/** Returns the products that the server matched to `traits`, from the cache first. */
-export function usePicks({ archetypeId, undertone, coloring }: Traits): PicksState {
-  const { picks: cache } = useMemberServices();
+/** Returns the server's picks for `traits`. After an offline correction it matches the cached products instead. */
+export function usePicks(traits: Traits): PicksState {
+  const cached = useStore(useMemberServices().picks.store, ({ value }) => value);
+  const { archetypes, products } = useContent();
   const { ageBand } = useProfile();
-  const requestPath = getPicksPath({
-    archetypeId,
-    undertone,
-    skinLightness: convertHexToLab(coloring.skinHex).l,
-  });
-  const cachedPicks = useStore(cache.cached.store, ({ value }) =>
-    value?.requestPath === requestPath ? value.picks : null,
-  );
-  const hasFailed = useStore(cache.status, ({ failedPath }) => failedPath === requestPath);
 
-  useEffect(() => {
-    void cache.selectRequest(requestPath);
-  }, [cache, requestPath]);
+  return useMemo(() => {
+    const query = getPicksQuery(traits);
+    const archetype = archetypes.find(({ id }) => id === query.archetypeId);
+    if (archetype === undefined) return { picks: null, isProvisional: false };
 
-  // The server filters too; this covers an age band that was changed offline.
-  const picks = useMemo(() => cachedPicks && filterPicksForAge(cachedPicks, ageBand), [cachedPicks, ageBand]);
-  return { picks, hasFailed, retry: () => void cache.refresh() };
+    const isProvisional = cached?.requestPath !== getPicksPath(query);
+    const candidates = [
+      ...products.filter(({ category }) => category !== 'foundation'),
+      ...(cached?.picks.foundation.map(({ product }) => product) ?? []),
+    ];
+    const picks = isProvisional
+      ? computePicks(listProductShades(candidates), archetype, query)
+      : cached.picks;
+    // The server filters too; this covers an age band that was changed offline.
+    return { picks: filterPicksForAge(picks, ageBand), isProvisional };
+  }, [traits, cached, archetypes, products, ageBand]);
 }

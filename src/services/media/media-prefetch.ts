@@ -1,16 +1,13 @@
-import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import type { MemberCore } from '../member-core';
-import { selectLatestScan, selectRecord, selectRecords } from '../sync/record-selectors';
+import { selectRecords, selectTraits } from '../sync/record-selectors';
 
 const RECENT_CHECK_COUNT = 7;
 
 function listProfileMediaKeys({ records, content }: MemberCore): string[] {
-  const state = records.store.getState();
-  const scan = selectLatestScan(state);
-  if (scan === null) return [];
-  const archetypeId = selectRecord(state, 'traitOverrides', SINGLETON_ID)?.archetypeId ?? scan.archetypeId;
-  const archetype = content.store.getState().bundle?.archetypes.find(({ id }) => id === archetypeId);
-  return [scan.photoKeys.face_shape, ...(archetype?.moodboardKeys ?? [])];
+  const traits = selectTraits(records.store.getState());
+  if (traits === null) return [];
+  const archetype = content.store.getState().bundle?.archetypes.find(({ id }) => id === traits.archetypeId);
+  return [traits.scan.photoKeys.face_shape, ...(archetype?.moodboardKeys ?? [])];
 }
 
 function listRecentCheckPhotoKeys({ records }: MemberCore): string[] {

@@ -1,60 +1,67 @@
-import { createPicksDevice } from '../../testing/picks-device';
+import { createErrorResponse } from '../../../dev/memory/memory-api';
+import { createPicksDevice, servePicks } from '../../testing/picks-device';
 import { startTestMember } from '../../testing/test-device';
-import type { PicksCache } from './picks-cache';
+import type { MemberServices } from '../member-services';
 
-const SOFT_AUTUMN_PATH = '/picks?archetypeId=soft-autumn&undertone=warm&skinLightness=60';
-const WARM_AUTUMN_PATH = '/picks?archetypeId=warm-autumn&undertone=warm&skinLightness=60';
+async function synchronizeMember(member: MemberServices): Promise<void> {
+  await member.sync.run();
+  await jest.advanceTimersByTimeAsync(100);
+}
 
-async function startWithPicks() {
-  const device = createPicksDevice();
+async function startWithPicks(device = createPicksDevice()) {
   const { member } = await startTestMember(device);
-  await member.picks.selectRequest(SOFT_AUTUMN_PATH);
+  await jest.advanceTimersByTimeAsync(100);
   return { api: device.api, member };
 }
 
-function listLipstickIds(cache: PicksCache) {
-  return cache.cached.get()?.picks.lipstick.map((pick) => pick.product.id);
+function listLipstickIds(member: MemberServices) {
+  return member.picks.get()?.picks.lipstick.map((pick) => pick.product.id);
 }
 
-describe('PicksCache', () => {
-  it('sends no request when another screen selects the same one', async () => {
-    const { api, member } = await startWithPicks();
-    api.requests.length = 0;
+describe('loadPicksCache', () => {
+  it('downloads the picks before any screen shows them', async () => {
+    const { member } = await startWithPicks();
 
-    await member.picks.selectRequest(SOFT_AUTUMN_PATH);
-
-    expect(api.requests.map((request) => request.route)).not.toContain('GET /picks');
+    expect(listLipstickIds(member)).toContain('lipstick-clay-rose');
   });
 
-  it('keeps the cached picks when a download fails', async () => {
-    const { api, member } = await startWithPicks();
-    api.isOffline = true;
+  it('downloads the picks of a corrected archetype', async () => {
+    const { member } = await startWithPicks();
 
-    await member.picks.selectRequest(WARM_AUTUMN_PATH);
+    await member.records.save('traitOverrides', 'singleton', { archetypeId: 'warm-autumn' });
+    await synchronizeMember(member);
 
-    expect(listLipstickIds(member.picks)).toContain('lipstick-clay-rose');
-  });
-
-  it('repeats a failed download after the next sync, although the content is unchanged', async () => {
-    const { api, member } = await startWithPicks();
-    api.setHandler('GET /content', () => new Response(null, { status: 304 }));
-    api.isOffline = true;
-    await member.picks.selectRequest(WARM_AUTUMN_PATH);
-    api.isOffline = false;
-
-    await member.sync.run();
-    await jest.advanceTimersByTimeAsync(100);
-
-    expect(listLipstickIds(member.picks)).toContain('lipstick-cinnamon');
+    expect(listLipstickIds(member)).toContain('lipstick-cinnamon');
   });
 
   it('downloads the picks again when the content changes', async () => {
     const { api, member } = await startWithPicks();
     api.content = { ...api.content, products: [] };
 
-    await member.content.refresh();
-    await jest.advanceTimersByTimeAsync(100);
+    await synchronizeMember(member);
 
-    expect(listLipstickIds(member.picks)).toEqual([]);
+    expect(listLipstickIds(member)).toEqual([]);
+  });
+
+  it('sends no request while the traits and the content are unchanged', async () => {
+    const { api, member } = await startWithPicks();
+    api.setHandler('GET /content', () => new Response(null, { status: 304 }));
+    api.requests.length = 0;
+
+    await synchronizeMember(member);
+
+    expect(api.requests.map((request) => request.route)).not.toContain('GET /picks');
+  });
+
+  it('repeats a failed download after the next sync, although the content is unchanged', async () => {
+    const device = createPicksDevice();
+    device.api.setHandler('GET /picks', () => createErrorResponse(503, 'database_unavailable'));
+    const { api, member } = await startWithPicks(device);
+    api.setHandler('GET /content', () => new Response(null, { status: 304 }));
+    servePicks(api);
+
+    await synchronizeMember(member);
+
+    expect(listLipstickIds(member)).toContain('lipstick-clay-rose');
   });
 });

@@ -1,76 +1,53 @@
+import { convertHexToLab } from '@tonelle/engine/color/color';
+import type { Traits } from '@tonelle/engine/members/traits';
 import { picksSchema, type PicksQuery } from '@tonelle/engine/schemas/picks';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-import type { ApiClient } from '../api/api-client';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
+import { selectTraits } from '../sync/record-selectors';
 import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
-const STORAGE_KEY = 'picks';
-
 const cachedPicksSchema = z.object({ requestPath: z.string(), picks: picksSchema }).nullable();
-type CachedPicks = z.infer<typeof cachedPicksSchema>;
+
+/** The server's most recent picks, together with the request that produced them. */
+export type PicksCache = PersistedValue<z.infer<typeof cachedPicksSchema>>;
+
+export function getPicksQuery({ archetypeId, undertone, coloring }: Traits): PicksQuery {
+  return { archetypeId, undertone, skinLightness: Math.round(convertHexToLab(coloring.skinHex).l) };
+}
 
 export function getPicksPath({ archetypeId, undertone, skinLightness }: PicksQuery): string {
-  return `/picks?archetypeId=${archetypeId}&undertone=${undertone}&skinLightness=${Math.round(skinLightness)}`;
+  return `/picks?archetypeId=${archetypeId}&undertone=${undertone}&skinLightness=${skinLightness}`;
 }
 
-/** The most recent picks, kept for offline use together with the request that produced them. */
-export class PicksCache {
-  readonly status = createStore<{ failedPath: string | null }>(() => ({ failedPath: null }));
-  private readonly runDownload = createSerialTask(() => this.downloadPicks());
-  private requestPath: string | null = null;
+/** Downloads the picks after a sync whenever the traits or the catalog have changed, so that they open offline. */
+export async function loadPicksCache(core: MemberCore): Promise<PicksCache> {
+  const { api, storage, records, sync, content, stopSignal } = core;
+  const cache = await loadPersistedValue(storage.values, 'picks', cachedPicksSchema, null);
+  let downloadedInputs = {};
 
-  constructor(
-    private readonly api: ApiClient,
-    readonly cached: PersistedValue<CachedPicks>,
-  ) {}
+  async function downloadPicks(): Promise<void> {
+    const traits = selectTraits(records.store.getState());
+    const { bundle } = content.store.getState();
+    if (traits === null || bundle === null || sync.store.getState().outcome !== 'synced') return;
+    const requestPath = getPicksPath(getPicksQuery(traits));
+    if (shallow({ requestPath, bundle }, downloadedInputs)) return;
 
-  /** Downloads the picks, unless `requestPath` is already the current request. Never rejects. */
-  async selectRequest(requestPath: string): Promise<void> {
-    if (requestPath === this.requestPath) return;
-    this.requestPath = requestPath;
-    await this.refresh();
-  }
-
-  /** Repeats the current request, if there is one. Never rejects. */
-  refresh(): Promise<void> {
-    this.status.setState({ failedPath: null });
-    return this.runDownload();
-  }
-
-  private async downloadPicks(): Promise<void> {
-    const { requestPath } = this;
-    if (requestPath === null) return;
-    const result = await this.api.requestJson('GET', requestPath, picksSchema);
-    this.status.setState({ failedPath: result.ok ? null : requestPath });
+    const result = await api.requestJson('GET', requestPath, picksSchema);
     if (!result.ok) return;
     // After a failed write the picks are still in memory, and the next sync downloads and writes them again.
-    await this.cached
-      .set({ requestPath, picks: result.data })
-      .catch(() => this.status.setState({ failedPath: requestPath }));
+    downloadedInputs = await cache.set({ requestPath, picks: result.data }).then(
+      () => ({ requestPath, bundle }),
+      () => ({}),
+    );
   }
-}
 
-export async function loadPicksCache({
-  api,
-  storage,
-  sync,
-  content,
-  stopSignal,
-}: MemberCore): Promise<PicksCache> {
-  const cache = new PicksCache(
-    api,
-    await loadPersistedValue(storage.values, STORAGE_KEY, cachedPicksSchema, null),
-  );
+  const runDownload = createSerialTask(downloadPicks);
   unsubscribeOnAbort(stopSignal, [
-    sync.successes.subscribe(() => {
-      if (cache.status.getState().failedPath !== null) void cache.refresh();
-    }),
-    content.store.subscribe(({ bundle }, previousState) => {
-      if (bundle !== previousState.bundle) void cache.refresh();
-    }),
+    sync.successes.subscribe(() => void runDownload()),
+    content.store.subscribe(() => void runDownload()),
   ]);
   return cache;
 }

@@ -1,6 +1,5 @@
 import { toLocalDate } from '@tonelle/engine/dates/local-date';
 import { filterContentForAge } from '@tonelle/engine/members/age-rules';
-import { resolveTraits } from '@tonelle/engine/members/traits';
 import { listUpcomingReminders } from '@tonelle/engine/reminders/due-reminders';
 import { planReminders, type PlannedReminder } from '@tonelle/engine/reminders/plan-reminders';
 import { resolveReminderSettings } from '@tonelle/engine/reminders/reminder-settings';
@@ -11,7 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
-import { selectLatestScan, selectRecord, selectRecords } from '../sync/record-selectors';
+import { selectRecord, selectRecords, selectTraits } from '../sync/record-selectors';
 import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 import type { UvService } from '../uv/uv-service';
 
@@ -22,15 +21,13 @@ function computePlan({ records, content }: MemberCore, uv: UvService, now: Date)
   const state = records.store.getState();
   const profile = selectRecord(state, 'profile', SINGLETON_ID);
   if (profile === null) return [];
-  const scan = selectLatestScan(state);
   const { bundle } = content.store.getState();
   const { reading, lastAppliedAt } = uv.store.getState();
   return planReminders({
     today: toLocalDate(now),
     profile,
     settings: resolveReminderSettings(selectRecords(state, 'reminders'), profile.reminderTime),
-    traits:
-      scan && resolveTraits(scan, selectRecord(state, 'traitOverrides', SINGLETON_ID) ?? {}, profile.ageBand),
+    traits: selectTraits(state),
     steps: listVisibleSteps(selectRecords(state, 'routineSteps'), profile.ageBand),
     content: bundle
       ? filterContentForAge({ ...bundle, products: [] }, profile.ageBand)

@@ -1,5 +1,4 @@
 import { toLocalDate } from '@tonelle/engine/dates/local-date';
-import { resolveTraits } from '@tonelle/engine/members/traits';
 import { generateRoutine } from '@tonelle/engine/routine/generate-routine';
 import { proposeRoutineChanges } from '@tonelle/engine/routine/proposals';
 import { createReview, isReviewOutdated } from '@tonelle/engine/routine/review';
@@ -8,7 +7,7 @@ import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import type { RoutineReview } from '@tonelle/engine/schemas/routine';
 import type { MemberCore } from '../member-core';
 import { createSerialTask } from '../serial-task';
-import { selectLatestScan, selectRecord, selectRecords } from '../sync/record-selectors';
+import { selectRecord, selectRecords, selectTraits } from '../sync/record-selectors';
 import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
 /**
@@ -22,13 +21,12 @@ export function startRoutineGeneration(core: MemberCore): void {
   async function updateRoutine(): Promise<void> {
     const state = records.store.getState();
     const profile = selectRecord(state, 'profile', SINGLETON_ID);
-    const scan = selectLatestScan(state);
+    const traits = selectTraits(state);
     const products = content.store.getState().bundle?.products;
-    if (stopSignal.aborted || !checkpoint.get().hasPulled || !profile || !scan || !products) return;
+    if (stopSignal.aborted || !checkpoint.get().hasPulled || !profile || !traits || !products) return;
 
-    const overrides = selectRecord(state, 'traitOverrides', SINGLETON_ID) ?? {};
-    const member = { ...resolveTraits(scan, overrides, profile.ageBand), ...profile };
-    const review = createReview(scan.id, member);
+    const member = { ...traits, ...profile };
+    const review = createReview(traits.scan.id, member);
     if (evaluatedReview && !isReviewOutdated(evaluatedReview, review)) return;
     evaluatedReview = review;
 

@@ -53,7 +53,7 @@ describe('phone storage of release 1.0.0', () => {
     ['pending check', ({ checkQueue }) => checkQueue.state.get().pendingChecks.length, 1],
     ['content', ({ content }) => content.store.getState().bundle?.archetypes[0]?.name, 'Soft Autumn'],
     ['UV reading', ({ uv }) => uv.store.getState().reading?.timeZone, 'Europe/Berlin'],
-    ['picks', ({ picks }) => picks.cached.get()?.picks.lipstick.length, 1],
+    ['picks', ({ picks }) => picks.get()?.picks.lipstick.length, 1],
     [
       'download',
       ({ downloads }) => downloads.entries.get().filter(({ sizeBytes }) => sizeBytes !== null).length,

@@ -1,9 +1,15 @@
 import type { LocalMonth } from '@tonelle/engine/dates/local-date';
-import { listDoneScans, type DoneScanRecord } from '@tonelle/engine/members/traits';
-import type {
-  CollectionName,
-  HistoryCollectionName,
-  MemberRecord,
+import {
+  listDoneScans,
+  resolveTraits,
+  type DoneScanRecord,
+  type Traits,
+} from '@tonelle/engine/members/traits';
+import {
+  SINGLETON_ID,
+  type CollectionName,
+  type HistoryCollectionName,
+  type MemberRecord,
 } from '@tonelle/engine/schemas/collections';
 import { getPartitionId, getPartitionKey } from './partitions';
 
@@ -54,4 +60,12 @@ export function selectLatestScan(state: RecordState): DoneScanRecord | null {
     if (scan) return scan;
   }
   return null;
+}
+
+/** Returns a new object on each call, or null until the member has a profile and a `done` scan. */
+export function selectTraits(state: RecordState): Traits | null {
+  const profile = selectRecord(state, 'profile', SINGLETON_ID);
+  const scan = selectLatestScan(state);
+  const overrides = selectRecord(state, 'traitOverrides', SINGLETON_ID) ?? {};
+  return profile && scan && resolveTraits(scan, overrides, profile.ageBand);
 }
