@@ -7,7 +7,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
 import { listenOnLoopback } from './loopback';
 
-const CLIENT_ID = 'app.tonelle.mobile';
+export const LOCAL_CLIENT_ID = 'app.tonelle.mobile';
 const KEY_HEADER = { alg: 'RS256', kid: 'local' };
 const TOKEN_LIFETIME_MINUTES = 10;
 
@@ -41,11 +41,11 @@ export async function startLocalIdentityIssuer(clock: Clock): Promise<LocalIdent
 
   function createClaims(provider: SocialProvider, overrides: JWTPayload): JWTPayload {
     const exp = getUnixTime(addMinutes(clock.now(), TOKEN_LIFETIME_MINUTES));
-    return { ...PROVIDER_CLAIMS[provider], aud: CLIENT_ID, email_verified: true, exp, ...overrides };
+    return { ...PROVIDER_CLAIMS[provider], aud: LOCAL_CLIENT_ID, email_verified: true, exp, ...overrides };
   }
 
   return {
-    clientIds: [CLIENT_ID],
+    clientIds: [LOCAL_CLIENT_ID],
     keySetUrl: `http://127.0.0.1:${port}/keys`,
     createClaims,
     issueToken: (provider, overrides) =>

@@ -4,21 +4,17 @@ import path from 'node:path';
 import { STARTER_CONTENT } from '@tonelle/content/starter-content';
 import type { ContentBundle } from '@tonelle/engine/schemas/content';
 import { createAnalyzerPool } from '@tonelle/server/analysis/analyzer-pool';
-import { createJwtIdentityVerifier } from '@tonelle/server/auth/jwt-identity-verifier';
 import { getDefaultWorkerCount } from '@tonelle/server/config';
 import { loadStarterContent } from '@tonelle/server/content/load-starter-content';
 import { createServer } from '@tonelle/server/create-server';
-import { openDatabase } from '@tonelle/server/database/database';
 import { migrateDatabase } from '@tonelle/server/database/migrate';
 import type { ServerDependencies } from '@tonelle/server/dependencies';
 import type { RateLimits } from '@tonelle/server/http/rate-limits';
 import { createLogger } from '@tonelle/server/logger';
-import { createSmtpMailer } from '@tonelle/server/mail/mailer';
-import { DirectoryMediaStore } from '@tonelle/server/media/directory-media-store';
-import { DeletionLog, getDefaultDeletionLogDirectory } from '@tonelle/server/restore/deletion-log';
-import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import type { FastifyInstance } from 'fastify';
 import { createDatabaseIfMissing, createThrowawayDatabaseUrl, dropDatabase } from './databases';
+import { createDevDependencies, type DevServices } from './dev-dependencies';
+import { startLocalAppleApi, type LocalAppleApi } from './local-apple-api';
 import { startLocalIdentityIssuer, type LocalIdentityIssuer } from './local-identity-issuer';
 import { addPreviewSupport } from './preview-support';
 import { RAISED_RATE_LIMITS } from './raised-rate-limits';
@@ -48,14 +44,16 @@ export interface DevServer extends ServerDependencies {
   clock: SettableClock;
   inbox: SmtpInbox;
   identityIssuer: LocalIdentityIssuer;
+  appleApi: LocalAppleApi;
+  services: DevServices;
   databaseUrl: string;
   mediaDirectory: string;
   stop: () => Promise<void>;
 }
 
 /**
- * Starts the API with a local inbox and identity issuer, and without scheduled jobs. The analyzer and
- * the UV source are the real ones unless `options` passes others.
+ * Starts the API with stand-ins for mail, Apple and Google, and without scheduled jobs. The analyzer
+ * and the UV source are the real ones unless `options` passes others.
  */
 export async function startDevServer(options: DevServerOptions = {}): Promise<DevServer> {
   const {
@@ -69,21 +67,21 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const clock = new SettableClock();
   const inbox = await startSmtpInbox(options.onMail);
   const identityIssuer = await startLocalIdentityIssuer(clock);
+  const appleApi = await startLocalAppleApi(clock);
+  const services: DevServices = {
+    databaseUrl,
+    mediaDirectory,
+    smtpUrl: inbox.url,
+    identityProvider: { clientIds: identityIssuer.clientIds, keySetUrl: identityIssuer.keySetUrl },
+    appleApi: appleApi.settings,
+  };
 
   const dependencies = {
-    uvSource: new ClearSkyUvSource(),
-    mailer: createSmtpMailer(inbox.url, 'Tonelle <hello@example.com>'),
-    identityVerifier: createJwtIdentityVerifier({ apple: identityIssuer, google: identityIssuer }, clock),
-    mediaStore: new DirectoryMediaStore(mediaDirectory),
-    deletionLog: new DeletionLog(getDefaultDeletionLogDirectory(mediaDirectory)),
-    secret: 'a-secret-key-for-development-only',
-    trustedProxies: [],
+    ...createDevDependencies(services, clock, logger),
     ...options,
     analyzer: options.analyzer ?? createAnalyzerPool({ workerCount: getDefaultWorkerCount() }),
-    database: openDatabase(databaseUrl, logger),
     rateLimits: { ...RAISED_RATE_LIMITS, ...options.rateLimits },
     clock,
-    logger,
   };
   await dependencies.deletionLog.createDirectories();
   await migrateDatabase(dependencies.database);
@@ -94,7 +92,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const address = new URL(await app.listen({ host, port }));
 
   async function stop(): Promise<void> {
-    // A paused video keeps its response open, which would block `close`.
+    // A paused video keeps its response open, which would delay `close`.
     app.server.closeAllConnections();
     await app.close();
     await Promise.all([
@@ -102,11 +100,23 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
       dependencies.database.$client.end(),
       inbox.stop(),
       identityIssuer.stop(),
+      appleApi.stop(),
     ]);
     if (options.databaseUrl === undefined) await dropDatabase(databaseUrl);
     if (options.mediaDirectory === undefined) await rm(mediaDirectory, { recursive: true, force: true });
   }
 
   const url = `http://127.0.0.1:${address.port}`;
-  return { ...dependencies, url, app, inbox, identityIssuer, databaseUrl, mediaDirectory, stop };
+  return {
+    ...dependencies,
+    url,
+    app,
+    inbox,
+    identityIssuer,
+    appleApi,
+    services,
+    databaseUrl,
+    mediaDirectory,
+    stop,
+  };
 }

@@ -1,9 +1,9 @@
 import type { Session } from '@tonelle/engine/schemas/api';
+import { it } from '@tonelle/server/testing/server-test';
+import type { TestServer } from '@tonelle/server/testing/test-server';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { expect } from 'vitest';
 import { createDemoMember } from '../../dev/demo/demo-member';
-import { FakeAnalyzer } from '../../dev/server/fake-analyzer';
-import { startDevServer, type DevServer } from '../../dev/server/start-dev-server';
 import { TEST_STEP } from '../../src/testing/test-records';
 import { SimulatedDevice } from './testing/simulated-device';
 
@@ -31,15 +31,7 @@ const actionArbitrary = fc.oneof(
 );
 type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-let server: DevServer;
-
-beforeAll(async () => {
-  server = await startDevServer({ analyzer: new FakeAnalyzer() });
-});
-
-afterAll(() => server.stop());
-
-function startDevice(session: Session, clockErrorMs: number) {
+function startDevice(server: TestServer, session: Session, clockErrorMs: number) {
   return SimulatedDevice.start(server.url, session, () => server.clock.now().getTime() + clockErrorMs);
 }
 
@@ -70,12 +62,17 @@ function getExpectedTitles(actions: Action[]) {
   );
 }
 
-it('converges two devices with wrong clocks on each record’s latest edit, whatever the network does', async () => {
+it('converges two devices with wrong clocks on each record’s latest edit, whatever the network does', async ({
+  server,
+}) => {
   const property = fc.asyncProperty(
     fc.array(actionArbitrary, { minLength: 15, maxLength: 40 }),
     async (actions) => {
       const session = await createDemoMember(server);
-      const devices = [await startDevice(session, HOUR_MS), await startDevice(session, -HOUR_MS)] as const;
+      const devices = [
+        await startDevice(server, session, HOUR_MS),
+        await startDevice(server, session, -HOUR_MS),
+      ] as const;
 
       for (const [index, action] of actions.entries()) {
         server.clock.advanceTime({ minutes: 1 });

@@ -70,8 +70,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     });
     server.clock.setTime(START_TIME);
     await provide(server);
-    // Stopping aborts the requests that a page still has open, whose handlers then fail on the closed pool.
-    server.logger.level = 'silent';
     await server.stop();
   },
   phone: async ({ server, page }, provide) => {

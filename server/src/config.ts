@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import os from 'node:os';
 import { clampValue } from '@tonelle/engine/math/scalar';
 import { z } from 'zod';
@@ -16,12 +17,33 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'must list IP addresses or CIDR ranges',
 });
 
+const APPLE_KEY_VARIABLES = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+
+const appleIdSchema = z
+  .string()
+  .trim()
+  .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits');
+
+function isEs256PrivateKey(pemText: string): boolean {
+  try {
+    return createPrivateKey(pemText).asymmetricKeyDetails?.namedCurve === 'prime256v1';
+  } catch {
+    return false;
+  }
+}
+
+/** An environment file without multiline values writes each line break as `\n`. */
+const applePrivateKeySchema = z
+  .string()
+  .overwrite((text) => text.replaceAll('\\n', '\n'))
+  .refine(isEs256PrivateKey, 'must be the PEM text of a P-256 private key (the .p8 file)');
+
 /** Leaves two cores to the event loop and the image codec's threads, so that saturation does not delay sync. */
 export function getDefaultWorkerCount(): number {
   return clampValue(os.availableParallelism() - 2, 1, MAX_DEFAULT_WORKER_COUNT);
 }
 
-const configSchema = z.object({
+const variablesSchema = z.object({
   DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SECRET_KEY: requiredTextSchema.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
   SMTP_URL: requiredTextSchema.pipe(
@@ -39,6 +61,9 @@ const configSchema = z.object({
     .default(3000),
   TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)),
   APPLE_CLIENT_IDS: commaSeparatedListSchema,
+  APPLE_TEAM_ID: appleIdSchema.optional(),
+  APPLE_KEY_ID: appleIdSchema.optional(),
+  APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
   GOOGLE_CLIENT_IDS: commaSeparatedListSchema,
   ANALYSIS_WORKER_COUNT: z.coerce
     .number({ error: 'must be an integer from 1 to 64' })
@@ -51,6 +76,18 @@ const configSchema = z.object({
       error: 'must be debug, info, warn, error or silent',
     })
     .default('info'),
+});
+
+const configSchema = variablesSchema.superRefine((variables, context) => {
+  const missingNames = APPLE_KEY_VARIABLES.filter((name) => variables[name] === undefined);
+  if (missingNames.length === APPLE_KEY_VARIABLES.length) return;
+  for (const name of missingNames) {
+    context.addIssue({
+      code: 'custom',
+      path: [name],
+      message: 'is required with the other Apple key variables',
+    });
+  }
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -13,11 +13,13 @@ import { contentRoutes } from './content/content-routes';
 import type { RouteDependencies, ServerDependencies } from './dependencies';
 import { ApiError } from './http/api-error';
 import { sendError } from './http/error-handler';
+import { addGracefulShutdown } from './http/graceful-shutdown';
 import { OPENAPI_OPTIONS } from './http/openapi';
 import { SECURITY_HEADER_OPTIONS } from './http/security-headers';
 import { systemRoutes } from './http/system-routes';
 import { downloadRoutes } from './media/download-routes';
 import { uploadRoutes } from './media/upload-routes';
+import { PendingWork } from './pending-work';
 import { picksRoutes } from './picks/picks-routes';
 import { scanRoutes } from './scans/scan-routes';
 import { syncRoutes } from './sync/sync-routes';
@@ -40,7 +42,7 @@ const ROUTE_PLUGINS = [
   adminRoutes,
 ];
 
-/** Builds the API on a migrated database. The caller listens, and closes the dependencies. */
+/** Builds the API on a migrated database. The caller listens, and closes the dependencies after `close()`. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: dependencies.logger,
@@ -54,7 +56,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   app.setNotFoundHandler((request) => {
     throw new ApiError(404, 'not_found', `No route matches this ${request.method} request`);
   });
-  addAccessControl(app, dependencies);
+  const pendingWork = new PendingWork();
+  addGracefulShutdown(app, pendingWork);
+  addAccessControl(app, dependencies, pendingWork);
 
   await app.register(helmet, SECURITY_HEADER_OPTIONS);
   await app.register(rateLimit, {

@@ -1,5 +1,6 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Analyzer } from './analysis/analyzer';
+import type { AppleClient } from './apple/apple-client';
 import type { IdentityVerifier } from './auth/identity-verifier';
 import type { Clock } from './clock';
 import type { ContentCache } from './content/content-cache';
@@ -18,7 +19,7 @@ export interface StorageDependencies {
   deletionLog: DeletionLog;
   clock: Clock;
   logger: Logger;
-  /** The key of media URL signatures and of the hashes of sign-in codes and addresses. */
+  /** The key of media URL signatures, of hashed sign-in codes and addresses, and of Apple credentials. */
   secret: string;
 }
 
@@ -27,6 +28,8 @@ export interface ServerDependencies extends StorageDependencies {
   uvSource: UvSource;
   mailer: Mailer;
   identityVerifier: IdentityVerifier;
+  /** Null without a Sign in with Apple key. */
+  appleClient: AppleClient | null;
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;

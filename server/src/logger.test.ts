@@ -7,8 +7,6 @@ import { countMediaFiles, createTestMember, type TestMember } from './testing/te
 import { createTestServer, type TestServer } from './testing/test-server';
 import { createTestEditor } from './testing/test-users';
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 const logLines: string[] = [];
 let server: TestServer;
 let member: TestMember;
@@ -87,9 +85,9 @@ it('logs no database outage for a canceled upload', async () => {
       headers: { ...headers, 'content-length': 1000 },
     });
     request.write('partial');
-    await expect.poll(() => countMediaFiles(server), POLL_OPTIONS).toBe(fileCount + 1);
+    await expect.poll(() => countMediaFiles(server)).toBe(fileCount + 1);
     await once(request.destroy(), 'error');
-    await expect.poll(() => countMediaFiles(server), POLL_OPTIONS).toBe(fileCount);
+    await expect.poll(() => countMediaFiles(server)).toBe(fileCount);
     await member.get('/health');
   });
 

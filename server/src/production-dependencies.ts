@@ -1,4 +1,5 @@
 import { createAnalyzerPool } from './analysis/analyzer-pool';
+import { APPLE_ORIGIN, createAppleClient, type AppleClient } from './apple/apple-client';
 import { createJwtIdentityVerifier } from './auth/jwt-identity-verifier';
 import { SYSTEM_CLOCK } from './clock';
 import type { Config } from './config';
@@ -25,9 +26,15 @@ export function createStorageDependencies(config: Config): StorageDependencies {
   };
 }
 
+function createConfiguredAppleClient(config: Config): AppleClient | null {
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: privateKey } = config;
+  if (teamId === undefined || keyId === undefined || privateKey === undefined) return null;
+  return createAppleClient({ apiUrl: APPLE_ORIGIN, teamId, keyId, privateKey }, SYSTEM_CLOCK);
+}
+
 export function createServerDependencies(config: Config): ServerDependencies {
   const identityProviders = {
-    apple: { clientIds: config.APPLE_CLIENT_IDS, keySetUrl: 'https://appleid.apple.com/auth/keys' },
+    apple: { clientIds: config.APPLE_CLIENT_IDS, keySetUrl: `${APPLE_ORIGIN}/auth/keys` },
     google: { clientIds: config.GOOGLE_CLIENT_IDS, keySetUrl: 'https://www.googleapis.com/oauth2/v3/certs' },
   };
   return {
@@ -36,6 +43,7 @@ export function createServerDependencies(config: Config): ServerDependencies {
     uvSource: new ClearSkyUvSource(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     identityVerifier: createJwtIdentityVerifier(identityProviders, SYSTEM_CLOCK),
+    appleClient: createConfiguredAppleClient(config),
     trustedProxies: config.TRUSTED_PROXIES,
     rateLimits: DEFAULT_RATE_LIMITS,
   };

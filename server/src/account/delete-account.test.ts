@@ -3,8 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { sessionSchema } from '@tonelle/engine/schemas/api';
 import { like } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
-import { findOrCreateSocialUser } from '../auth/social-accounts';
-import { rateLimitCounters } from '../database/schema';
+import { identities, rateLimitCounters } from '../database/schema';
 import { purgeDeletedMedia } from '../media/media-deletions';
 import { ApiClient, readBody, readError } from '../testing/api-client';
 import { readAllRows } from '../testing/database-rows';
@@ -24,7 +23,9 @@ it.afterEach(({ server }) => purgeDeletedMedia(server));
 /** Returns a member with rows in every table that can hold a member's data. */
 async function createActiveMember(server: TestServer) {
   const member = await createTestMember(server);
-  await findOrCreateSocialUser(server.database, 'apple', { subject: randomUUID(), email: member.email });
+  await server.database
+    .insert(identities)
+    .values({ provider: 'apple', subject: randomUUID(), userId: member.userId });
   await member.post('/auth/code', { email: member.email });
   await member.pushMutations(createStepMutation(randomUUID(), {}, Number.MAX_SAFE_INTEGER));
   await member.analyzeScan(`2025-03-01_${randomUUID()}`, await member.prepareScan());

@@ -15,5 +15,5 @@ it('stops opening entries when the stream is destroyed', async () => {
 
   zipStream.destroy();
 
-  await expect.poll(() => entries.destroyed, { timeout: 30_000 }).toBe(true);
+  await expect.poll(() => entries.destroyed).toBe(true);
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
+import type { PendingWork } from '../pending-work';
 import { authenticateToken } from './sessions';
 import { getEffectiveAgeBand } from './users';
 
@@ -40,25 +41,37 @@ export function getBearerToken(request: Pick<FastifyRequest, 'headers'>): string
   return token;
 }
 
-/** Enforces each route's `config.access` before the request body is read. */
-export function addAccessControl(app: FastifyInstance, { database, clock }: ServerDependencies): void {
-  app.decorateRequest('caller', null);
-  app.addHook('preParsing', async (request, reply) => {
-    const { access } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return;
-    if (access === undefined) throw new ApiError(403, 'forbidden', 'The route declares no access level');
+async function authorizeRequest(
+  { database, clock }: ServerDependencies,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (access === 'public' || request.is404) return;
+  if (access === undefined) throw new ApiError(403, 'forbidden', 'The route declares no access level');
 
-    const user = await authenticateToken(database, getBearerToken(request), clock.now());
-    if (access === 'editor' && !user.isEditor) {
-      throw new ApiError(403, 'forbidden', 'The route requires the editor role');
-    }
-    request.caller = {
-      userId: user.id,
-      email: user.email,
-      isEditor: user.isEditor,
-      ageBand: getEffectiveAgeBand(user),
-      restoredAt: user.restoredAt,
-    };
-    reply.header('cache-control', 'no-store');
-  });
+  const user = await authenticateToken(database, getBearerToken(request), clock.now());
+  if (access === 'editor' && !user.isEditor) {
+    throw new ApiError(403, 'forbidden', 'The route requires the editor role');
+  }
+  request.caller = {
+    userId: user.id,
+    email: user.email,
+    isEditor: user.isEditor,
+    ageBand: getEffectiveAgeBand(user),
+    restoredAt: user.restoredAt,
+  };
+  reply.header('cache-control', 'no-store');
+}
+
+/** Enforces each route's `config.access` before the request body is read. */
+export function addAccessControl(
+  app: FastifyInstance,
+  dependencies: ServerDependencies,
+  pendingWork: PendingWork,
+): void {
+  app.decorateRequest('caller', null);
+  app.addHook('preParsing', (request, reply) =>
+    pendingWork.trackOperation(authorizeRequest(dependencies, request, reply)),
+  );
 }

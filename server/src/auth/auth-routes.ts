@@ -5,17 +5,18 @@ import {
   socialRequestSchema,
   verifyRequestSchema,
 } from '@tonelle/engine/schemas/api';
+import { exchangeAppleCode } from '../apple/apple-authorizations';
 import type { RoutePlugin } from '../dependencies';
 import { enforceRateLimit } from '../http/rate-limits';
 import { recreateLostAccount } from '../restore/recreate-lost-account';
 import { getBearerToken } from './access';
 import { createSession, revokeSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
-import { findOrCreateSocialUser } from './social-accounts';
+import { signInWithIdentityToken } from './social-sign-in';
 import { findOrCreateUser } from './users';
 
 export const authRoutes: RoutePlugin = (app, dependencies, done) => {
-  const { database, clock, identityVerifier } = dependencies;
+  const { database, clock } = dependencies;
 
   app.post(
     '/auth/code',
@@ -57,12 +58,13 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
         response: { 200: sessionSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
-      const identity = await identityVerifier.verifyIdentity(request.body);
-      await recreateLostAccount(dependencies, identity.email, request.body.previousAccount);
-      const user = await findOrCreateSocialUser(database, request.body.provider, identity);
-      return createSession(database, user, clock.now());
+      const { session, appleAuthorization } = await signInWithIdentityToken(dependencies, request.body);
+      // The reply goes first, so that a slow answer from Apple does not delay the member.
+      reply.send(session);
+      if (appleAuthorization !== null) await exchangeAppleCode(dependencies, appleAuthorization);
+      return reply;
     },
   );
 

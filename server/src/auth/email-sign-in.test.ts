@@ -1,16 +1,10 @@
 import { sessionSchema } from '@tonelle/engine/schemas/api';
 import { describe, expect } from 'vitest';
-import { createServer } from '../create-server';
-import { sessions, signInCodes } from '../database/schema';
+import { signInCodes } from '../database/schema';
 import { ApiClient, readBody, readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
+import { requestCode } from '../testing/sign-in-requests';
 import { createTestEmail } from '../testing/test-members';
-import type { TestServer } from '../testing/test-server';
-
-async function requestCode(server: TestServer, email = createTestEmail()) {
-  await new ApiClient(server.url).post('/auth/code', { email });
-  return { email, code: await server.inbox.waitForCode(email) };
-}
 
 function getWrongCode(code: string) {
   return code === '000000' ? '000001' : '000000';
@@ -103,75 +97,5 @@ describe('email codes', () => {
     const storedText = JSON.stringify(await server.database.select().from(signInCodes));
 
     expect(storedText).not.toMatch(new RegExp(`${code}|${email}`));
-  });
-});
-
-describe('limits', () => {
-  it('refuses codes past the limit of an address, and says when to retry', async ({ server, guest }) => {
-    server.rateLimits.codesPerAddress = 1;
-    const { email } = await requestCode(server);
-
-    const response = await guest.post('/auth/code', { email });
-
-    expect(await readError(response)).toBe('429 rate_limited');
-    expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(3500);
-  });
-
-  it('resets the limit after an hour', async ({ server, guest }) => {
-    server.rateLimits.codesPerAddress = 1;
-    const { email } = await requestCode(server);
-    server.clock.advanceTime({ hours: 1 });
-
-    expect((await guest.post('/auth/code', { email })).status).toBe(204);
-  });
-
-  it.for([
-    { sender: 'a trusted proxy', remoteAddress: '192.0.2.1', expectedStatus: 204 },
-    { sender: 'any other client', remoteAddress: '192.0.2.2', expectedStatus: 429 },
-  ])(
-    'answers $expectedStatus to a second forwarded address from $sender',
-    async ({ remoteAddress, expectedStatus }, { server }) => {
-      server.rateLimits.codesPerClient = 1;
-      const app = await createServer({ ...server, trustedProxies: ['192.0.2.1'] });
-      const sendFrom = (clientAddress: string) =>
-        app.inject({
-          method: 'POST',
-          url: '/auth/code',
-          remoteAddress,
-          headers: { 'x-forwarded-for': clientAddress },
-          body: { email: createTestEmail() },
-        });
-      await sendFrom('198.51.100.1');
-
-      const response = await sendFrom('198.51.100.2');
-
-      expect(response.statusCode).toBe(expectedStatus);
-    },
-  );
-});
-
-describe('sessions', () => {
-  it('stores only the hash of a token', async ({ server, member }) => {
-    expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(member.token);
-  });
-
-  it('refuses a token after sign-out', async ({ member }) => {
-    await member.delete('/auth/session');
-
-    expect(await readError(await member.get('/sync/pull'))).toBe('401 unauthorized');
-  });
-
-  it('expires after 90 idle days', async ({ server, member }) => {
-    server.clock.advanceTime({ days: 91 });
-
-    expect(await readError(await member.get('/sync/pull'))).toBe('401 unauthorized');
-  });
-
-  it('lasts while it is in use', async ({ server, member }) => {
-    server.clock.advanceTime({ days: 80 });
-    await member.pullPage();
-    server.clock.advanceTime({ days: 80 });
-
-    expect((await member.get('/sync/pull')).status).toBe(200);
   });
 });

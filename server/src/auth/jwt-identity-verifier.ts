@@ -1,16 +1,18 @@
 import type { SocialProvider, SocialRequest } from '@tonelle/engine/schemas/api';
 import { createRequiredTextSchema, emailSchema } from '@tonelle/engine/schemas/primitives';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
+import { APPLE_ORIGIN } from '../apple/apple-client';
 import type { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
-import type { IdentityVerifier, VerifiedIdentity } from './identity-verifier';
+import { createInvalidTokenError, type IdentityVerifier, type VerifiedIdentity } from './identity-verifier';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 const MAX_SUBJECT_LENGTH = 255;
 
 const ISSUERS: Record<SocialProvider, string[]> = {
-  apple: ['https://appleid.apple.com'],
+  apple: [APPLE_ORIGIN],
   google: ['https://accounts.google.com', 'accounts.google.com'],
 };
 
@@ -22,6 +24,8 @@ interface ProviderSettings {
 
 const claimsSchema = z.object({
   sub: createRequiredTextSchema(MAX_SUBJECT_LENGTH),
+  aud: z.string(),
+  exp: z.number(),
   nonce: z.string(),
   email: emailSchema.nullable().catch(null),
   /** Apple may send a string. */
@@ -29,10 +33,6 @@ const claimsSchema = z.object({
   /** The Google Workspace domain. */
   hd: z.string().optional(),
 });
-
-function createInvalidTokenError(reason: string): ApiError {
-  return new ApiError(401, 'invalid_identity_token', `identityToken is invalid: ${reason}`);
-}
 
 /** Google also verifies addresses that it does not host, and their owner may have changed since. */
 function getAuthoritativeEmail(
@@ -89,9 +89,14 @@ export function createJwtIdentityVerifier(
     });
 
     const claims = claimsSchema.safeParse(payload);
-    if (!claims.success) throw createInvalidTokenError('missing "sub" or "nonce" claim');
+    if (!claims.success) throw createInvalidTokenError('missing or malformed "sub", "aud" or "nonce" claim');
     if (claims.data.nonce !== nonce) throw createInvalidTokenError('unexpected "nonce" claim value');
-    return { subject: claims.data.sub, email: getAuthoritativeEmail(provider, claims.data) };
+    return {
+      subject: claims.data.sub,
+      email: getAuthoritativeEmail(provider, claims.data),
+      clientId: claims.data.aud,
+      expiresAt: fromUnixTime(claims.data.exp),
+    };
   }
 
   return { verifyIdentity };

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sessionSchema, SOCIAL_PROVIDERS, type SocialProvider } from '@tonelle/engine/schemas/api';
+import { sql } from 'drizzle-orm';
 import { generateKeyPair, SignJWT, UnsecuredJWT, type JWTPayload } from 'jose';
 import { describe, expect } from 'vitest';
 import { ApiClient, readBody, readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
+import { createSocialRequest } from '../testing/sign-in-requests';
 import { createTestEmail, createTestMember } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
+import { deleteExpiredCredentials } from './expired-credentials';
 import { createJwtIdentityVerifier } from './jwt-identity-verifier';
 
 const NONCE = 'a-nonce-of-16-characters-or-more';
@@ -15,12 +18,7 @@ function sendToken(server: TestServer, provider: SocialProvider, identityToken: 
 }
 
 async function sendClaims(server: TestServer, provider: SocialProvider, claims: JWTPayload) {
-  const token = await server.identityIssuer.issueToken(provider, {
-    nonce: NONCE,
-    sub: randomUUID(),
-    ...claims,
-  });
-  return sendToken(server, provider, token);
+  return new ApiClient(server.url).post('/auth/social', await createSocialRequest(server, provider, claims));
 }
 
 async function signIn(server: TestServer, provider: SocialProvider, claims: JWTPayload) {
@@ -48,6 +46,14 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     expect(await readError(await sendClaims(server, provider, claims))).toBe('401 invalid_identity_token');
   });
 
+  it('accepts a token once among concurrent requests', async ({ server, guest }) => {
+    const request = await createSocialRequest(server, provider);
+
+    const responses = await Promise.all([1, 2, 3].map(() => guest.post('/auth/social', request)));
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 401, 401]);
+  });
+
   it('refuses an unsigned token', async ({ server }) => {
     const token = new UnsecuredJWT(server.identityIssuer.createClaims(provider, { nonce: NONCE })).encode();
 
@@ -61,6 +67,56 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
 
     expect(await readError(await sendToken(server, provider, token))).toBe('401 invalid_identity_token');
   });
+});
+
+describe('a used token', () => {
+  async function createUsedRequest(server: TestServer) {
+    const request = await createSocialRequest(server, 'apple');
+    const { token } = await readBody(
+      await new ApiClient(server.url).post('/auth/social', request),
+      sessionSchema,
+    );
+    return { request, member: new ApiClient(server.url, token) };
+  }
+
+  it('is refused with another spelling of its signature', async ({ server, guest }) => {
+    const { request } = await createUsedRequest(server);
+
+    const response = await guest.post('/auth/social', {
+      ...request,
+      identityToken: `${request.identityToken}==`,
+    });
+
+    expect(await response.json()).toMatchObject({
+      error: { message: 'identityToken is invalid: it was already used' },
+    });
+  });
+
+  it('is refused after its account is deleted', async ({ server, guest }) => {
+    const { request, member } = await createUsedRequest(server);
+    await member.delete('/me');
+
+    expect(await readError(await guest.post('/auth/social', request))).toBe('401 invalid_identity_token');
+  });
+
+  it('is refused after a cleanup within the clock tolerance of its expiry', async ({ server, guest }) => {
+    const { request } = await createUsedRequest(server);
+    server.clock.advanceTime({ minutes: 10, seconds: 5 });
+    await deleteExpiredCredentials(server);
+
+    expect(await readError(await guest.post('/auth/social', request))).toBe('401 invalid_identity_token');
+  });
+});
+
+it('accepts a token again after its request failed to store the session', async ({ server, guest }) => {
+  const request = await createSocialRequest(server, 'apple');
+  await server.database.execute(sql`alter table sessions add constraint refuse_rows check (false) not valid`);
+  const failedResponse = await guest.post('/auth/social', request);
+  await server.database.execute(sql`alter table sessions drop constraint refuse_rows`);
+
+  const response = await guest.post('/auth/social', request);
+
+  expect([failedResponse.status, response.status]).toEqual([500, 200]);
 });
 
 it("accepts Google's issuer without a scheme", async ({ server }) => {

@@ -57,7 +57,11 @@ async function rescoreCheck(
 }
 
 /** Replaces all of a member's scores in one transaction, so that a running verdict keeps its checks. */
-async function rescoreMember(dependencies: ServerDependencies, userId: string): Promise<void> {
+async function rescoreMember(
+  dependencies: ServerDependencies,
+  userId: string,
+  stopSignal?: AbortSignal,
+): Promise<void> {
   const { database, analyzer, clock } = dependencies;
   const measurementsByBaselineId = new Map<string | null, BaselineMeasurements | null>();
   for (const baseline of await listBaselines(database, userId)) {
@@ -66,6 +70,7 @@ async function rescoreMember(dependencies: ServerDependencies, userId: string): 
 
   const versions: StoredVersion[] = [];
   for (const check of await listRecords(database, userId, 'skinChecks', matchOutdatedChecks(analyzer))) {
+    if (stopSignal?.aborted) return;
     const measurements = measurementsByBaselineId.get(check.baselineId) ?? null;
     const data = await rescoreCheck(dependencies, userId, check, measurements);
     versions.push(createServerVersion('skinChecks', check.id, data, clock.now()));
@@ -90,12 +95,15 @@ async function rescoreMember(dependencies: ServerDependencies, userId: string): 
 }
 
 /** Scores again, member by member, the checks that an older analyzer version scored. */
-export async function rescoreOutdatedChecks(dependencies: ServerDependencies): Promise<void> {
+export async function rescoreOutdatedChecks(
+  dependencies: ServerDependencies,
+  stopSignal?: AbortSignal,
+): Promise<void> {
   const { database, analyzer, clock, logger } = dependencies;
   const deadline = addMinutes(clock.now(), MAX_RUN_MINUTES);
   const failedUserIds: string[] = [];
 
-  while (clock.now() < deadline) {
+  while (clock.now() < deadline && !stopSignal?.aborted) {
     const [row] = await database
       .select({ userId: memberRecords.userId })
       .from(memberRecords)
@@ -104,7 +112,7 @@ export async function rescoreOutdatedChecks(dependencies: ServerDependencies): P
       .limit(1);
     if (row === undefined) return;
     try {
-      await rescoreMember(dependencies, row.userId);
+      await rescoreMember(dependencies, row.userId, stopSignal);
     } catch (error) {
       logger.error({ err: error }, "Failed to re-score a member's checks");
       failedUserIds.push(row.userId);

@@ -50,6 +50,28 @@ export const identities = pgTable(
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
 
+/** Outlives an account, so that a token cannot be used again after the account is deleted. */
+export const usedIdentityTokens = pgTable('used_identity_tokens', {
+  tokenHash: text().primaryKey(),
+  expiresAt: timestamp(WITH_TIME_ZONE).notNull(),
+});
+
+/** One row per Sign in with Apple, kept only so that deleting the account can revoke it. */
+export const appleAuthorizations = pgTable(
+  'apple_authorizations',
+  {
+    id: uuid().primaryKey(),
+    /** Null once the account is deleted, which queues the row for revocation. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    clientId: text().notNull(),
+    /** The authorization code, until Apple has exchanged it for a refresh token. */
+    credentialType: text().$type<'code' | 'refresh_token'>().notNull(),
+    encryptedCredential: text().notNull(),
+    createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.credentialType, table.createdAt)],
+);
+
 export const sessions = pgTable(
   'sessions',
   {

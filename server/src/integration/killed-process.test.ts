@@ -6,6 +6,7 @@ import { findPhotoBytes } from '../media/photos';
 import { failStuckScans } from '../scans/scan-records';
 import { ApiClient } from '../testing/api-client';
 import { startApiProcess } from '../testing/api-process';
+import { countBlockedConnections } from '../testing/database-rows';
 import { it } from '../testing/server-test';
 import { countMediaFiles, createStepMutation, type TestMember } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
@@ -27,15 +28,13 @@ async function killDuringRequest(
     as $$ begin perform pg_advisory_xact_lock(1); return new; end $$;
     create or replace trigger wait_for_test before update on photos for each row execute function wait_for_test()
   `);
-  const countWaitingConnections = () =>
-    database.$count(sql`pg_stat_activity`, sql`datname = current_database() and wait_event = 'advisory'`);
   const apiProcess = await startApiProcess(server);
 
   await database.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(1)`);
     const outcome = Promise.allSettled([sendRequest(new ApiClient(apiProcess.url, member.token))]);
     try {
-      await expect.poll(countWaitingConnections, { timeout: 40_000 }).toBe(1);
+      await expect.poll(() => countBlockedConnections(database)).toBe(1);
     } finally {
       await apiProcess.stop('SIGKILL');
     }

@@ -7,6 +7,7 @@ import { createLostRecords } from '../restore/testing/lost-records';
 import { readError, type ApiClient } from '../testing/api-client';
 import { listRoutes } from '../testing/route-list';
 import { it } from '../testing/server-test';
+import { createSocialRequest } from '../testing/sign-in-requests';
 import { createProfileMutation, createStepMutation } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 import { createTestEditor } from '../testing/test-users';
@@ -90,7 +91,13 @@ it.for<[string, (member: ApiClient, server: TestServer) => unknown]>([
       previousAccount: { userId: randomUUID(), email: 'member@example.com' },
     }),
   ],
-  ['/auth/social', () => ({ provider: 'apple', identityToken: 'a.b.c', nonce: randomUUID() })],
+  [
+    '/auth/social',
+    async (_member, server) => ({
+      authorizationCode: 'code',
+      ...(await createSocialRequest(server, 'apple')),
+    }),
+  ],
   ['/sync/push', () => ({ mutations: [createStepMutation(randomUUID()), createProfileMutation({})] })],
   ['/sync/recover', (_member, server) => prepareRecovery(server)],
   ['/media/urls', () => ({ keys: ['videos/example.mp4'] })],

@@ -11,8 +11,6 @@ import { it } from '../testing/server-test';
 import { createMutation, createStepMutation, type TestMember } from '../testing/test-members';
 import type { TestServer } from '../testing/test-server';
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 async function runDuringDatabaseOutage(server: TestServer, sendRequest: () => Promise<Response>) {
   const { databaseUrl } = server;
   const name = getDatabaseName(databaseUrl);
@@ -60,7 +58,7 @@ describe('the database', () => {
 
     await runDuringDatabaseOutage(server, () => member.get('/health'));
 
-    await expect.poll(() => member.pullData('routineSteps'), POLL_OPTIONS).toHaveLength(1);
+    await expect.poll(() => member.pullData('routineSteps')).toHaveLength(1);
   });
 
   it('rolls back a push whose connection drops before the commit', async ({ server, member }) => {
@@ -76,7 +74,7 @@ describe('the database', () => {
     const response = await server.database.transaction(async (transaction) => {
       await transaction.execute(sql`lock table clamped_mutations in exclusive mode`);
       const pendingResponse = member.post('/sync/push', { mutations });
-      await expect.poll(terminateWaitingConnections, POLL_OPTIONS).toBe(1);
+      await expect.poll(terminateWaitingConnections).toBe(1);
       return pendingResponse;
     });
 

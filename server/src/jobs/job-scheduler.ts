@@ -1,10 +1,12 @@
 import PgBoss from 'pg-boss';
+import { retryAppleCodes, revokeAppleTokens } from '../apple/apple-authorizations';
 import { deleteExpiredCredentials } from '../auth/expired-credentials';
 import { rescoreOutdatedChecks } from '../checks/rescore-checks';
 import { runWithStartupLock } from '../database/startup-lock';
 import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploads } from '../media/abandoned-uploads';
 import { purgeDeletedMedia } from '../media/media-deletions';
+import { PendingWork } from '../pending-work';
 import { failStuckScans } from '../scans/scan-records';
 
 const EVERY_MINUTE = '* * * * *';
@@ -12,16 +14,26 @@ const EVERY_HOUR = '0 * * * *';
 const MAX_CONNECTION_COUNT = 2;
 const STOP_TIMEOUT_MS = 5000;
 
+interface Job {
+  name: string;
+  cron: string;
+  /** A job that can run for long returns early once `stopSignal` aborts. */
+  run: (dependencies: ServerDependencies, stopSignal: AbortSignal) => Promise<void>;
+}
+
 /** Each job finds its work in the database, so the next run completes a failed or interrupted one. */
-const JOBS = [
+const JOBS: Job[] = [
   { name: 'purge-deleted-media', cron: EVERY_MINUTE, run: purgeDeletedMedia },
   { name: 'fail-stuck-scans', cron: EVERY_MINUTE, run: failStuckScans },
   { name: 'rescore-outdated-checks', cron: EVERY_MINUTE, run: rescoreOutdatedChecks },
+  { name: 'retry-apple-codes', cron: EVERY_MINUTE, run: retryAppleCodes },
+  { name: 'revoke-apple-tokens', cron: EVERY_MINUTE, run: revokeAppleTokens },
   { name: 'delete-expired-credentials', cron: EVERY_HOUR, run: deleteExpiredCredentials },
   { name: 'delete-abandoned-uploads', cron: EVERY_HOUR, run: deleteAbandonedUploads },
 ];
 
 interface JobScheduler {
+  /** Resolves once no job is running. */
   stop: () => Promise<void>;
 }
 
@@ -32,6 +44,8 @@ export async function startJobScheduler(dependencies: ServerDependencies): Promi
     logger.error({ err: error }, 'A scheduled job or the scheduler failed');
   }
 
+  const stopController = new AbortController();
+  const runningJobs = new PendingWork();
   const boss = new PgBoss({
     connectionString: database.$client.options.connectionString,
     max: MAX_CONNECTION_COUNT,
@@ -46,8 +60,17 @@ export async function startJobScheduler(dependencies: ServerDependencies): Promi
   for (const { name, cron, run } of JOBS) {
     await boss.schedule(name, cron);
     await boss.send(name, {});
-    await boss.work(name, () => run(dependencies).catch(logError));
+    await boss.work(name, () =>
+      runningJobs.trackOperation(run(dependencies, stopController.signal)).catch(logError),
+    );
   }
 
-  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+  async function stop(): Promise<void> {
+    stopController.abort();
+    // After the timeout, pg-boss releases a job to other processes and no longer waits for it.
+    await boss.stop({ timeout: STOP_TIMEOUT_MS });
+    await runningJobs.waitUntilIdle();
+  }
+
+  return { stop };
 }

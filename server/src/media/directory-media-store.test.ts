@@ -31,7 +31,7 @@ it('shows no file before the write completes', async () => {
   const source = new PassThrough();
   const write = store.writeFile(KEY, source);
   source.write('first');
-  await expect.poll(() => countMediaFiles({ mediaDirectory }), { timeout: 30_000 }).toBe(1);
+  await expect.poll(() => countMediaFiles({ mediaDirectory })).toBe(1);
 
   const file = await store.findFile(KEY);
   source.end();

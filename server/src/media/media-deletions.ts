@@ -25,7 +25,10 @@ export function deleteEditorUploads(database: Queryable, condition: SQL): Promis
 }
 
 /** Removes the queued files. A file that cannot be removed stays queued, and does not block the others. */
-export async function purgeDeletedMedia({ database, mediaStore, logger }: ServerDependencies): Promise<void> {
+export async function purgeDeletedMedia(
+  { database, mediaStore, logger }: ServerDependencies,
+  stopSignal?: AbortSignal,
+): Promise<void> {
   const pages = iteratePages((lastKey, pageSize) =>
     database
       .select()
@@ -35,6 +38,7 @@ export async function purgeDeletedMedia({ database, mediaStore, logger }: Server
       .limit(pageSize),
   );
   for await (const page of pages) {
+    if (stopSignal?.aborted) return;
     const removedKeys: string[] = [];
     for (const { key } of page) {
       try {

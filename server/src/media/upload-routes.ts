@@ -12,7 +12,7 @@ import { findUpload, storePhoto } from './photos';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
-async function readPhotoPart(request: Pick<FastifyRequest, 'headers' | 'file'>): Promise<Buffer> {
+async function readPhotoPart(request: Pick<FastifyRequest, 'headers' | 'raw' | 'file'>): Promise<Buffer> {
   if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
     throw createCaptureError('image_too_large');
   }
@@ -24,6 +24,8 @@ async function readPhotoPart(request: Pick<FastifyRequest, 'headers' | 'file'>):
     );
   }
 
+  // request.file() never settles for a client that has already disconnected.
+  if (request.raw.destroyed) throwMalformedBody();
   const part = await request.file().catch(throwMalformedBody);
   if (part?.fieldname !== 'photo') throwMalformedBody();
   // Without Content-Length, an oversized body would otherwise be read to its end.

@@ -61,6 +61,41 @@ describe('last write wins', () => {
   });
 });
 
+describe('concurrent pushes', () => {
+  it('assign one revision to a mutation that arrives twice', async ({ member }) => {
+    const { cursor: firstCursor } = await member.pullPage();
+    const mutations = Array.from({ length: 20 }, () =>
+      createStepMutation(randomUUID(), {}, Number.MAX_SAFE_INTEGER),
+    );
+
+    await Promise.all(
+      mutations.flatMap((mutation) => [member.pushMutations(mutation), member.pushMutations(mutation)]),
+    );
+
+    const { records, cursor } = await member.pullPage(firstCursor);
+    expect([records.length, cursor - firstCursor]).toEqual([20, 20]);
+  });
+
+  it('keep the latest edit', async ({ member }) => {
+    await Promise.all(
+      [3, 8, 1, 6, 5, 2].map((editedAt) =>
+        member.pushMutations(createStepMutation(STEP_ID, { title: `Edit ${editedAt}` }, editedAt)),
+      ),
+    );
+
+    expect(await member.pullData('routineSteps')).toMatchObject([{ title: 'Edit 8' }]);
+  });
+
+  it('keep a deletion over a later edit', async ({ member }) => {
+    await Promise.all([
+      member.pushMutations(createMutation('routineSteps', STEP_ID, null, 1)),
+      member.pushMutations(createStepMutation(STEP_ID, {}, 2)),
+    ]);
+
+    expect(await member.pullData('routineSteps')).toEqual([null]);
+  });
+});
+
 describe('future edit times', () => {
   it('clamps one to the server time', async ({ member }) => {
     const { records, serverTime } = await member.pushMutations(

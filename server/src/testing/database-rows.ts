@@ -12,3 +12,10 @@ export async function readAllRows(database: Database): Promise<Record<string, un
   }
   return rowsByTable;
 }
+
+export function countBlockedConnections(database: Database): Promise<number> {
+  return database.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and wait_event_type = 'Lock'`,
+  );
+}

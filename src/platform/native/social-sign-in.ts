@@ -1,4 +1,4 @@
-import type { SocialProvider } from '@tonelle/engine/schemas/api';
+import type { SocialProvider, SocialRequest } from '@tonelle/engine/schemas/api';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
@@ -12,17 +12,23 @@ const GOOGLE_DISCOVERY = {
 /** Google accepts the application id as the custom scheme; app.json registers it. */
 const GOOGLE_REDIRECT_URI = 'app.tonelle.mobile:/oauthredirect';
 
-async function requestAppleToken(nonce: string): Promise<string | null> {
+async function requestAppleIdentity(nonce: string): Promise<SocialRequest | null> {
   try {
-    const credential = await signInAsync({ requestedScopes: [AppleAuthenticationScope.EMAIL], nonce });
-    return credential.identityToken;
+    const { identityToken, authorizationCode } = await signInAsync({
+      requestedScopes: [AppleAuthenticationScope.EMAIL],
+      nonce,
+    });
+    if (identityToken === null || authorizationCode === null) {
+      throw new Error('Apple credential has no identityToken or authorizationCode');
+    }
+    return { provider: 'apple', identityToken, authorizationCode, nonce };
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
   }
 }
 
-async function requestGoogleToken(clientId: string, nonce: string): Promise<string | null> {
+async function requestGoogleIdentity(clientId: string, nonce: string): Promise<SocialRequest | null> {
   const request = new AuthRequest({
     clientId,
     redirectUri: GOOGLE_REDIRECT_URI,
@@ -45,7 +51,7 @@ async function requestGoogleToken(clientId: string, nonce: string): Promise<stri
     GOOGLE_DISCOVERY,
   );
   if (!idToken) throw new Error('Google token response has no id_token');
-  return idToken;
+  return { provider: 'google', identityToken: idToken, nonce };
 }
 
 export function createNativeSocialSignIn(): SocialSignIn {
@@ -59,12 +65,11 @@ export function createNativeSocialSignIn(): SocialSignIn {
 
   return {
     providers,
-    requestIdentity: async (provider) => {
+    requestIdentity: (provider) => {
       const nonce = randomUUID();
-      const identityToken = await (provider === 'apple'
-        ? requestAppleToken(nonce)
-        : requestGoogleToken(googleClientId, nonce));
-      return identityToken === null ? null : { provider, identityToken, nonce };
+      return provider === 'apple'
+        ? requestAppleIdentity(nonce)
+        : requestGoogleIdentity(googleClientId, nonce);
     },
   };
 }

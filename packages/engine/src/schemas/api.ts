@@ -36,6 +36,8 @@ export const socialRequestSchema = z.object({
   provider: z.enum(SOCIAL_PROVIDERS),
   identityToken: z.string().min(1).max(8192),
   nonce: z.string().min(16).max(128),
+  /** Apple only. It lets the server revoke the authorization when the account is deleted. */
+  authorizationCode: z.string().min(1).max(1024).optional(),
   previousAccount: accountSchema.optional(),
 });
 export type SocialRequest = z.infer<typeof socialRequestSchema>;

@@ -3,14 +3,12 @@ import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createTestLesson } from '@tonelle/engine/learn/testing/lesson-fixtures';
 import { describe, expect } from 'vitest';
-import { deleteExpiredCredentials } from '../auth/expired-credentials';
-import { contentItems, rateLimitCounters, sessions, signInCodes } from '../database/schema';
-import { deleteAbandonedUploads } from '../media/abandoned-uploads';
-import { storeEditorUpload } from '../media/editor-uploads';
-import { purgeDeletedMedia } from '../media/media-deletions';
+import { contentItems } from '../database/schema';
 import { it } from '../testing/server-test';
 import type { TestServer } from '../testing/test-server';
-import { startJobScheduler } from './job-scheduler';
+import { deleteAbandonedUploads } from './abandoned-uploads';
+import { storeEditorUpload } from './editor-uploads';
+import { purgeDeletedMedia } from './media-deletions';
 
 async function existsAfterCleanup(server: TestServer, key: string, elapsedHours: number) {
   server.clock.advanceTime({ hours: elapsedHours });
@@ -73,34 +71,4 @@ describe('abandoned uploads', () => {
 
     expect(await readdir(partialDirectory)).toEqual([]);
   });
-});
-
-describe('expired credentials', () => {
-  it('deletes expired codes, sessions and counters', async ({ server, member }) => {
-    await member.post('/auth/code', { email: member.email });
-    server.clock.advanceTime({ days: 91 });
-
-    await deleteExpiredCredentials(server);
-
-    const rowCounts = await Promise.all(
-      [signInCodes, sessions, rateLimitCounters].map((table) => server.database.$count(table)),
-    );
-    expect(rowCounts).toEqual([0, 0, 0]);
-  });
-
-  it('keeps a valid session', async ({ server, member }) => {
-    await deleteExpiredCredentials(server);
-
-    expect((await member.get('/sync/pull')).status).toBe(200);
-  });
-});
-
-it('runs the purge when the scheduler starts', async ({ server, member, onTestFinished }) => {
-  const key = await member.uploadPhoto();
-  await member.delete('/me');
-
-  const scheduler = await startJobScheduler(server);
-  onTestFinished(scheduler.stop);
-
-  await expect.poll(() => server.mediaStore.findFile(key), { timeout: 30_000 }).toBeNull();
 });
