@@ -49,7 +49,6 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import from date-fns/<function>.' },
-        { name: '@expo/vector-icons', message: 'Import from @expo/vector-icons/Ionicons.' },
       ],
     },
   },

@@ -14,6 +14,16 @@ declare module '*.tflite' {
   export default assetId;
 }
 
+declare module '*.tsv' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare namespace NodeJS {
   /** Expo inlines these settings when it builds the bundle. */
   interface ProcessEnv {

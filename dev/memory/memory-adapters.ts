@@ -5,6 +5,7 @@ import { MemoryPermission } from './memory-permission';
 import { MemoryFileStore, MemoryKeyValueStore } from './memory-storage';
 
 const MUNICH_POSITION = { latitude: 48.137, longitude: 11.575 };
+const CITY_LIST = 'Munich\tBavaria\tGermany\t48.1\t11.6\t524\tEurope/Berlin\tde\tmunchen\n';
 
 /** A phone in memory, for tests and benchmarks. Passing the same adapters to a new app simulates a restart. */
 export interface MemoryAdapters extends Adapters {
@@ -63,6 +64,7 @@ export function createMemoryAdapters(api: Pick<Adapters, 'apiUrl' | 'fetch'>): M
     },
     loadFaceDetector: createUnsupportedOperation('loadFaceDetector'),
     location: { permission: new MemoryPermission(), getPosition: () => Promise.resolve(MUNICH_POSITION) },
+    readCityList: () => Promise.resolve(CITY_LIST),
     notifications: new MemoryNotifications(),
     socialSignIn: { providers: [], requestIdentity: createUnsupportedOperation('requestIdentity') },
     shareFile: createRecorder(sharedUris),

@@ -10,6 +10,6 @@ for (const fileName of ['litert_wasm_internal.js', 'litert_wasm_internal.wasm'])
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '../..')];
-config.resolver.assetExts.push('tflite');
+config.resolver.assetExts.push('tflite', 'tsv');
 
 module.exports = config;

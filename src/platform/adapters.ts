@@ -40,6 +40,8 @@ export interface Adapters {
   photoTools: PhotoTools;
   loadFaceDetector: () => Promise<ModelRunner>;
   location: LocationSource;
+  /** Returns the text of the bundled `cities.tsv`, which is an asset so that it stays out of the bytecode. */
+  readCityList: () => Promise<string>;
   notifications: Notifications;
   socialSignIn: SocialSignIn;
   shareFile: (uri: string, mimeType: 'image/png' | 'application/zip') => Promise<void>;

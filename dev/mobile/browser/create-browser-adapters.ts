@@ -1,4 +1,6 @@
+import cityListAssetId from '@tonelle/engine/data/cities.tsv';
 import { SOCIAL_PROVIDERS, socialRequestSchema } from '@tonelle/engine/schemas/api';
+import { Asset } from 'expo-asset';
 import type { Adapters, SocialSignIn } from '../../../src/platform/adapters';
 import { openPhoto, pickFromGallery, renderJpeg } from '../../../src/platform/native/photo-editing';
 import { portableAdapters } from '../../../src/platform/native/portable-adapters';
@@ -58,6 +60,7 @@ export function createBrowserAdapters(): Adapters {
       deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
     },
     loadFaceDetector: loadBrowserFaceDetector,
+    readCityList: async () => (await fetch(Asset.fromModule(cityListAssetId).uri)).text(),
     notifications: createBrowserNotifications(),
     socialSignIn: createLocalSocialSignIn(apiUrl),
     shareFile: downloadFile,

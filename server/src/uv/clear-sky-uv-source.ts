@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { loadCities } from '@tonelle/engine/cities/city-list';
 import type { UvResponse } from '@tonelle/engine/schemas/uv';
 import { roundUvIndex } from '@tonelle/engine/uv/spf-advice';
 import { millisecondsInHour } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
+import { readCities } from './read-cities';
 import { resolveLocation } from './resolve-location';
 import { computeUvIndex } from './uv-index';
 import type { UvQuery, UvSource } from './uv-source';
@@ -22,7 +22,7 @@ function listDayHours(localTime: TZDate): TZDate[] {
 
 /** Computes the index from the sun's position, mean ozone and elevation. It does not model clouds. */
 export class ClearSkyUvSource implements UvSource {
-  private readonly cities = loadCities();
+  private readonly cities = readCities();
 
   getReading(query: UvQuery): Promise<UvResponse> {
     const { timeZone, elevationMeters } = resolveLocation(this.cities, query);

@@ -1,5 +1,5 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import type { ListedCity } from '@tonelle/engine/cities/city-list-format';
+import type { ListedCity } from '@tonelle/engine/cities/city-list';
 import { convertToRadians } from '@tonelle/engine/math/scalar';
 import type { Coordinates } from '@tonelle/engine/schemas/uv';
 

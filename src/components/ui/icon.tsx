@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { ReactNode } from 'react';
 import type { TextColor } from './text';
 import { usePalette } from './theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;

@@ -3,6 +3,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import type { Adapters } from '../adapters';
+import { readCityList } from './bundled-assets';
 import { loadFaceDetector } from './face-detector';
 import { createNativeFileStore } from './file-store';
 import { createNativeNotifications } from './notifications';
@@ -33,6 +34,7 @@ export function createNativeAdapters(): Adapters {
       },
     },
     loadFaceDetector,
+    readCityList,
     notifications: createNativeNotifications(),
     socialSignIn: createNativeSocialSignIn(),
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),

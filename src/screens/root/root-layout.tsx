@@ -2,7 +2,7 @@ import { CormorantGaramond_600SemiBold } from '@expo-google-fonts/cormorant-gara
 import { CormorantGaramond_600SemiBold_Italic } from '@expo-google-fonts/cormorant-garamond/600SemiBold_Italic';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import ioniconsAssetId from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import { router, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -22,7 +22,7 @@ import { useThemeMode } from '../../state/theme-mode';
 import { RouteGuard } from './route-guard';
 
 const FONT_SOURCES = {
-  ...Ionicons.font,
+  Ionicons: ioniconsAssetId,
   [FONTS.serif]: CormorantGaramond_600SemiBold,
   [FONTS.serifItalic]: CormorantGaramond_600SemiBold_Italic,
   [FONTS.sans]: Inter_400Regular,

@@ -1,17 +1,18 @@
-import { loadCities } from '@tonelle/engine/cities/city-list';
-import { createCityIndex, formatCityArea, searchCities } from '@tonelle/engine/cities/city-search';
+import { formatCityArea } from '@tonelle/engine/cities/city-search';
 import type { City } from '@tonelle/engine/schemas/profile';
 import { foldText } from '@tonelle/engine/text/fold-text';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/ui/empty-state';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { ChoiceRow, ListGroup, ListRow } from '../../components/ui/list';
 import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonList } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
 import { SearchField } from '../../components/ui/text-field';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { useCitySearch, type CitySearch } from '../../state/cities';
 import { usePreferences } from '../../state/member';
 import { usePermission } from '../../state/permissions';
 import { useUvLocation } from '../../state/uv';
@@ -55,7 +56,8 @@ function CurrentLocation(): ReactNode {
   );
 }
 
-function SearchResults({ query, cities }: { query: string; cities: City[] }): ReactNode {
+function SearchResults({ query, search }: { query: string; search: CitySearch }): ReactNode {
+  const { cities, hasFailed, retry } = search;
   const { selectCity } = useUvLocation();
 
   function handleCityPress(city: City): void {
@@ -63,6 +65,17 @@ function SearchResults({ query, cities }: { query: string; cities: City[] }): Re
     navigateBack();
   }
 
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title="The city list didn’t open"
+        message="Your phone may be low on space. Free some up and try again."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    );
+  }
+  if (cities === null) return <SkeletonList label="Loading cities" heights={[64, 64, 64]} />;
   if (cities.length === 0) {
     const message = /[a-z]/.test(foldText(query))
       ? 'We list capitals and cities of 100,000 people or more. Check the spelling, or try the nearest large city.'
@@ -92,10 +105,7 @@ function SearchResults({ query, cities }: { query: string; cities: City[] }): Re
 export function CityScreen(): ReactNode {
   const [text, setText] = useState('');
   const query = useDeferredValue(text).trim();
-  // The list is decoded in a second render, so that the screen appears without waiting for it.
-  const hasPainted = useDeferredValue(true, false);
-  const cityIndex = useMemo(() => (hasPainted ? createCityIndex(loadCities()) : []), [hasPainted]);
-  const cities = useMemo(() => searchCities(cityIndex, query), [cityIndex, query]);
+  const search = useCitySearch(query);
 
   const header = (
     <>
@@ -107,7 +117,7 @@ export function CityScreen(): ReactNode {
   );
   return (
     <Screen header={header}>
-      {query === '' ? <CurrentLocation /> : <SearchResults query={query} cities={cities} />}
+      {query === '' ? <CurrentLocation /> : <SearchResults query={query} search={search} />}
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { createUvDevice } from '../../services/uv/testing/uv-device';
 import { advanceTime, launchApp, pressControl, renderApp } from '../../testing/render-app';
 import { setTimeZone } from '../../testing/time-zone';
-import {} from '../routine/testing/routine-device';
 
 beforeEach(() => {
   jest.setSystemTime(new Date('2027-06-11T12:05:00Z'));
@@ -125,6 +124,17 @@ describe('city search', () => {
 
     expect(screen.getByRole('heading', { name: 'No city found' })).toBeOnTheScreen();
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('finds a city on a retry after the list could not be read', async () => {
+    const device = createUvDevice();
+    jest.spyOn(device.adapters, 'readCityList').mockRejectedValueOnce(new Error('ENOSPC'));
+    await renderApp(device, '/uv/city');
+    fireEvent.changeText(screen.getByLabelText('Search for a city'), 'München');
+
+    await pressControl('button', 'Try again');
+
+    expect(screen.getByText('Bavaria, Germany')).toBeOnTheScreen();
   });
 
   it('opens system settings when location is blocked', async () => {

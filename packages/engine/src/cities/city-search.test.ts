@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { citySchema } from '../schemas/profile';
-import { loadCities } from './city-list';
+import { parseCityList } from './city-list';
 import { createCityIndex, formatCityArea, searchCities } from './city-search';
 
-const cities = loadCities();
+const cities = parseCityList(readFileSync(new URL('../../data/cities.tsv', import.meta.url), 'utf8'));
 const index = createCityIndex(cities);
 
 it.each([

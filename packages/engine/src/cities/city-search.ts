@@ -1,6 +1,6 @@
 import type { City } from '../schemas/profile';
 import { foldText } from '../text/fold-text';
-import type { ListedCity } from './city-list-format';
+import type { ListedCity } from './city-list';
 
 const MAX_RESULT_COUNT = 30;
 const MIN_ALIAS_QUERY_LENGTH = 3;
@@ -13,6 +13,8 @@ interface IndexEntry {
   areaWords: string;
 }
 
+export type CityIndex = readonly IndexEntry[];
+
 /** Folds `name` and abbreviates the words that people type either way, as in "St. Louis". */
 export function foldCityName(name: string): string {
   return foldText(name)
@@ -21,7 +23,7 @@ export function foldCityName(name: string): string {
 }
 
 /** `cities` must be ordered by descending population, which orders equally good matches. */
-export function createCityIndex(cities: readonly ListedCity[]): IndexEntry[] {
+export function createCityIndex(cities: readonly ListedCity[]): CityIndex {
   return cities.map(({ name, region, country, latitude, longitude, aliases, areaCodes }) => ({
     city: { name, region, country, latitude, longitude },
     name: foldCityName(name),
@@ -51,7 +53,7 @@ const MATCHERS: readonly ((query: string, entry: IndexEntry) => boolean)[] = [
 ];
 
 /** Returns the cities that match `text`, ignoring case, accents and punctuation. */
-export function searchCities(index: readonly IndexEntry[], text: string): City[] {
+export function searchCities(index: CityIndex, text: string): City[] {
   const query = foldCityName(text);
   if (query === '') return [];
   const matches = MATCHERS.flatMap((matchesQuery) => index.filter((entry) => matchesQuery(query, entry)));
