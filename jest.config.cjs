@@ -5,7 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@shopify/flash-list',
   'standard-navigation',
-  'culori',
+  'color-convert',
+  'color-name',
   'd3-',
   'internmap',
 ];

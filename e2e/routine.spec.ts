@@ -19,7 +19,7 @@ function getCenter(locator: Locator) {
   });
 }
 
-/** Repeats the press until `handle` follows the mouse: the grid ignores one made before it has measured its items. */
+/** Repeats the press until `handle` follows the mouse: the list ignores one made before it has measured its items. */
 async function startDrag(page: Page, handle: Locator): Promise<void> {
   await expect(async () => {
     await page.mouse.up();

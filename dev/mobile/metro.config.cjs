@@ -1,6 +1,7 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../../metro.config.cjs');
 
 // The model runtime loads its script and WebAssembly file by URL, from the public directory.
 const runtimeDirectory = path.resolve(require.resolve('@litertjs/core'), '../../wasm');
@@ -10,6 +11,7 @@ for (const fileName of ['litert_wasm_internal.js', 'litert_wasm_internal.wasm'])
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '../..')];
-config.resolver.assetExts.push('tflite', 'tsv');
+config.resolver.assetExts = phoneConfig.resolver.assetExts;
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -1,9 +1,12 @@
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/lib/module/mock'));
 
-// The mock that Reanimated ships, which expo-router's testing library installs, lacks useReducedMotion.
+// The mock that Reanimated ships, which expo-router's testing library installs, lacks two hooks,
+// and its animated ref is not callable.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
   useReducedMotion: () => true,
+  useComposedEventHandler: () => undefined,
+  useAnimatedRef: () => () => undefined,
 }));
 
 // FlashList renders no item until it has measured its views, and Jest has no layout.
@@ -17,11 +20,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('react-native-video', () => ({
   __esModule: true,
   default: jest.requireActual<{ FakeVideo: unknown }>('./fake-video').FakeVideo,
-}));
-
-jest.mock('react-native-sortables', () => ({
-  __esModule: true,
-  default: jest.requireActual<{ FakeSortable: unknown }>('./fake-sortable').FakeSortable,
 }));
 
 // The Android entry point requires its native modules at import.

@@ -3,14 +3,11 @@ import { PERIOD_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Period } from '@tonelle/engine/schemas/vocabulary';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
-import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../components/ui/button';
 import { EmptyState } from '../../components/ui/empty-state';
 import { NavigationHeader, PageTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
-import { Text } from '../../components/ui/text';
 import { useContent } from '../../state/content';
 import { useTraits } from '../../state/member';
 import { usePeriodSteps } from '../../state/routine';
@@ -24,42 +21,23 @@ import { StepList } from './step-list';
 import { OverlapNotice } from './step-notices';
 import { usePeriodParameter } from './use-period-parameter';
 
-function PeriodSteps({
-  period,
-  scrollRef,
-}: {
-  period: Period;
-  scrollRef: AnimatedRef<ScrollView>;
-}): ReactNode {
-  const steps = usePeriodSteps(period);
-  const [overlap] = findActiveOverlaps(steps, useContent().products);
-
+function NoStepsState({ period }: { period: Period }): ReactNode {
   if (useIsRoutinePending())
     return <ContentFallback subject="your routine" skeletonHeights={[136, 136, 136]} />;
-  if (steps.length === 0) {
-    return (
-      <EmptyState
-        art="skincare"
-        title={`No ${PERIOD_LABELS[period].toLowerCase()} steps yet`}
-        message="A gentle cleanser and a moisturizer are a good place to begin."
-      />
-    );
-  }
   return (
-    <>
-      {overlap && <OverlapNotice overlap={overlap} />}
-      <StepList period={period} steps={steps} scrollRef={scrollRef} />
-      <Text variant="caption" color="secondaryText" align="center">
-        Tap a step to change it, or drag its handle to reorder.
-      </Text>
-    </>
+    <EmptyState
+      art="skincare"
+      title={`No ${PERIOD_LABELS[period].toLowerCase()} steps yet`}
+      message="A gentle cleanser and a moisturizer are a good place to begin."
+    />
   );
 }
 
 export function RoutineScreen(): ReactNode {
   const traits = useTraits();
   const period = usePeriodParameter();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const steps = usePeriodSteps(period);
+  const [overlap] = findActiveOverlaps(steps, useContent().products);
 
   if (!traits) {
     return (
@@ -72,14 +50,9 @@ export function RoutineScreen(): ReactNode {
       </Screen>
     );
   }
-  return (
-    <Screen
-      header={<NavigationHeader />}
-      footer={
-        <Button label="Add a step" icon="add" onPress={() => router.push(`/routine/new?period=${period}`)} />
-      }
-      scrollRef={scrollRef}
-    >
+
+  const listHeader = (
+    <>
       <PageTitle overline={`For ${traits.skinType} skin`} title="Your routine" />
       <SegmentedControl
         label="Time of day"
@@ -90,7 +63,23 @@ export function RoutineScreen(): ReactNode {
       />
       <SyncStatus />
       <ProposalPrompt />
-      <PeriodSteps key={period} period={period} scrollRef={scrollRef} />
+      {overlap && <OverlapNotice overlap={overlap} />}
+    </>
+  );
+  return (
+    <Screen
+      header={<NavigationHeader />}
+      footer={
+        <Button label="Add a step" icon="add" onPress={() => router.push(`/routine/new?period=${period}`)} />
+      }
+      isScrollable={false}
+    >
+      <StepList
+        period={period}
+        steps={steps}
+        header={listHeader}
+        emptyState={<NoStepsState period={period} />}
+      />
     </Screen>
   );
 }

@@ -1,133 +1,73 @@
-import { listStepCautions } from '@tonelle/engine/routine/cautions';
 import type { StepRecord } from '@tonelle/engine/routine/schedule';
 import type { Period } from '@tonelle/engine/schemas/vocabulary';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
-import { Card } from '../../components/ui/card';
-import { Icon } from '../../components/ui/icon';
-import { RowDecoration } from '../../components/ui/large-text';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, {
+  reorderItems,
+  type ReorderableListReorderEvent,
+} from 'react-native-reorderable-list';
 import { Text } from '../../components/ui/text';
-import { Touchable } from '../../components/ui/touchable';
-import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
-import { useContent } from '../../state/content';
-import { useOpenLink } from '../../state/links';
+import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useRoutineActions } from '../../state/routine';
-import { formatWeekdays } from './routine-text';
-import { StepThumbnail } from './step-thumbnail';
+import { StepListItem } from './step-list-item';
 
-function StepListItem({ step, index }: { step: StepRecord; index: number }): ReactNode {
-  const { products } = useContent();
-  const openLink = useOpenLink();
-  const scheduleText = step.active ? formatWeekdays(step.weekdays) : 'Paused';
-  const linkUrl = step.product?.linkUrl;
+const DRAG_ACTIVATION_OFFSET = 4;
+const DRAGGED_STEP_STYLE = { opacity: 1 };
 
-  return (
-    <Card style={styles.card}>
-      <Touchable
-        label={[`Step ${index + 1}`, step.title, step.product?.name, scheduleText].filter(Boolean).join(', ')}
-        accessibilityHint="Opens the step, where you can edit or move it"
-        onPress={() => router.push(`/routine/${step.id}`)}
-        style={styles.body}
-      >
-        <View style={styles.summary}>
-          <RowDecoration>
-            <View style={!step.active && styles.paused}>
-              <StepThumbnail product={step.product} size={64} />
-            </View>
-          </RowDecoration>
-          <View style={styles.fill}>
-            <Text variant="overline" color="brand">
-              {index + 1} · {scheduleText}
-            </Text>
-            <Text variant="subheading" color={step.active ? 'text' : 'secondaryText'}>
-              {step.title}
-            </Text>
-            {step.product && (
-              <Text variant="small" color={step.active ? 'text' : 'secondaryText'}>
-                {step.product.name}
-              </Text>
-            )}
-          </View>
-        </View>
-        {step.reason !== '' && (
-          <Text variant="small" color="secondaryText">
-            {step.reason}
-          </Text>
-        )}
-        {listStepCautions(step, products).map((caution) => (
-          <Text key={caution} variant="small" color="warning">
-            {caution}
-          </Text>
-        ))}
-      </Touchable>
-      <View style={styles.controls}>
-        <Sortable.Handle>
-          <View testID="drag-handle" style={styles.control}>
-            <Icon name="reorder-two-outline" size={24} color="secondaryText" />
-          </View>
-        </Sortable.Handle>
-        {linkUrl ? (
-          <Touchable
-            role="link"
-            label={`View the product for ${step.title}`}
-            onPress={() => openLink(linkUrl)}
-            style={styles.control}
-          >
-            <Icon name="open-outline" size={18} color="brand" />
-          </Touchable>
-        ) : null}
-      </View>
-    </Card>
-  );
+function renderStep({ item, index }: ListRenderItemInfo<StepRecord>): ReactElement {
+  return <StepListItem step={item} index={index} />;
 }
 
-function renderStep({ item, index }: SortableGridRenderItemInfo<StepRecord>): ReactNode {
-  return <StepListItem step={item} index={index} />;
+function ReorderHint(): ReactNode {
+  return (
+    <Text variant="caption" color="secondaryText" align="center">
+      Tap a step to change it, or drag its handle to reorder.
+    </Text>
+  );
 }
 
 interface StepListProps {
   period: Period;
   steps: StepRecord[];
-  /** The enclosing scroll view, which scrolls while a step is dragged to its edge. */
-  scrollRef: AnimatedRef<ScrollView>;
+  /** Scrolls with the steps. */
+  header: ReactElement;
+  emptyState: ReactElement;
 }
 
-/** The steps of one period, reordered by dragging a handle. A step's screen has buttons for the same. */
-export function StepList({ period, steps, scrollRef }: StepListProps): ReactNode {
+/** The scrolling list of one period's steps, reordered by dragging a handle. */
+export function StepList({ period, steps, header, emptyState }: StepListProps): ReactNode {
   const { saveOrder } = useRoutineActions();
+  // The default pan also takes horizontal swipes, which blocks the iOS back gesture.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
+    [],
+  );
+
+  function handleReorder({ from, to }: ReorderableListReorderEvent): void {
+    const stepIds = steps.map(({ id }) => id);
+    saveOrder(period, reorderItems(stepIds, from, to));
+  }
+
   return (
-    <Sortable.Grid
+    <ReorderableList
       data={steps}
+      keyExtractor={({ id }) => id}
       renderItem={renderStep}
-      rowGap={SPACE.md}
-      customHandle
-      dragActivationDelay={0}
-      dragActivationFailOffset={MIN_TOUCH_SIZE}
-      activeItemScale={1.02}
-      overDrag="vertical"
-      itemEntering={null}
-      itemExiting={null}
-      hapticsEnabled
-      scrollableRef={scrollRef}
-      onDragEnd={({ data }) =>
-        saveOrder(
-          period,
-          data.map(({ id }) => id),
-        )
-      }
+      onReorder={handleReorder}
+      panGesture={panGesture}
+      cellAnimations={DRAGGED_STEP_STYLE}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={steps.length > 0 ? ReorderHint : null}
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0 },
-  body: { flex: 1, gap: SPACE.sm, padding: 14, paddingRight: 0 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  paused: { opacity: 0.5 },
-  fill: { flex: 1 },
-  controls: { justifyContent: 'space-between', padding: 2 },
-  control: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_INSET, paddingBottom: SPACE.xxl },
+  header: { gap: SPACE.md, paddingVertical: SPACE.md },
 });

@@ -1,27 +1,13 @@
-import {
-  clampChroma,
-  differenceCiede2000,
-  formatHex,
-  modeLab65,
-  modeLch65,
-  modeLrgb,
-  modeRgb,
-  parseHex,
-  useMode as registerMode,
-  wcagContrast,
-  type Rgb as CuloriRgb,
-} from 'culori/fn';
-import { interpolateValue } from '../math/scalar';
+import convert from 'color-convert';
+import { diff as computeCiede2000 } from 'color-diff';
+import { clampValue, interpolateValue } from '../math/scalar';
 
-// culori/fn converts only between registered modes. No other module registers one.
-const toRgb = registerMode(modeRgb);
-const toLab = registerMode(modeLab65);
-const toLch = registerMode(modeLch65);
-registerMode(modeLrgb);
-
-const computeCiede2000 = differenceCiede2000();
 const HEX_COLOR_PATTERN = /^#[0-9A-Fa-f]{6}$/;
 const MAX_CHANNEL_VALUE = 255;
+/** A CIELAB distance far below one 8-bit step of sRGB. */
+const LAB_TOLERANCE = 0.01;
+/** The ambient light that WCAG adds to each luminance, on a scale of 0-100. */
+const FLARE_LUMINANCE = 5;
 
 /** Gamma-encoded sRGB channels, 0-255. */
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -33,44 +19,29 @@ export interface Lab {
   b: number;
 }
 
-/** Polar CIELAB under D65; `h` is in degrees, and 0 for a gray. */
+/** Polar CIELAB under D65; `h` is in degrees. */
 interface Lch {
   l: number;
   c: number;
   h: number;
 }
 
-function parseHexColor(hex: string): CuloriRgb {
-  const color = HEX_COLOR_PATTERN.test(hex) ? parseHex(hex) : undefined;
-  if (!color) throw new RangeError(`hex must have the form #RRGGBB, received ${hex}`);
-  return color;
-}
-
-function normalizeRgb([red, green, blue]: Rgb): CuloriRgb {
-  return {
-    mode: 'rgb',
-    r: red / MAX_CHANNEL_VALUE,
-    g: green / MAX_CHANNEL_VALUE,
-    b: blue / MAX_CHANNEL_VALUE,
-  };
-}
-
 export function convertHexToRgb(hex: string): Rgb {
-  const { r, g, b } = parseHexColor(hex);
-  return [
-    Math.round(r * MAX_CHANNEL_VALUE),
-    Math.round(g * MAX_CHANNEL_VALUE),
-    Math.round(b * MAX_CHANNEL_VALUE),
-  ];
+  if (!HEX_COLOR_PATTERN.test(hex)) throw new RangeError(`hex must have the form #RRGGBB, received ${hex}`);
+  return convert.hex.rgb(hex);
+}
+
+function clampChannel(value: number): number {
+  return clampValue(value, 0, MAX_CHANNEL_VALUE);
 }
 
 /** Rounds each channel and clamps it to 0-255. */
-export function convertRgbToHex(rgb: Rgb): string {
-  return formatHex(normalizeRgb(rgb)).toUpperCase();
+export function convertRgbToHex([red, green, blue]: Rgb): string {
+  return `#${convert.rgb.hex(clampChannel(red), clampChannel(green), clampChannel(blue))}`;
 }
 
 export function convertRgbToLab(rgb: Rgb): Lab {
-  const { l, a, b } = toLab(normalizeRgb(rgb));
+  const [l, a, b] = convert.rgb.lab.raw(...rgb);
   return { l, a, b };
 }
 
@@ -79,7 +50,7 @@ export function convertHexToLab(hex: string): Lab {
 }
 
 export function convertLabToLch(lab: Lab): Lch {
-  const { l, c, h = 0 } = toLch({ mode: 'lab65', ...lab });
+  const [l, c, h] = convert.lab.lch.raw(lab.l, lab.a, lab.b);
   return { l, c, h };
 }
 
@@ -87,9 +58,29 @@ export function convertHexToLch(hex: string): Lch {
   return convertLabToLch(convertHexToLab(hex));
 }
 
+/** The conversion to RGB clips each channel, so only a color inside sRGB survives a round trip. */
+function isInGamut({ l, c, h }: Lch): boolean {
+  const [, a, b] = convert.lch.lab.raw(l, c, h);
+  const clipped = convertRgbToLab(convert.lab.rgb.raw(l, a, b));
+  return Math.hypot(clipped.l - l, clipped.a - a, clipped.b - b) < LAB_TOLERANCE;
+}
+
+/** Returns the largest chroma up to `lch.c` that is inside sRGB, by bisection. */
+function findGamutChroma(lch: Lch): number {
+  if (isInGamut(lch)) return lch.c;
+  let insideChroma = 0;
+  let outsideChroma = lch.c;
+  while (outsideChroma - insideChroma > LAB_TOLERANCE) {
+    const chroma = (insideChroma + outsideChroma) / 2;
+    if (isInGamut({ ...lch, c: chroma })) insideChroma = chroma;
+    else outsideChroma = chroma;
+  }
+  return insideChroma;
+}
+
 /** Reduces the chroma of a color outside sRGB until it fits, which keeps its lightness and hue. */
 export function convertLchToHex(lch: Lch): string {
-  return formatHex(toRgb(clampChroma({ mode: 'lch65', ...lch }, 'lch65'))).toUpperCase();
+  return convertRgbToHex(convert.lch.rgb.raw(lch.l, findGamutChroma(lch), lch.h));
 }
 
 export function convertLabToHex(lab: Lab): string {
@@ -109,14 +100,20 @@ export function mixColors(firstHex: string, secondHex: string, ratio: number): s
 
 /** Returns the CIEDE2000 difference; about 2 is just noticeable. */
 export function computeDeltaE(first: Lab, second: Lab): number {
-  return computeCiede2000({ mode: 'lab65', ...first }, { mode: 'lab65', ...second });
+  return computeCiede2000({ L: first.l, a: first.a, b: first.b }, { L: second.l, a: second.a, b: second.b });
 }
 
 export function computeHexDeltaE(firstHex: string, secondHex: string): number {
   return computeDeltaE(convertHexToLab(firstHex), convertHexToLab(secondHex));
 }
 
+function computeLuminance(hex: string): number {
+  const [, luminance] = convert.rgb.xyz.raw(...convertHexToRgb(hex));
+  return luminance;
+}
+
 /** Returns the WCAG contrast ratio, 1-21. */
 export function computeContrastRatio(firstHex: string, secondHex: string): number {
-  return wcagContrast(parseHexColor(firstHex), parseHexColor(secondHex));
+  const luminances = [firstHex, secondHex].map((hex) => computeLuminance(hex) + FLARE_LUMINANCE);
+  return Math.max(...luminances) / Math.min(...luminances);
 }
