@@ -1,27 +1,20 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { expect } from 'vitest';
 import { createServer } from './create-server';
-import { createTestServer, type TestServer } from './testing/test-server';
+import { it } from './testing/server-test';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.stop());
-
-it('reports health while the database answers', async () => {
+it('reports health while the database answers', async ({ server }) => {
   const response = await server.app.inject('/health');
 
   expect(response.json()).toEqual({ status: 'ok' });
 });
 
-it('describes its routes in OpenAPI', async () => {
+it('describes its routes in OpenAPI', async ({ server }) => {
   const response = await server.app.inject('/openapi.json');
 
   expect(response.json()).toHaveProperty(['paths', '/auth/verify', 'post', 'requestBody']);
 });
 
-it('refuses a route that declares no access level', async () => {
+it('refuses a route that declares no access level', async ({ server }) => {
   const app = await createServer(server);
   app.get('/undeclared', () => 'private');
 
@@ -30,7 +23,7 @@ it('refuses a route that declares no access level', async () => {
   expect(response.statusCode).toBe(403);
 });
 
-it('answers an unknown path in the error format', async () => {
+it('answers an unknown path in the error format', async ({ server }) => {
   const response = await server.app.inject('/unknown');
 
   expect(response.json()).toEqual({
@@ -38,8 +31,16 @@ it('answers an unknown path in the error format', async () => {
   });
 });
 
-it('sends security headers', async () => {
+it('sends security headers', async ({ server }) => {
   const response = await server.app.inject('/health');
 
   expect(response.headers['x-content-type-options']).toBe('nosniff');
+});
+
+it('keeps the connection open after refusing an oversized body', async ({ guest }) => {
+  const body = { email: 'x'.repeat(2_000_000) };
+
+  const response = await guest.post('/auth/code', body);
+
+  expect([response.status, response.headers.get('connection')]).toEqual([413, 'keep-alive']);
 });

@@ -48,6 +48,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     loggerInstance: dependencies.logger,
     trustProxy: dependencies.trustedProxies,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    // A request that reaches an open connection during shutdown is served, and then the connection closes.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);

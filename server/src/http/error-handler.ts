@@ -47,6 +47,8 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const { statusCode, code, message, retryAfterSeconds } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, `Request failed with ${code}`);
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  // Fastify would close the connection while a proxy is still sending, and the proxy would answer 502.
+  if (statusCode === 413) reply.removeHeader('connection');
   const body: ErrorResponse = { error: { code, message } };
   reply.code(statusCode).type('application/json').header('cache-control', 'no-store').send(body);
 }
