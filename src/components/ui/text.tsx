@@ -1,5 +1,12 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  type StyleProp,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { FONTS, TEXT_STYLES, type TextVariant } from '../../constants/typography';
 import { usePalette } from './theme';
 
@@ -31,14 +38,34 @@ interface TextProps extends NativeTextProps {
   'aria-live'?: 'polite';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactNode {
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): StyleProp<TextStyle> {
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
   const palette = usePalette();
-  const maxFontScale = use(MaxFontScaleContext);
+  const { fontScale } = useWindowDimensions();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE,
+  );
+  // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight, so the limit is applied here.
+  const isLimited = allowFontScaling && fontScale > maxFontScale;
+  const textStyle = [TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style];
   return (
     <NativeText
       accessibilityLiveRegion={textProps['aria-live']}
-      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
-      style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
+      allowFontScaling={allowFontScaling && !isLimited}
+      style={isLimited ? scaleTextStyle(textStyle, maxFontScale) : textStyle}
       {...textProps}
     />
   );
