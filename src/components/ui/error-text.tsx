@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
-/** A validation error. It is announced explicitly, because iOS has no live regions. */
+/** A validation error. */
 export function ErrorText({ message }: { message: string }): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <Text role="alert" variant="small" color="danger">
       {message}

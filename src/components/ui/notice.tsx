@@ -7,6 +7,7 @@ import { Text } from './text';
 import { usePalette } from './theme';
 import { getToneTint, type Tone } from './tones';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -15,6 +16,8 @@ interface NoticeProps {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** True for advice that is a fixed part of its page, which screen readers read in order instead of announcing. */
+  isStatic?: boolean;
 }
 
 /** An inline message on a tinted background. */
@@ -25,11 +28,13 @@ export function Notice({
   icon = 'information-circle-outline',
   action,
   onDismiss,
+  isStatic = false,
 }: NoticeProps): ReactNode {
   const palette = usePalette();
+  const spokenText = title ? `${title}. ${message}` : message;
+  useAnnouncement(isStatic ? null : spokenText);
   return (
     <View
-      aria-live="polite"
       style={[
         styles.notice,
         { backgroundColor: getToneTint(palette, tone) },

@@ -1,7 +1,8 @@
 import type { CaptureErrorCode, CaptureKind } from '@tonelle/engine/schemas/vocabulary';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/ui/text';
+import { useAnnouncement } from '../../components/ui/use-announcement';
 import { NARROW_SCREEN_WIDTH } from '../../constants/tokens';
 import { TEXT_STYLES } from '../../constants/typography';
 import { CAPTURE_INSTRUCTIONS, getErrorGuidance, type Guidance } from './capture-text';
@@ -25,10 +26,7 @@ export function CaptureCaption({ kind, errorCode, isChecking, isCropping }: Capt
   const guidance = isChecking ? CHECKING_GUIDANCE : idleGuidance;
   const message = isCropping && !isChecking ? CROP_MESSAGE : guidance.message;
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${guidance.title}. ${message}`),
-    [guidance.title, message],
-  );
+  useAnnouncement(`${guidance.title}. ${message}`);
 
   return (
     <View>

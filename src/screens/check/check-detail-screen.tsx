@@ -94,7 +94,7 @@ export function CheckDetailScreen(): ReactNode {
         />
       </Pager>
       <MetricTiles scores={check} selectedMetric={metric} onSelect={setMetric} />
-      <Notice icon={METRIC_EXPLANATIONS[metric].icon} message={METRIC_EXPLANATIONS[metric].text} />
+      <Notice isStatic icon={METRIC_EXPLANATIONS[metric].icon} message={METRIC_EXPLANATIONS[metric].text} />
       {checks.length > 1 && (
         <Button
           label="Compare with another day"

@@ -29,6 +29,7 @@ function RowContent({ row, library }: { row: LibraryRow; library: Library }): Re
   if (row.type === 'path_complete') {
     return (
       <Notice
+        isStatic
         tone="success"
         icon="ribbon-outline"
         title="You’ve completed every Epic"

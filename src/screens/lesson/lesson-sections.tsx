@@ -79,6 +79,7 @@ export function CautionNotice({ lesson }: { lesson: Lesson }): ReactNode {
   if (message === '') return null;
   return (
     <Notice
+      isStatic
       tone="warning"
       icon="hand-left-outline"
       title={isMassage ? 'When to skip it' : 'Take care'}

@@ -2,10 +2,11 @@ import { splitParagraphs } from '@tonelle/engine/learn/format';
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
+import { useAnnouncement } from '../../components/ui/use-announcement';
 import { SPACE } from '../../constants/tokens';
 import { DownloadButton } from '../downloads/download-button';
 import { CautionNotice, LinkedProducts, ResultCard } from './lesson-sections';
@@ -41,10 +42,10 @@ export function PlayerLayout({
   const { title = '', text = '' } = lesson.steps[stepIndex] ?? {};
   const position = `Step ${stepIndex + 1} of ${lesson.steps.length}`;
 
+  useAnnouncement(`${position}. ${title}. ${text}`);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
-    AccessibilityInfo.announceForAccessibility(`${position}. ${title}. ${text}`);
-  }, [position, title, text]);
+  }, [stepIndex]);
 
   return (
     <Screen

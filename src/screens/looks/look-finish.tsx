@@ -11,7 +11,7 @@ export function LookFinish({ look }: { look: GeneratedLook }): ReactNode {
         title="That’s the look"
         text="Step back from the mirror and soften any edge that catches your eye."
       />
-      <Notice icon="time-outline" title="Make it last" message={look.setting} />
+      <Notice isStatic icon="time-outline" title="Make it last" message={look.setting} />
     </>
   );
 }

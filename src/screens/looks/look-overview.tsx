@@ -21,7 +21,7 @@ export function LookOverview({ template, look, onSelectStep }: LookOverviewProps
         title={template.title}
         text={template.summary}
       />
-      <Notice icon="water-outline" title="First, for your skin" message={look.preparation} />
+      <Notice isStatic icon="water-outline" title="First, for your skin" message={look.preparation} />
       <ListGroup title="Steps and your shades">
         {look.steps.map((step, index) => (
           <ListRow

@@ -3,12 +3,13 @@ import type { Traits } from '@tonelle/engine/members/traits';
 import { LOOK_ZONE_LABELS, type LookTemplate } from '@tonelle/engine/schemas/look-template';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { StepProgress } from '../../components/ui/progress';
 import { Reveal } from '../../components/ui/reveal';
 import { Screen } from '../../components/ui/screen';
+import { useAnnouncement } from '../../components/ui/use-announcement';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { SPACE } from '../../constants/tokens';
 import { useWearer } from '../../state/looks';
@@ -43,9 +44,8 @@ export function LookWalkthrough({ template, traits }: { template: LookTemplate; 
     if (index < OVERVIEW_INDEX || index > stepCount) return;
     setPageIndex(index);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    const title = look.steps[index]?.title;
-    if (title) AccessibilityInfo.announceForAccessibility(`Step ${index + 1} of ${stepCount}. ${title}`);
   }
+  useAnnouncement(step ? `Step ${pageIndex + 1} of ${stepCount}. ${step.title}` : null);
   useHardwareBack(isOverview ? null : () => showPage(OVERVIEW_INDEX));
 
   return (

@@ -34,6 +34,7 @@ export function SkinSection({ traits }: { traits: Traits }): ReactNode {
       </ListGroup>
       {traits.concerns.length === 0 && (
         <Notice
+          isStatic
           tone="success"
           icon="leaf-outline"
           title="No concerns right now"

@@ -28,7 +28,7 @@ export function StepNotices({ step }: { step: StepRecord }): ReactNode {
   return (
     <>
       {listStepCautions(step, products).map((caution) => (
-        <Notice key={caution} tone="warning" message={caution} />
+        <Notice isStatic key={caution} tone="warning" message={caution} />
       ))}
       {overlap && <OverlapNotice overlap={overlap} />}
     </>

@@ -131,12 +131,14 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
       </Text>
       {target && verdict.isProvisional && (
         <Notice
+          isStatic
           icon="time-outline"
           message={`Provisional until ${formatLocalDate(after.endDate)}. More checks may change it.`}
         />
       )}
       {otherNames.length > 0 && (
         <Notice
+          isStatic
           tone="warning"
           icon="git-compare-outline"
           message={`You also started ${otherNames.join(', ')} in these weeks, which may play a part.`}

@@ -81,7 +81,10 @@ function TraitDetail({ name, traits }: { name: TraitName; traits: Traits }): Rea
       <Text color="secondaryText">{explainTrait(name, traits, archetypes)}</Text>
       {COLOR_TRAIT_NAMES.includes(name) && <MeasuredColoring coloring={traits.coloring} />}
       {name === 'faceShape' && (
-        <Notice message="A beard, a head covering or glasses can hide your outline. If one did, choose your shape below." />
+        <Notice
+          isStatic
+          message="A beard, a head covering or glasses can hide your outline. If one did, choose your shape below."
+        />
       )}
       {name === 'archetypeId' && (
         <Button
