@@ -22,4 +22,7 @@ export function PaletteStripes({
   );
 }
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, stripe: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flex: 1, alignSelf: 'stretch', flexDirection: 'row' },
+  stripe: { flex: 1 },
+});

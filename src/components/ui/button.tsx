@@ -17,7 +17,7 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   danger: 'danger',
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   /** Replaces `label` for screen readers when that is ambiguous out of context. */

@@ -17,7 +17,7 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'onBrand' : 'secondaryText';
+  const color = isSelected ? 'onBrand' : 'text';
   const shownIcon = role === 'checkbox' && isSelected ? 'checkmark' : icon;
   return (
     <Touchable label={label} role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
@@ -45,41 +45,48 @@ export interface SingleChoiceProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** A single-choice row that scrolls to the screen's edges. Its parent must have the screen's horizontal inset. */
-export function ChipRow<Value extends string>({
-  label,
+function renderChips<Value extends string>({
   options,
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactNode {
+  return options.map((option) => (
+    <Chip
+      key={option.value}
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+}
+
+/** A single choice in a row that scrolls to the screen's edges. Its parent must have the screen's horizontal inset. */
+export function ChipRow<Value extends string>(props: SingleChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      aria-label={props.label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {renderChips(props)}
     </ScrollView>
   );
 }
 
-/** Lays chips out in wrapping lines. */
-export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+/** A single choice in wrapping lines. */
+export function ChipGroup<Value extends string>(props: SingleChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  return <View style={styles.group}>{children}</View>;
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {renderChips(props)}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((palette) => ({
@@ -91,11 +98,11 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xxl,
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: `${palette.accent}4D`,
     backgroundColor: palette.card,
   },
   selected: { borderColor: palette.brand, backgroundColor: palette.brand },

@@ -5,7 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { Button } from './button';
 import { ModalPortal } from './modal-portal';
-import { Text } from './text';
+import { FontScaleLimit, Text } from './text';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -40,17 +40,14 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         style={styles.dialog}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          bounces={false}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="secondaryText">{message}</Text>
-          <View style={styles.actions}>
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          <ScrollView bounces={false} contentContainerStyle={styles.text}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text color="secondaryText">{message}</Text>
+          </ScrollView>
+          <FontScaleLimit>
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
@@ -58,8 +55,8 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
             <Button label={cancelLabel} variant="text" disabled={isLoading} onPress={onCancel} />
-          </View>
-        </ScrollView>
+          </FontScaleLimit>
+        </View>
       </Dialog>
     </ModalPortal>
   );
@@ -67,6 +64,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '90%', borderRadius: RADIUS.xxl },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.xxl, paddingBottom: SPACE.lg },
-  actions: { gap: SPACE.xs, marginTop: SPACE.md },
+  content: { flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.xxl, paddingBottom: SPACE.lg },
+  text: { gap: SPACE.sm, paddingBottom: SPACE.lg },
 });

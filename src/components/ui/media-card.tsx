@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { CARD_INSET, RADIUS, SPACE } from '../../constants/tokens';
 import { PressableCard } from './card';
 import { Icon, type IconName } from './icon';
 import { RowDecoration } from './large-text';
-import { Text } from './text';
+import { Text, type TextColor } from './text';
 import { createThemedStyles } from './theme';
 
 const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_INSET = 10;
 
 interface MediaCardProps {
   /** Fills a rounded square. */
@@ -17,6 +18,7 @@ interface MediaCardProps {
   titleVariant?: 'subheading' | 'label';
   detail?: string;
   trailingIcon?: IconName;
+  trailingColor?: TextColor;
   role?: 'button' | 'link';
   onPress: () => void;
 }
@@ -29,6 +31,7 @@ export function MediaCard({
   titleVariant = 'subheading',
   detail,
   trailingIcon = 'chevron-forward',
+  trailingColor = 'secondaryText',
   role,
   onPress,
 }: MediaCardProps): ReactNode {
@@ -56,16 +59,24 @@ export function MediaCard({
           </Text>
         ) : null}
       </View>
-      <Icon name={trailingIcon} size={18} color="secondaryText" />
+      <Icon name={trailingIcon} size={18} color={trailingColor} />
     </PressableCard>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: 10, paddingRight: 14 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: THUMBNAIL_INSET,
+    paddingLeft: CARD_INSET,
+    paddingRight: SPACE.md,
+  },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
+    marginLeft: THUMBNAIL_INSET - CARD_INSET,
     borderRadius: RADIUS.md,
     overflow: 'hidden',
     backgroundColor: palette.input,

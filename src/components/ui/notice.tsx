@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
+import { RowDecoration } from './large-text';
 import { Text } from './text';
 import { usePalette } from './theme';
 import { getToneTint, type Tone } from './tones';
@@ -41,7 +42,9 @@ export function Notice({
         action && styles.noticeWithAction,
       ]}
     >
-      <Icon name={icon} color={tone} />
+      <RowDecoration>
+        <Icon name={icon} color={tone} />
+      </RowDecoration>
       <View style={styles.body}>
         {title ? (
           <Text variant="smallLabel" color={tone}>
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACE.sm,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

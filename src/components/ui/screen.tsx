@@ -1,17 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactNode, type RefObject } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
-import { FontScaleLimit } from './text';
+import { Footer } from './footer';
+import { renderRefreshControl, type Refresh } from './refresh-control';
 import { createThemedStyles, useIsDark, usePalette } from './theme';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
 
@@ -30,7 +24,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** True on a tab, whose bar covers the bottom inset. */
   isTab?: boolean;
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  refresh?: Refresh;
   scrollRef?: RefObject<ScrollView | null>;
   /** A new value remounts the content, scrolled to the top. */
   scrollKey?: string | number;
@@ -83,16 +77,7 @@ export function Screen({
             contentContainerStyle={[styles.scrollContent, !hasFooter && { paddingBottom: bottomInset }]}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
-            refreshControl={
-              refresh && (
-                <RefreshControl
-                  refreshing={refresh.isRefreshing}
-                  onRefresh={refresh.onRefresh}
-                  tintColor={palette.brand}
-                  colors={[palette.brand]}
-                />
-              )
-            }
+            refreshControl={refresh && renderRefreshControl(refresh, palette)}
           >
             {hero}
             <View style={[styles.content, contentStyle]}>{children}</View>
@@ -102,11 +87,7 @@ export function Screen({
             {children}
           </View>
         )}
-        {hasFooter && (
-          <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>
-            <FontScaleLimit>{footer}</FontScaleLimit>
-          </View>
-        )}
+        {hasFooter && <Footer hasFade={isScrollable}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -123,5 +104,4 @@ const useStyles = createThemedStyles((palette) => ({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xxl,
   },
-  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.md },
 }));

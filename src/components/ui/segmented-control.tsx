@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
-import type { SingleChoiceProps } from './chip';
+import { ChipGroup, type SingleChoiceProps } from './chip';
 import { Icon } from './icon';
+import { useScaledWidth } from './large-text';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { Touchable } from './touchable';
+
+/** This many segments fit at any text size. More of them need a scaled width of `MIN_ROW_WIDTH`. */
+const MAX_COMPACT_OPTION_COUNT = 3;
+const MIN_ROW_WIDTH = 300;
 
 interface SegmentedControlProps<Value extends string> extends SingleChoiceProps<Value> {
   /** Divides the parent's width between the segments; otherwise each is as wide as its label. */
   isStretched?: boolean;
 }
 
+/** A single choice in one row. Where large text leaves no room for that, it shows wrapping chips. */
 export function SegmentedControl<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
   isStretched = false,
+  ...choice
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const scaledWidth = useScaledWidth();
+  const { label, options, value, onChange } = choice;
+  if (options.length > MAX_COMPACT_OPTION_COUNT && scaledWidth < MIN_ROW_WIDTH)
+    return <ChipGroup {...choice} />;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       <View style={styles.track} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
+import { Footer, FOOTER_FADE_HEIGHT } from './footer';
 import { IconButton } from './icon-button';
 import { ModalPortal } from './modal-portal';
 import { Reveal } from './reveal';
@@ -39,7 +40,7 @@ export function Sheet({ title, isVisible, onDismiss, footer, children }: SheetPr
         style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <Reveal style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}>
+        <Reveal style={styles.sheet}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
@@ -49,11 +50,14 @@ export function Sheet({ title, isVisible, onDismiss, footer, children }: SheetPr
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: footer ? FOOTER_FADE_HEIGHT : insets.bottom + SPACE.xxl },
+            ]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Footer hasFade>{footer}</Footer> : null}
         </Reveal>
       </KeyboardAvoidingView>
     </ModalPortal>
@@ -74,9 +78,9 @@ const useStyles = createThemedStyles((palette) => ({
     gap: SPACE.sm,
     paddingHorizontal: SCREEN_INSET,
     paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
   },
   title: { flex: 1 },
   scroll: { flexGrow: 0 },
-  content: { gap: SPACE.md, paddingHorizontal: SCREEN_INSET, paddingVertical: SPACE.md },
-  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.xs },
+  content: { gap: SPACE.md, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.xs },
 }));

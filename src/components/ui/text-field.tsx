@@ -50,42 +50,6 @@ export function TextField({
   );
 }
 
-interface SearchFieldProps {
-  label: string;
-  value: string;
-  onChangeText: (text: string) => void;
-  autoFocus?: boolean;
-}
-
-const MAX_QUERY_LENGTH = 100;
-
-export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
-  return (
-    <TextField
-      label={label}
-      isLabelHidden
-      placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
-      autoFocus={autoFocus}
-      autoCorrect={false}
-      autoCapitalize="none"
-      returnKeyType="search"
-      maxLength={MAX_QUERY_LENGTH}
-      right={
-        value === '' ? null : (
-          <TextInput.Icon
-            icon="close-circle"
-            size={20}
-            accessibilityLabel="Clear search"
-            onPress={() => onChangeText('')}
-          />
-        )
-      }
-    />
-  );
-}
-
 const useStyles = createThemedStyles((palette) => ({
   field: { gap: SPACE.sm - 2 },
   input: { fontSize: 16, backgroundColor: palette.input },

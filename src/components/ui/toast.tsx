@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -76,7 +76,8 @@ export function ToastHost(): ReactNode {
 
 const useStyles = createThemedStyles((palette) => ({
   toast: {
-    width: '90%',
+    alignSelf: 'stretch',
+    marginHorizontal: SCREEN_INSET,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,15 @@
 import { SIGN_IN_CODE_LENGTH } from '@tonelle/engine/schemas/api';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SilkBackdrop } from '../../components/silk-backdrop';
 import { StepHeading } from '../../components/step-heading';
 import { Button } from '../../components/ui/button';
 import { ErrorText } from '../../components/ui/error-text';
 import { NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
-import { Emphasis } from '../../components/ui/text';
+import { Emphasis, Text } from '../../components/ui/text';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
+import { SPACE } from '../../constants/tokens';
 import { useSignIn } from '../../state/sign-in';
 import { CodeInput } from './code-input';
 
@@ -87,13 +89,20 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       />
       <CodeInput code={code} hasError={error !== null} onChange={handleCodeChange} />
       {error !== null && <ErrorText message={error} />}
-      <Button
-        label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-        variant="text"
-        disabled={remainingSeconds > 0}
-        isLoading={pendingAction === 'resend'}
-        onPress={() => void resendCode()}
-      />
+      {remainingSeconds > 0 ? (
+        <Text color="secondaryText" align="center" style={styles.countdown}>
+          You can ask for a new code in {remainingSeconds}&nbsp;s
+        </Text>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant="text"
+          isLoading={pendingAction === 'resend'}
+          onPress={() => void resendCode()}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: SPACE.md, fontVariant: ['tabular-nums'] } });

@@ -29,12 +29,12 @@ export function CameraUnavailable({
         onPress={hasFailed ? onRestart : () => void permission.requestPermission()}
       />
       <Text variant="small" color="secondaryText" align="center">
-        You can also choose a photo from your gallery, below.
+        A gallery photo works too.
       </Text>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.lg },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.md },
 });

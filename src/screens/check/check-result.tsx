@@ -11,8 +11,8 @@ import {
 import { getWeekEndingOn } from '@tonelle/engine/tracker/trend';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/ui/button';
+import { StyleSheet } from 'react-native';
+import { ButtonPair } from '../../components/ui/button-pair';
 import { NavigationHeader } from '../../components/ui/headers';
 import { ListGroup, ListRow } from '../../components/ui/list';
 import { Notice } from '../../components/ui/notice';
@@ -137,12 +137,7 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
   return (
     <Screen
       header={<NavigationHeader title="Skin check" leading="close" />}
-      footer={
-        <View style={styles.actions}>
-          <Button variant="secondary" {...(guidance ? finish : retake)} />
-          <Button style={styles.primaryAction} {...(guidance ? retake : finish)} />
-        </View>
-      }
+      footer={<ButtonPair secondary={guidance ? finish : retake} primary={guidance ? retake : finish} />}
     >
       <Reveal style={styles.hero}>
         <ResultPhotos check={check} referenceCheck={guidance ? countedChecks.at(-1) : undefined} />
@@ -168,6 +163,4 @@ export function CheckResult({ checkId, onRetake }: { checkId: string; onRetake: 
 
 const styles = StyleSheet.create({
   hero: { gap: SPACE.xs, marginBottom: SPACE.xs },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  primaryAction: { flex: 1 },
 });

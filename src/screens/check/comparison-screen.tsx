@@ -113,7 +113,7 @@ function Comparison({ initialPair }: { initialPair: CheckPair }): ReactNode {
       <ScoreChanges {...pair} />
       {editedSide !== null && (
         <CheckPickerSheet
-          initialMonth={getLocalMonth(pair[editedSide].date)}
+          selectedCheck={pair[editedSide]}
           onSelect={replaceCheck}
           onDismiss={() => setEditedSide(null)}
         />
@@ -152,7 +152,7 @@ export function ComparisonScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', gap: SPACE.sm },
-  date: { flex: 1 },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  date: { flexGrow: 1, minWidth: '48%' },
   delta: { minWidth: SPACE.xxl, alignItems: 'flex-end' },
 });

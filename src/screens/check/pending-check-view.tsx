@@ -1,11 +1,12 @@
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AnalysisPortrait } from '../../components/analysis-portrait';
 import { EmptyState } from '../../components/ui/empty-state';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { Emphasis, Text } from '../../components/ui/text';
+import { useAnnouncement } from '../../components/ui/use-announcement';
 import { SPACE } from '../../constants/tokens';
 import { useCaptureUri } from '../../state/captures';
 import { MAX_PENDING_CHECK_COUNT, useCheckQueue, useIsSendingChecks } from '../../state/check-queue';
@@ -41,8 +42,10 @@ export function PendingCheckView({ checkId }: { checkId: string }): ReactNode {
   const uri = useCaptureUri(parseDatedId(checkId).uuid);
   const isSending = useIsSendingChecks();
   const isOffline = useSyncOutcome() === 'offline';
+  const isWaiting = !isSending || isOffline;
+  useAnnouncement(isWaiting ? 'Saved for later' : 'Reading your skin');
 
-  if (!isSending || isOffline) {
+  if (isWaiting) {
     return (
       <WaitingView
         title="Saved for later"
@@ -53,9 +56,14 @@ export function PendingCheckView({ checkId }: { checkId: string }): ReactNode {
   return (
     <Screen header={<NavigationHeader leading="close" />} contentStyle={styles.progress}>
       <AnalysisPortrait uri={uri} fraction={0} />
-      <Text role="heading" aria-live="polite" variant="title" align="center">
-        Reading <Emphasis>your</Emphasis> skin
-      </Text>
+      <View>
+        <Text role="heading" variant="title" align="center">
+          Reading <Emphasis>your</Emphasis> skin
+        </Text>
+        <Text color="secondaryText" align="center">
+          This usually takes a few seconds.
+        </Text>
+      </View>
     </Screen>
   );
 }

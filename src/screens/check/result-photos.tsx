@@ -32,7 +32,7 @@ export function ResultPhotos({ check, referenceCheck }: ResultPhotosProps): Reac
       {photos.map(({ caption, photoKey }) => (
         <View key={caption} style={styles.column}>
           <MediaImage mediaKey={photoKey} fallbackIcon="person-outline" style={styles.photo} />
-          <Text variant="overline" color="brand" align="center">
+          <Text variant="smallLabel" color="brand" align="center">
             {caption}
           </Text>
         </View>

@@ -113,6 +113,6 @@ function Draping({ traits, archetype }: MemberPalette): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  content: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   panels: { width: '100%', alignSelf: 'center', flexDirection: 'row', gap: SPACE.xs },
 });

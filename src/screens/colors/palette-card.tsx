@@ -32,7 +32,7 @@ export function PaletteCard({ archetype, ref }: { archetype: Archetype; ref: Ref
         {archetype.palette.map((swatch, index) => (
           <View key={index} style={styles.swatch}>
             <View style={[styles.dot, { backgroundColor: swatch.hex }]} />
-            <Text variant="caption" allowFontScaling={false} style={styles.primaryText}>
+            <Text variant="caption" allowFontScaling={false} style={styles.swatchName}>
               {swatch.name}
             </Text>
           </View>
@@ -52,8 +52,6 @@ const styles = StyleSheet.create({
   swatches: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACE.md,
     rowGap: SPACE.sm,
     marginVertical: SPACE.lg,
     paddingVertical: SPACE.lg,
@@ -61,7 +59,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: LIGHT_PALETTE.border,
   },
-  swatch: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  swatch: { width: '33.3%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  swatchName: { flex: 1, fontSize: 11, lineHeight: 15, color: LIGHT_PALETTE.text },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/ui/card';
 import { IconButton } from '../../components/ui/icon-button';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { Touchable } from '../../components/ui/touchable';
-import { SPACE } from '../../constants/tokens';
+import { RADIUS, SPACE } from '../../constants/tokens';
 import { useDownloadActions, useDownloadState, type DownloadState } from '../../state/downloads';
-import { LessonThumbnail } from '../learn/lesson-card';
+import { MediaImage } from '../shared/media-image';
 import { DownloadButton } from './download-button';
 
 function describeDownload(download: DownloadState): string {
@@ -39,9 +40,11 @@ export function DownloadRow({ lesson }: { lesson: Lesson }): ReactNode {
         onPress={() => router.navigate(`/lesson/${lesson.id}`)}
         style={styles.summary}
       >
-        <LessonThumbnail coverKey={lesson.coverKey} />
+        <RowDecoration>
+          <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" style={styles.cover} />
+        </RowDecoration>
         <View style={styles.text}>
-          <Text variant="subheading">{lesson.title}</Text>
+          <Text variant="label">{lesson.title}</Text>
           <Text variant="small" color={needsDownload ? 'warning' : 'secondaryText'}>
             {detail}
           </Text>
@@ -63,7 +66,8 @@ export function DownloadRow({ lesson }: { lesson: Lesson }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.md },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  cover: { width: 56, height: 56, borderRadius: RADIUS.md },
   text: { flex: 1 },
 });

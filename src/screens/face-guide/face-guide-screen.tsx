@@ -4,7 +4,7 @@ import { EYE_SHAPE_LABELS, FACE_SHAPE_LABELS } from '@tonelle/engine/schemas/lab
 import { LOOK_ZONE_LABELS } from '@tonelle/engine/schemas/look-template';
 import { EYE_SHAPES, FACE_SHAPES } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChipRow, type Option } from '../../components/ui/chip';
 import { NavigationHeader, SectionTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
@@ -18,8 +18,6 @@ import { PersonalizedScreen } from '../looks/personalized-screen';
 
 const TITLE = 'Face guide';
 const ZONE_OPTIONS = GUIDE_ZONES.map((value) => ({ value, label: LOOK_ZONE_LABELS[value] }));
-/** Below this ratio of window width to font scale, the five topics no longer fit on one line. */
-const MIN_SEGMENTED_WIDTH = 385;
 
 function listShapeOptions<Shape extends string>(
   shapes: readonly Shape[],
@@ -34,27 +32,16 @@ function listShapeOptions<Shape extends string>(
 
 function FaceGuide({ traits }: { traits: Traits }): ReactNode {
   const wearer = useWearer(traits);
-  const { width, fontScale } = useWindowDimensions();
   const [zone, setZone] = useState<GuideZone>('blush');
   const [faceShape, setFaceShape] = useState(traits.faceShape);
   const [eyeShape, setEyeShape] = useState(traits.eyeShape);
   const { title, text, layers } = createGuideTopic(zone, { ...wearer, faceShape, eyeShape });
-  const topicChoice = {
-    label: 'Topic',
-    options: ZONE_OPTIONS,
-    value: zone,
-    onChange: (value: GuideZone) => setZone(value),
-  };
   const subject =
     zone === 'liner' ? `${EYE_SHAPE_LABELS[eyeShape]} eyes` : `${FACE_SHAPE_LABELS[faceShape]} face`;
 
   return (
     <Screen header={<NavigationHeader title={TITLE} />} contentStyle={styles.content}>
-      {width / fontScale < MIN_SEGMENTED_WIDTH ? (
-        <ChipRow {...topicChoice} />
-      ) : (
-        <SegmentedControl {...topicChoice} isStretched />
-      )}
+      <SegmentedControl isStretched label="Topic" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
       <MakeupCanvas
         traits={{ ...traits, faceShape, eyeShape }}
         layers={layers}

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/ui/touchable';
 import { CARD_INSET, RADIUS, SPACE } from '../../constants/tokens';
 import { MediaImage } from '../shared/media-image';
 import type { LessonCardProps } from './lesson-card';
+import { formatLessonDuration } from './lesson-text';
 import { useLessonStatus } from './use-lesson-status';
 
 const SCRIM_HEX = '#341A0E';
@@ -32,13 +33,15 @@ export function FeaturedLessonCard({
   onPress,
 }: LessonCardProps & { isResumable: boolean }): ReactNode {
   const { lesson } = rankedLesson;
-  const { statusText } = useLessonStatus(lesson);
+  const { statusLabels } = useLessonStatus(lesson);
   const overline = isResumable ? 'Continue' : 'Next on your path';
   const matchDetails = [
     SKILL_LEVEL_LABELS[lesson.level],
     ...listMatchReasons(rankedLesson, archetypeName).slice(0, 1),
   ];
-  const detail = [statusText, ...(isResumable ? [] : matchDetails)].join(' · ');
+  const detail = [formatLessonDuration(lesson), ...statusLabels, ...(isResumable ? [] : matchDetails)].join(
+    ' · ',
+  );
   return (
     <Touchable label={`${overline}: ${lesson.title}, ${detail}`} onPress={onPress} style={styles.card}>
       {lesson.coverKey !== null && <MediaImage mediaKey={lesson.coverKey} fallbackIcon="book-outline" />}

@@ -9,7 +9,8 @@ import { EmptyState } from '../../components/ui/empty-state';
 import { PageTitle } from '../../components/ui/headers';
 import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
-import { SearchField } from '../../components/ui/text-field';
+import { SearchField } from '../../components/ui/search-field';
+import { SegmentedControl } from '../../components/ui/segmented-control';
 import { useHardwareBack } from '../../components/ui/use-hardware-back';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useContentStatus } from '../../state/content';
@@ -28,7 +29,7 @@ const KIND_OPTIONS: Option<KindFilter>[] = [
 ];
 
 const LEVEL_OPTIONS: Option<LevelFilter>[] = [
-  { value: 'all', label: 'All levels' },
+  { value: 'all', label: 'Any' },
   ...SKILL_LEVELS.map((level) => ({ value: level, label: SKILL_LEVEL_LABELS[level] })),
 ];
 
@@ -142,7 +143,13 @@ export function LearnScreen(): ReactNode {
         library={library}
         header={
           kind === 'epic' ? (
-            <ChipRow label="Level" options={LEVEL_OPTIONS} value={level} onChange={setLevel} />
+            <SegmentedControl
+              isStretched
+              label="Level"
+              options={LEVEL_OPTIONS}
+              value={level}
+              onChange={setLevel}
+            />
           ) : null
         }
         emptyState={renderEmptyState()}

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/ui/headers';
 import { Notice } from '../../components/ui/notice';
+import { renderRefreshControl } from '../../components/ui/refresh-control';
 import { usePalette } from '../../components/ui/theme';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import type { Library } from '../../state/learn';
@@ -55,8 +56,8 @@ interface LibraryListProps {
 }
 
 export function LibraryList({ rows, library, header, emptyState }: LibraryListProps): ReactNode {
-  const { brand } = usePalette();
-  const { isRefreshing, onRefresh } = useRefresh();
+  const palette = usePalette();
+  const refresh = useRefresh();
   return (
     <FlashList
       data={rows}
@@ -72,9 +73,7 @@ export function LibraryList({ rows, library, header, emptyState }: LibraryListPr
       ListEmptyComponent={emptyState}
       // Anchoring the first visible row would scroll new search results out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={brand} colors={[brand]} />
-      }
+      refreshControl={renderRefreshControl(refresh, palette)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

@@ -1,8 +1,6 @@
 import { getResumeStepIndex } from '@tonelle/engine/learn/progress';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/ui/button';
-import { SPACE } from '../../constants/tokens';
+import { ButtonPair } from '../../components/ui/button-pair';
 import { useLessonProgress } from '../../state/learn';
 import { PlayerLayout, type PlayerProps } from './player-layout';
 import { EpicVideo } from './video/epic-video';
@@ -26,28 +24,20 @@ export function EpicPlayer({ lesson, onFinish }: PlayerProps): ReactNode {
       onSelectStep={selectStep}
       video={<EpicVideo lesson={lesson} stepIndex={stepIndex} onStepChange={selectStep} />}
       footer={
-        <View style={styles.buttons}>
-          <Button
-            label="Back"
-            accessibilityLabel="Back one step"
-            variant="secondary"
-            disabled={stepIndex === 0}
-            onPress={() => selectStep(stepIndex - 1)}
-            style={styles.back}
-          />
-          {stepIndex === lastIndex ? (
-            <Button label="Finish lesson" icon="checkmark" onPress={onFinish} style={styles.next} />
-          ) : (
-            <Button label="Next step" onPress={() => selectStep(stepIndex + 1)} style={styles.next} />
-          )}
-        </View>
+        <ButtonPair
+          secondary={{
+            label: 'Back',
+            accessibilityLabel: 'Back one step',
+            disabled: stepIndex === 0,
+            onPress: () => selectStep(stepIndex - 1),
+          }}
+          primary={
+            stepIndex === lastIndex
+              ? { label: 'Finish lesson', icon: 'checkmark', onPress: onFinish }
+              : { label: 'Next step', onPress: () => selectStep(stepIndex + 1) }
+          }
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.md },
-  back: { minWidth: '32%' },
-  next: { flex: 1 },
-});

@@ -11,8 +11,8 @@ import { Text } from '../../components/ui/text';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useContent } from '../../state/content';
 import type { Library } from '../../state/learn';
-import { formatLessonKind, LessonCard } from '../learn/lesson-card';
-import { formatLessonDuration } from '../learn/use-lesson-status';
+import { LessonCard } from '../learn/lesson-card';
+import { formatLessonDuration, formatLessonKind } from '../learn/lesson-text';
 import { MediaImage } from '../shared/media-image';
 import { ProductCard } from '../shared/product-card';
 

@@ -3,7 +3,7 @@ import type { ImageSize } from '@tonelle/engine/schemas/primitives';
 import { useWindowDimensions } from 'react-native';
 import { SCREEN_INSET } from '../../constants/tokens';
 
-const MIN_HEIGHT = 240;
+const MIN_HEIGHT = 260;
 const MAX_HEIGHT_TO_WIDTH = 1.1;
 const WINDOW_HEIGHT_FRACTION = 0.385;
 

@@ -5,11 +5,14 @@ import type { Traits } from '@tonelle/engine/members/traits';
 import { FACE_SHAPE_LABELS, LOOK_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import { LOOK_CATEGORIES, type LookCategory } from '@tonelle/engine/schemas/vocabulary';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChipRow, type Option } from '../../components/ui/chip';
 import { EmptyState } from '../../components/ui/empty-state';
 import { PageTitle } from '../../components/ui/headers';
 import { IconButton } from '../../components/ui/icon-button';
+import { useScaledWidth } from '../../components/ui/large-text';
+import { renderRefreshControl } from '../../components/ui/refresh-control';
+import { usePalette } from '../../components/ui/theme';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useContent } from '../../state/content';
 import { useArchetype, useFavoriteLookIds, useWearer } from '../../state/looks';
@@ -56,8 +59,9 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
   const archetype = useArchetype(traits);
   const wearer = useWearer(traits);
   const favoriteIds = useFavoriteLookIds();
-  const { isRefreshing, onRefresh } = useRefresh();
-  const { width, fontScale } = useWindowDimensions();
+  const palette = usePalette();
+  const refresh = useRefresh();
+  const scaledWidth = useScaledWidth();
   const [category, setCategory] = useState<CategoryFilter>('all');
   const [showsFavorites, setShowsFavorites] = useState(false);
 
@@ -78,13 +82,12 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
   return (
     <FlashList
       data={templates}
-      numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+      numColumns={scaledWidth < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <LookCard template={item} wearer={wearer} chart={chart} />}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
+      refreshControl={renderRefreshControl(refresh, palette)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -102,7 +105,7 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
               />
             }
           />
-          <GuideLinks traits={traits} />
+          {!showsFavorites && <GuideLinks traits={traits} />}
           <ChipRow label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
         </View>
       }
@@ -120,6 +123,6 @@ export function LookList({ traits }: { traits: Traits }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_INSET - CARD_MARGIN, paddingBottom: SPACE.lg },
-  empty: { paddingTop: SPACE.section },
+  empty: { paddingHorizontal: CARD_MARGIN, paddingTop: SPACE.lg },
   header: { gap: 10, paddingHorizontal: CARD_MARGIN, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -3,8 +3,8 @@ import type { Traits } from '@tonelle/engine/members/traits';
 import { LOOK_ZONE_LABELS, type LookTemplate } from '@tonelle/engine/schemas/look-template';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Button } from '../../components/ui/button';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { ButtonPair } from '../../components/ui/button-pair';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { StepProgress } from '../../components/ui/progress';
 import { Reveal } from '../../components/ui/reveal';
@@ -54,21 +54,22 @@ export function LookWalkthrough({ template, traits }: { template: LookTemplate; 
       contentStyle={styles.content}
       header={<NavigationHeader title={template.title} action={<FavoriteButton template={template} />} />}
       footer={
-        <View style={styles.buttons}>
-          {!isOverview && (
-            <Button
-              variant="secondary"
-              label="Back"
-              accessibilityLabel="Back one step"
-              onPress={() => showPage(Math.min(pageIndex, stepCount) - 1)}
-            />
-          )}
-          <Button
-            label={isFinished ? 'Done' : getNextLabel(pageIndex, look.steps)}
-            onPress={isFinished ? navigateBack : () => showPage(pageIndex + 1)}
-            style={styles.nextButton}
-          />
-        </View>
+        <ButtonPair
+          secondary={
+            isOverview
+              ? null
+              : {
+                  label: 'Back',
+                  accessibilityLabel: 'Back one step',
+                  onPress: () => showPage(Math.min(pageIndex, stepCount) - 1),
+                }
+          }
+          primary={
+            isFinished
+              ? { label: 'Done', onPress: navigateBack }
+              : { label: getNextLabel(pageIndex, look.steps), onPress: () => showPage(pageIndex + 1) }
+          }
+        />
       }
     >
       <SwipeArea onSwipe={(direction) => showPage(pageIndex + direction)} style={styles.page}>
@@ -97,6 +98,4 @@ export function LookWalkthrough({ template, traits }: { template: LookTemplate; 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACE.xs },
   page: { flexGrow: 1, gap: SPACE.md },
-  buttons: { flexDirection: 'row', gap: SPACE.sm },
-  nextButton: { flex: 1, paddingHorizontal: SPACE.md },
 });

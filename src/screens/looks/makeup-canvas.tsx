@@ -6,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChartBackdrop } from '../../components/face-chart/chart-backdrop';
 import { FaceChart } from '../../components/face-chart/face-chart';
-import { IconButton } from '../../components/ui/icon-button';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { RADIUS, SPACE } from '../../constants/tokens';
+import { CanvasButton } from './canvas-button';
 import { useCanvasSize } from './canvas-size';
 import { PaintedPhoto } from './painted-photo';
 
@@ -16,7 +16,6 @@ const SURFACE_OPTIONS = [
   { value: 'chart', label: 'Face chart' },
   { value: 'photo', label: 'My photo' },
 ] as const;
-const CORNER_BUTTON_SIZE = 36;
 
 interface MakeupCanvasProps {
   traits: Traits;
@@ -40,49 +39,37 @@ export function MakeupCanvas({
   const size = useCanvasSize();
   const [surface, setSurface] = useState<'chart' | 'photo'>('chart');
   const [eyes, setEyes] = useState(initialEyes);
-  const [isPhotoBare, setIsPhotoBare] = useState(false);
   const viewBox = getZoneViewBox(markedZone?.zone, size.width / size.height);
 
   return (
     <View style={[styles.canvas, size]}>
       <ChartBackdrop hex={backdropHex} />
       {surface === 'chart' ? (
-        <FaceChart
-          face={getMemberFace(traits)}
-          eyes={eyes}
-          layers={layers}
-          markedZone={markedZone}
-          viewBox={viewBox}
-          accessibilityLabel={`Your face chart ${description}`}
-          style={{ width: size.width }}
-        />
+        <>
+          <FaceChart
+            face={getMemberFace(traits)}
+            eyes={eyes}
+            layers={layers}
+            markedZone={markedZone}
+            viewBox={viewBox}
+            accessibilityLabel={`Your face chart ${description}`}
+            style={{ width: size.width }}
+          />
+          <CanvasButton
+            icon={eyes === 'open' ? 'eye-off-outline' : 'eye-outline'}
+            label={eyes === 'open' ? 'Show eyes closed' : 'Show eyes open'}
+            onPress={() => setEyes(eyes === 'open' ? 'closed' : 'open')}
+          />
+        </>
       ) : (
         <PaintedPhoto
           traits={traits}
-          layers={isPhotoBare ? [] : layers}
+          layers={layers}
           markedZone={markedZone}
           viewBox={viewBox}
-          accessibilityLabel={isPhotoBare ? 'Your photo without makeup' : `Your photo ${description}`}
+          accessibilityLabel={`Your photo ${description}`}
         />
       )}
-      <View style={styles.cornerButton}>
-        {surface === 'chart' ? (
-          <IconButton
-            icon={eyes === 'open' ? 'eye-off-outline' : 'eye-outline'}
-            label={eyes === 'open' ? 'Show eyes closed' : 'Show eyes open'}
-            size={CORNER_BUTTON_SIZE}
-            onPress={() => setEyes(eyes === 'open' ? 'closed' : 'open')}
-          />
-        ) : (
-          <IconButton
-            icon="contrast-outline"
-            variant={isPhotoBare ? 'brand' : 'card'}
-            label={isPhotoBare ? 'Show the makeup' : 'Hide the makeup'}
-            size={CORNER_BUTTON_SIZE}
-            onPress={() => setIsPhotoBare(!isPhotoBare)}
-          />
-        )}
-      </View>
       <View style={styles.surfaceControl}>
         <SegmentedControl
           label="Show the makeup on"
@@ -97,6 +84,5 @@ export function MakeupCanvas({
 
 const styles = StyleSheet.create({
   canvas: { borderRadius: RADIUS.xl, overflow: 'hidden' },
-  cornerButton: { position: 'absolute', top: 6, right: 6 },
   surfaceControl: { position: 'absolute', bottom: SPACE.xs, alignSelf: 'center' },
 });

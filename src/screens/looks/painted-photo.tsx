@@ -12,9 +12,11 @@ import { Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { SPACE } from '../../constants/tokens';
 import { useMediaUri } from '../../state/media';
+import { getPhotoFrame } from '../shared/photo-frame';
+import { CanvasButton } from './canvas-button';
 
 /** Past this, a close photo gets blurred margins, so that the chin stays in view. */
-const MAX_ZOOM = 1.12;
+const MAX_ZOOM = 1.2;
 const MARGIN_BLUR_RADIUS = 40;
 
 interface PaintedPhotoProps {
@@ -37,6 +39,7 @@ export function PaintedPhoto({
   const styles = useStyles();
   const { uri, hasFailed } = useMediaUri(traits.scan.photoKeys.face_shape);
   const [isDecoded, setIsDecoded] = useState(false);
+  const [isBare, setIsBare] = useState(false);
 
   if (hasFailed) {
     return (
@@ -52,33 +55,43 @@ export function PaintedPhoto({
 
   const crop = getPhotoCrop(traits, viewBox, MAX_ZOOM);
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-      <Image
-        source={{ uri }}
-        accessibilityLabel=""
-        cachePolicy="memory"
-        blurRadius={MARGIN_BLUR_RADIUS}
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={isBare ? 'Your photo without makeup' : accessibilityLabel}
         style={StyleSheet.absoluteFill}
+      >
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          blurRadius={MARGIN_BLUR_RADIUS}
+          style={StyleSheet.absoluteFill}
+        />
+        <Image
+          allowDownscaling={false}
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          contentFit="fill"
+          onLoad={() => setIsDecoded(true)}
+          style={getPhotoFrame(traits.photoSize, crop)}
+        />
+        {isDecoded && (
+          <SceneView
+            scene={createPhotoOverlay(traits, { layers: isBare ? [] : layers, markedZone, viewBox: crop })}
+            fit="cover"
+          />
+        )}
+      </View>
+      <CanvasButton
+        icon="contrast-outline"
+        variant={isBare ? 'brand' : 'card'}
+        label={isBare ? 'Show the makeup' : 'Hide the makeup'}
+        onPress={() => setIsBare(!isBare)}
       />
-      <Image
-        allowDownscaling={false}
-        source={{ uri }}
-        accessibilityLabel=""
-        cachePolicy="memory"
-        contentFit="fill"
-        onLoad={() => setIsDecoded(true)}
-        style={{
-          position: 'absolute',
-          left: `${(-100 * crop.x) / crop.width}%`,
-          top: `${(-100 * crop.y) / crop.height}%`,
-          width: `${(100 * traits.photoSize.width) / crop.width}%`,
-          height: `${(100 * traits.photoSize.height) / crop.height}%`,
-        }}
-      />
-      {isDecoded && (
-        <SceneView scene={createPhotoOverlay(traits, { layers, markedZone, viewBox: crop })} fit="cover" />
-      )}
-    </View>
+    </>
   );
 }
 

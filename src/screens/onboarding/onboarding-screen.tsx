@@ -51,7 +51,8 @@ export function OnboardingScreen(): ReactNode {
   const [skillLevel, setSkillLevel] = useState<SkillLevel | null>(null);
   const [goals, setGoals] = useState<Goal[]>([]);
   const [hasConsented, setHasConsented] = useState(false);
-  const hasRoomForArt = useWindowDimensions().height >= MIN_ART_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForArt = height / fontScale >= MIN_ART_WINDOW_HEIGHT;
 
   const showPreviousStep = (): void => (stepIndex === 0 ? setIsLeaving(true) : setStepIndex(stepIndex - 1));
   useHardwareBack(stepIndex === 0 ? null : showPreviousStep);
@@ -114,6 +115,7 @@ export function OnboardingScreen(): ReactNode {
       message: 'Each of these is optional, and Tonelle works without it.',
       body: <PermissionsStep />,
       isComplete: true,
+      art: 'color',
     },
   ];
   const step = steps[stepIndex];

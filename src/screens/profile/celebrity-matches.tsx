@@ -2,7 +2,6 @@ import { sortSwatchesForDisplay } from '@tonelle/engine/profile/palette-order';
 import type { Archetype } from '@tonelle/engine/schemas/archetype';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getInkColor } from '../../components/palette/ink-color';
 import { Card } from '../../components/ui/card';
 import { Text } from '../../components/ui/text';
 import { usePalette } from '../../components/ui/theme';
@@ -18,7 +17,7 @@ export function CelebrityMatches({ archetype }: { archetype: Archetype }): React
     <Card style={styles.card}>
       <View role="list" aria-label="Celebrity matches" style={styles.list}>
         {archetype.celebrityMatches.map((name, index) => {
-          const backgroundColor = swatches[index % swatches.length]?.hex ?? accent;
+          const hex = swatches[index % swatches.length]?.hex ?? accent;
           return (
             <View
               key={index}
@@ -27,12 +26,8 @@ export function CelebrityMatches({ archetype }: { archetype: Archetype }): React
               aria-label={name}
               style={[styles.item, { flexBasis }]}
             >
-              <View aria-hidden style={[styles.monogram, { backgroundColor }]}>
-                <Text
-                  variant="subheading"
-                  maxFontSizeMultiplier={1}
-                  style={{ color: getInkColor(backgroundColor) }}
-                >
+              <View aria-hidden style={[styles.monogram, { borderColor: hex, backgroundColor: `${hex}29` }]}>
+                <Text variant="subheading" allowFontScaling={false}>
                   {Array.from(name)[0]}
                 </Text>
               </View>
@@ -60,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
   },
   name: { flex: 1 },
 });

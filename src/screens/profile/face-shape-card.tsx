@@ -2,8 +2,9 @@ import type { Traits } from '@tonelle/engine/members/traits';
 import { FACE_SHAPE_LABELS } from '@tonelle/engine/schemas/labels';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PressableCard } from '../../components/ui/card';
+import { useScaledWidth } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
 import { OutlinedPhoto } from '../traits/outlined-photo';
@@ -15,12 +16,12 @@ const MIN_ROW_WIDTH = 270;
 export function FaceShapeCard({ traits }: { traits: Traits }): ReactNode {
   const title = `${FACE_SHAPE_LABELS[traits.faceShape]} face`;
   const reason = explainTrait('faceShape', traits, []);
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   return (
     <PressableCard
       label={`${title}. ${reason}`}
       onPress={() => router.push('/trait/faceShape')}
-      style={[styles.card, width / fontScale >= MIN_ROW_WIDTH && styles.row]}
+      style={[styles.card, scaledWidth >= MIN_ROW_WIDTH && styles.row]}
     >
       <OutlinedPhoto scan={traits.scan} style={styles.photo} />
       <View style={styles.text}>

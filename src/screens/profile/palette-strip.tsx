@@ -6,7 +6,7 @@ import { Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
 
-const PILL_WIDTH = 58;
+const PILL_MARGIN = 5;
 /** Fits a ten-letter word at the default text size. */
 const ITEM_WIDTH = 68;
 
@@ -37,11 +37,11 @@ export function PaletteStrip({ palette }: { palette: readonly Swatch[] }): React
 
 const useStyles = createThemedStyles((palette) => ({
   scroll: { flexGrow: 0, marginHorizontal: -SCREEN_INSET },
-  list: { flexDirection: 'row', paddingHorizontal: SCREEN_INSET - (ITEM_WIDTH - PILL_WIDTH) / 2 },
-  item: { alignItems: 'center', gap: SPACE.xs },
+  list: { flexDirection: 'row', paddingHorizontal: SCREEN_INSET - PILL_MARGIN },
+  item: { gap: SPACE.xs },
   pill: {
-    width: PILL_WIDTH,
     height: 76,
+    marginHorizontal: PILL_MARGIN,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.border,

@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FaceChart } from '../../components/face-chart/face-chart';
 import { ArchetypeName } from '../../components/palette/archetype-name';
 import { Text } from '../../components/ui/text';
+import { useIsDark } from '../../components/ui/theme';
 import { NARROW_SCREEN_WIDTH, RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { SettingsButton } from './settings-button';
 
@@ -25,6 +26,7 @@ interface ProfileHeroProps {
 }
 
 export function ProfileHero({ traits, archetypes, gradient }: ProfileHeroProps): ReactNode {
+  const isDark = useIsDark();
   const { width, fontScale } = useWindowDimensions();
   // Larger text takes its room from the chart.
   const chartWidth = Math.min(
@@ -52,7 +54,7 @@ export function ProfileHero({ traits, archetypes, gradient }: ProfileHeroProps):
         </Text>
       </View>
       <View style={[styles.portrait, { width: chartWidth }]}>
-        <View style={styles.arch} />
+        <View style={[styles.arch, isDark && styles.darkArch]} />
         <FaceChart face={getMemberFace(traits)} style={styles.chart} />
       </View>
       <View style={styles.settings}>
@@ -74,7 +76,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACE.xs, paddingLeft: SCREEN_INSET, paddingBottom: SPACE.xl },
   muted: { opacity: 0.82 },
   portrait: { marginLeft: -SPACE.sm, marginRight: SPACE.sm },
-  // Separates dark hair and deep skin from the dark theme's background.
   arch: {
     position: 'absolute',
     top: '3%',
@@ -83,8 +84,10 @@ const styles = StyleSheet.create({
     left: '7%',
     borderTopLeftRadius: RADIUS.pill,
     borderTopRightRadius: RADIUS.pill,
-    backgroundColor: 'rgba(255, 248, 236, 0.3)',
+    backgroundColor: 'rgba(255, 250, 242, 0.45)',
   },
+  // Separates dark hair and deep skin from the dark theme's background.
+  darkArch: { backgroundColor: 'rgba(232, 200, 156, 0.5)' },
   chart: { width: '100%' },
   settings: { position: 'absolute', top: SPACE.xs, right: SPACE.md },
 });

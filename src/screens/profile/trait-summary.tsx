@@ -2,8 +2,9 @@ import { formatLocalDate } from '@tonelle/engine/dates/format';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type DimensionValue } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { Card } from '../../components/ui/card';
+import { useScaledWidth } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { Touchable } from '../../components/ui/touchable';
 import { NARROW_SCREEN_WIDTH, SPACE } from '../../constants/tokens';
@@ -17,14 +18,13 @@ const MIN_TWO_COLUMN_WIDTH = 250;
 
 /** The third column holds the longest values: "Combination" and a date. */
 function getColumnWidths(scaledWidth: number): DimensionValue[] {
-  if (scaledWidth >= NARROW_SCREEN_WIDTH) return ['34%', '27%', '38%'];
+  if (scaledWidth >= NARROW_SCREEN_WIDTH) return ['32%', '30%', '37%'];
   return scaledWidth >= MIN_TWO_COLUMN_WIDTH ? ['50%', '50%'] : ['100%'];
 }
 
 export function TraitSummary({ traits }: { traits: Traits }): ReactNode {
   const rescan = useRescanSchedule(traits.scanDate);
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidths = getColumnWidths(width / fontScale);
+  const columnWidths = getColumnWidths(useScaledWidth());
   const cells = [
     ...SUMMARY_TRAIT_NAMES.map((name) => ({
       title: TRAIT_TITLES[name],

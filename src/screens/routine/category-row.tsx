@@ -1,10 +1,15 @@
 import { PRODUCT_CATEGORY_LABELS } from '@tonelle/engine/schemas/labels';
 import { SKINCARE_CATEGORIES, type SkincareCategory } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipGroup } from '../../components/ui/chip';
+import { ChipGroup } from '../../components/ui/chip';
 import { ListGroup, ListRow } from '../../components/ui/list';
 import { Sheet } from '../../components/ui/sheet';
 import { Text } from '../../components/ui/text';
+
+const CATEGORY_OPTIONS = ([...SKINCARE_CATEGORIES, 'other'] as const).map((value) => ({
+  value,
+  label: PRODUCT_CATEGORY_LABELS[value],
+}));
 
 interface CategoryRowProps {
   category: SkincareCategory | null;
@@ -14,9 +19,9 @@ interface CategoryRowProps {
 export function CategoryRow({ category, onChange }: CategoryRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectCategory(option: SkincareCategory | null): void {
+  function selectCategory(option: SkincareCategory | 'other'): void {
     setIsOpen(false);
-    onChange(option);
+    onChange(option === 'other' ? null : option);
   }
 
   return (
@@ -33,16 +38,12 @@ export function CategoryRow({ category, onChange }: CategoryRowProps): ReactNode
         <Text variant="small" color="secondaryText">
           This puts a new step in the right order, from the lightest layer to the richest.
         </Text>
-        <ChipGroup>
-          {[...SKINCARE_CATEGORIES, null].map((option) => (
-            <Chip
-              key={option ?? 'other'}
-              label={PRODUCT_CATEGORY_LABELS[option ?? 'other']}
-              isSelected={option === category}
-              onPress={() => selectCategory(option)}
-            />
-          ))}
-        </ChipGroup>
+        <ChipGroup
+          label="Kinds"
+          options={CATEGORY_OPTIONS}
+          value={category ?? 'other'}
+          onChange={selectCategory}
+        />
       </Sheet>
     </>
   );

@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { ConfirmDialog } from '../../components/ui/confirm-dialog';
-import { ErrorText } from '../../components/ui/error-text';
 import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
@@ -82,22 +81,4 @@ export function FormScreen({
   );
 }
 
-interface FormSectionProps {
-  title: string;
-  error?: string;
-  children: ReactNode;
-}
-
-export function FormSection({ title, error, children }: FormSectionProps): ReactNode {
-  return (
-    <View style={styles.section}>
-      <Text role="heading" variant="subheading">
-        {title}
-      </Text>
-      {children}
-      {error !== undefined && <ErrorText message={error} />}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ form: { gap: SPACE.xxl }, section: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ form: { gap: SPACE.xxl } });

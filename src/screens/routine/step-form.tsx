@@ -18,7 +18,8 @@ import { TextField } from '../../components/ui/text-field';
 import { useContent } from '../../state/content';
 import { useSteps } from '../../state/routine';
 import { CategoryRow } from './category-row';
-import { FormScreen, FormSection } from './form-screen';
+import { FormScreen } from './form-screen';
+import { FormSection } from './form-section';
 import { ProductFields } from './product-fields';
 import { PERIOD_OPTIONS } from './routine-text';
 import { StepNotices } from './step-notices';
@@ -91,6 +92,7 @@ export function StepForm({ title, initialStep, productHint, onSave, children }: 
         />
         <TextField
           label="Step name"
+          placeholder="Such as Cleanse"
           value={draft.title}
           onChangeText={(text) => updateDraft({ title: text })}
           error={errors.title}
@@ -124,6 +126,7 @@ export function StepForm({ title, initialStep, productHint, onSave, children }: 
       {children}
       <TextField
         label="Note (optional)"
+        placeholder="How you like to use it"
         value={draft.reason}
         onChangeText={(reason) => updateDraft({ reason })}
         error={errors.reason}

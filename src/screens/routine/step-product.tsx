@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Tag } from '../../components/ui/tag';
 import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
@@ -28,7 +29,9 @@ export function StepProduct({ product }: { product: ProductReference }): ReactNo
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <StepThumbnail product={product} size={80} />
+        <RowDecoration>
+          <StepThumbnail product={product} size={80} />
+        </RowDecoration>
         <View style={styles.fill}>
           <Text variant="label">{product.name}</Text>
           {sourceText !== '' && (

@@ -4,13 +4,13 @@ import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import type { ProductSwitch } from '@tonelle/engine/schemas/routine';
 import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactNode } from 'react';
-import { ChipRow } from '../../components/ui/chip';
 import { DateTimeRow } from '../../components/ui/date-time-row';
 import { ListGroup } from '../../components/ui/list';
+import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
 import { useToday } from '../../state/clock';
 import { useProfile } from '../../state/member';
-import { FormSection } from './form-screen';
+import { FormSection } from './form-section';
 
 export type Trial = Pick<ProductSwitch, 'startedOn' | 'targetMetric'>;
 
@@ -26,7 +26,8 @@ export function TrialFields({
   const { ageBand } = useProfile();
   return (
     <FormSection title="What should it improve?">
-      <ChipRow
+      <SegmentedControl
+        isStretched
         label="What it should improve"
         options={getVisibleMetrics(ageBand).map((metric) => ({
           value: metric,

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NavigationHeader, SectionTitle } from '../../components/ui/headers';
 import { Screen } from '../../components/ui/screen';
 import { SkeletonList } from '../../components/ui/skeleton';
@@ -16,9 +17,10 @@ const TITLE = 'Your scans';
 export function ScanHistoryScreen(): ReactNode {
   const traits = useTraits();
   const { scans, isLoading } = useScanHistory();
+  const insets = useSafeAreaInsets();
   if (traits === null) return <ScanRequiredScreen title={TITLE} />;
   return (
-    <Screen header={<NavigationHeader title={TITLE} />} isScrollable={isLoading}>
+    <Screen header={<NavigationHeader title={TITLE} />} isScrollable={isLoading} contentStyle={styles.screen}>
       {isLoading ? (
         <SkeletonList label="Loading your scans" heights={[200, 170, 170]} />
       ) : (
@@ -33,7 +35,7 @@ export function ScanHistoryScreen(): ReactNode {
             </View>
           }
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xxl }]}
         />
       )}
     </Screen>
@@ -41,6 +43,8 @@ export function ScanHistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.md, paddingBottom: SPACE.xxl },
+  // The list scrolls behind the bottom inset, as other screens do.
+  screen: { marginBottom: 0 },
+  content: { paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.md },
   header: { gap: SPACE.md },
 });

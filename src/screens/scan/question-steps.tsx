@@ -11,7 +11,7 @@ import { SPACE } from '../../constants/tokens';
 import { useScanDraft } from '../../state/scan';
 import { CaptureIllustration } from '../capture/capture-illustration';
 import { CAPTURE_INSTRUCTIONS } from '../capture/capture-text';
-import { ScanQuestion } from './scan-question';
+import { COLOR_QUESTION_NAMES, ScanQuestion, SKIN_QUESTION_NAMES } from './scan-question';
 import type { ScanStep } from './scan-steps';
 import { StageProgress } from './stage-progress';
 
@@ -62,7 +62,7 @@ function QuestionStep({
 
 export function ColorGuideStep(props: StepProps): ReactNode {
   return (
-    <QuestionStep step="color_guide" title="Color" questionNames={['hair']} {...props}>
+    <QuestionStep step="color_guide" title="Color" questionNames={COLOR_QUESTION_NAMES} {...props}>
       <StepHeading
         title={
           <>
@@ -87,12 +87,7 @@ export function ColorGuideStep(props: StepProps): ReactNode {
 
 export function SkinQuestionsStep(props: StepProps): ReactNode {
   return (
-    <QuestionStep
-      step="skin_questions"
-      title="Skin"
-      questionNames={['feelAfterCleansing', 'middayShine', 'productReactions']}
-      {...props}
-    >
+    <QuestionStep step="skin_questions" title="Skin" questionNames={SKIN_QUESTION_NAMES} {...props}>
       <StepHeading
         title={
           <>

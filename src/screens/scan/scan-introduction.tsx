@@ -17,7 +17,7 @@ import { CaptureIllustration } from '../capture/capture-illustration';
 const STAGE_SUMMARIES: readonly { kind: CaptureKind; name: string; duration: string }[] = [
   { kind: 'face_shape', name: 'Shape', duration: 'About 60\u00A0s' },
   { kind: 'white_balance', name: 'Color', duration: 'About 3\u00A0min' },
-  { kind: 'skin', name: 'Skin', duration: 'About 1\u00A0min' },
+  { kind: 'skin', name: 'Skin', duration: 'About 60\u00A0s' },
 ];
 
 interface ScanIntroductionProps {

@@ -2,10 +2,13 @@ import type { ScanAnswers } from '@tonelle/engine/schemas/scan';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/ui/card';
-import { Chip, ChipGroup, type Option } from '../../components/ui/chip';
+import { ChipGroup, type Option } from '../../components/ui/chip';
 import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
 import { useScanActions, useScanDraft } from '../../state/scan';
+
+export const COLOR_QUESTION_NAMES = ['hair'] as const;
+export const SKIN_QUESTION_NAMES = ['feelAfterCleansing', 'middayShine', 'productReactions'] as const;
 
 const QUESTIONS: {
   [Name in keyof ScanAnswers]: { text: string; options: readonly Option<ScanAnswers[Name]>[] };
@@ -45,23 +48,26 @@ const QUESTIONS: {
   },
 };
 
+/** Returns the labels of the answers to the questions in `names`, as one line. */
+export function formatAnswers(answers: Partial<ScanAnswers>, names: readonly (keyof ScanAnswers)[]): string {
+  return names
+    .flatMap((name) => QUESTIONS[name].options.find(({ value }) => value === answers[name])?.label ?? [])
+    .join(' · ');
+}
+
 export function ScanQuestion({ name }: { name: keyof ScanAnswers }): ReactNode {
   const { answers } = useScanDraft();
   const actions = useScanActions();
   const { text, options } = QUESTIONS[name];
   return (
-    <Card role="radiogroup" aria-label={text} style={styles.card}>
+    <Card style={styles.card}>
       <Text variant="subheading">{text}</Text>
-      <ChipGroup>
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={answers[name] === value}
-            onPress={() => void actions.setAnswers({ [name]: value })}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGroup<string>
+        label={text}
+        options={options}
+        value={answers[name] ?? null}
+        onChange={(value) => void actions.setAnswers({ [name]: value })}
+      />
     </Card>
   );
 }

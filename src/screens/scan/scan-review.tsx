@@ -16,11 +16,13 @@ import { useCaptureUri } from '../../state/captures';
 import { useScanActions, useScanDraft } from '../../state/scan';
 import { CAPTURE_INSTRUCTIONS } from '../capture/capture-text';
 import { FRAME_ASPECT_RATIO } from '../capture/frame-geometry';
+import { COLOR_QUESTION_NAMES, formatAnswers, SKIN_QUESTION_NAMES } from './scan-question';
 import type { ScanStep } from './scan-steps';
 
 export function ScanReview({ onEditStep }: { onEditStep: (step: ScanStep) => void }): ReactNode {
   const styles = useStyles();
   const actions = useScanActions();
+  const { answers } = useScanDraft();
   return (
     <Screen
       header={<NavigationHeader title="Review" leading="close" />}
@@ -42,10 +44,16 @@ export function ScanReview({ onEditStep }: { onEditStep: (step: ScanStep) => voi
         ))}
       </View>
       <ListGroup>
-        <ListRow icon="cut-outline" title="Your hair answer" onPress={() => onEditStep('color_guide')} />
+        <ListRow
+          icon="cut-outline"
+          title="Your hair answer"
+          detail={formatAnswers(answers, COLOR_QUESTION_NAMES)}
+          onPress={() => onEditStep('color_guide')}
+        />
         <ListRow
           icon="water-outline"
           title="Your skin answers"
+          detail={formatAnswers(answers, SKIN_QUESTION_NAMES)}
           onPress={() => onEditStep('skin_questions')}
         />
       </ListGroup>

@@ -4,6 +4,7 @@ import { formatCount } from '@tonelle/engine/text/format-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChartBackdrop } from '../../components/face-chart/chart-backdrop';
 import { FaceChart } from '../../components/face-chart/face-chart';
 import { Icon } from '../../components/ui/icon';
 import { MediaCard } from '../../components/ui/media-card';
@@ -15,7 +16,10 @@ export function MemberCard(): ReactNode {
   const portrait = (
     <View style={styles.portrait}>
       {traits ? (
-        <FaceChart face={getMemberFace(traits)} style={styles.chart} />
+        <>
+          <ChartBackdrop />
+          <FaceChart face={getMemberFace(traits)} style={styles.chart} />
+        </>
       ) : (
         <Icon name="person-outline" size={26} color="brand" />
       )}

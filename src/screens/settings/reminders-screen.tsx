@@ -82,6 +82,7 @@ export function RemindersScreen(): ReactNode {
           {settings[id].enabled && timeLabel !== null && (
             <DateTimeRow
               mode="time"
+              icon="time-outline"
               label={timeLabel}
               is24Hour={timeFormat === '24h'}
               value={combineDateAndTime(PICKER_DATE, settings[id].time)}

@@ -1,8 +1,9 @@
 import type { ViewBox } from '@tonelle/engine/face-chart/scene';
 import type { DoneScan } from '@tonelle/engine/schemas/scan';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MediaImage } from './media-image';
+import { getPhotoFrame } from './photo-frame';
 
 interface ScanPhotoProps {
   scan: Pick<DoneScan, 'photoKeys' | 'photoSize'>;
@@ -12,24 +13,14 @@ interface ScanPhotoProps {
   children?: ReactNode;
 }
 
-function formatPercent(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
-}
-
 /** A crop of the scan's face photo, as wide as its parent. */
 export function ScanPhoto({ scan, crop, children }: ScanPhotoProps): ReactNode {
-  const photoFrame = {
-    left: formatPercent(-crop.x / crop.width),
-    top: formatPercent(-crop.y / crop.height),
-    width: formatPercent(scan.photoSize.width / crop.width),
-    height: formatPercent(scan.photoSize.height / crop.height),
-  };
   return (
     <View style={[styles.crop, { aspectRatio: crop.width / crop.height }]}>
       <MediaImage
         mediaKey={scan.photoKeys.face_shape}
         fallbackIcon="cloud-offline-outline"
-        style={[styles.photo, photoFrame]}
+        style={getPhotoFrame(scan.photoSize, crop)}
       />
       {children}
     </View>
@@ -38,5 +29,4 @@ export function ScanPhoto({ scan, crop, children }: ScanPhotoProps): ReactNode {
 
 const styles = StyleSheet.create({
   crop: { width: '100%', overflow: 'hidden' },
-  photo: { position: 'absolute' },
 });

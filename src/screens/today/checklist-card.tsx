@@ -96,12 +96,12 @@ function Checklist({ date, initialPeriod }: { date: LocalDate; initialPeriod: Pe
       <View style={styles.progress}>
         <ProgressBar fraction={doneCount / Math.max(1, items.length)} height={3} />
       </View>
-      <View style={styles.bar}>
+      <View style={styles.summary}>
         <Text
           aria-live="polite"
           variant={isComplete ? 'smallLabel' : 'small'}
           color={isComplete ? 'success' : 'secondaryText'}
-          style={styles.fill}
+          style={styles.status}
         >
           {isComplete ? COMPLETION_TEXTS[period] : progressText}
         </Text>
@@ -133,6 +133,14 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 6 },
   fill: { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  status: { flexShrink: 1, paddingVertical: SPACE.xs },
   progress: { marginTop: SPACE.sm },
   link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

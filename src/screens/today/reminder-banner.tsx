@@ -32,17 +32,6 @@ export function ReminderBanner(): ReactNode {
   const reminder = dueReminders.find(({ id }) => !fulfilledReminders[id]);
   if (!reminder) return null;
 
-  // A routine reminder points to the checklist on this screen, so it needs no body or action.
-  if (reminder.path === '/') {
-    return (
-      <Notice
-        icon="notifications-outline"
-        message={reminder.title}
-        onDismiss={() => dismissReminder(reminder)}
-      />
-    );
-  }
-
   const openReminder = (): void => {
     dismissReminder(reminder);
     router.push(reminder.path);
@@ -52,7 +41,8 @@ export function ReminderBanner(): ReactNode {
       icon="notifications-outline"
       title={reminder.title}
       message={reminder.body}
-      action={{ label: 'Open', onPress: openReminder }}
+      // A routine reminder points to the checklist on this screen, so it needs no action.
+      action={reminder.path === '/' ? undefined : { label: 'Open', onPress: openReminder }}
       onDismiss={() => dismissReminder(reminder)}
     />
   );

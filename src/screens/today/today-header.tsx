@@ -1,5 +1,6 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
 import { addCalendarDays } from '@tonelle/engine/dates/local-date';
+import { getArchetypeName } from '@tonelle/engine/profile/archetype-name';
 import { getCurrentPeriod } from '@tonelle/engine/routine/schedule';
 import { formatCount } from '@tonelle/engine/text/format-number';
 import { listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
@@ -7,7 +8,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FontScaleLimit, Text } from '../../components/ui/text';
+import { Emphasis, FontScaleLimit, Text } from '../../components/ui/text';
 import { createThemedStyles, usePalette } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
 import { NARROW_SCREEN_WIDTH, RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
@@ -20,12 +21,17 @@ import { useRoutineStreak } from '../../state/routine-streak';
 /** An older score no longer describes the member's skin. */
 const MAX_SCORE_AGE_DAYS = 7;
 const MAX_TITLE_NAME_LENGTH = 16;
-const MISSING_VALUE = '–';
+const LOADING_VALUE = '–';
 
 function getGreeting(time: Date): string {
   const hour = time.getHours();
   if (hour >= 12 && hour < 17) return 'Good afternoon';
   return getCurrentPeriod(time) === 'AM' ? 'Good morning' : 'Good evening';
+}
+
+function formatStreak(streakDays: number | null): string {
+  if (streakDays === null) return LOADING_VALUE;
+  return streakDays === 0 ? 'Day one' : formatCount(streakDays, 'day');
 }
 
 function HeaderTile({ value, label, path }: { value: string; label: string; path: string }): ReactNode {
@@ -47,15 +53,19 @@ function HeaderTiles({ archetypeId }: { archetypeId: string }): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const streakDays = useRoutineStreak();
-  const { records: checks } = useHistory('skinChecks', addCalendarDays(today, -MAX_SCORE_AGE_DAYS), today);
-  const archetype = useContent().archetypes.find(({ id }) => id === archetypeId);
+  const { records: checks, isLoading } = useHistory(
+    'skinChecks',
+    addCalendarDays(today, -MAX_SCORE_AGE_DAYS),
+    today,
+  );
+  const { archetypes } = useContent();
   const hydration = listCountedChecks(checks).at(-1)?.hydration;
-  const streakText = streakDays === null ? MISSING_VALUE : formatCount(streakDays, 'day');
+  const hydrationText = isLoading ? LOADING_VALUE : String(hydration ?? 'Check in');
   return (
     <View style={styles.tiles}>
-      <HeaderTile value={streakText} label="Streak" path="/routine" />
-      <HeaderTile value={String(hydration ?? MISSING_VALUE)} label="Hydration" path="/tracker" />
-      <HeaderTile value={archetype?.name ?? MISSING_VALUE} label="Your colors" path="/profile" />
+      <HeaderTile value={formatStreak(streakDays)} label="Streak" path="/routine" />
+      <HeaderTile value={hydrationText} label="Hydration" path="/tracker" />
+      <HeaderTile value={getArchetypeName(archetypes, archetypeId)} label="Your colors" path="/profile" />
     </View>
   );
 }
@@ -81,7 +91,12 @@ export function TodayHeader(): ReactNode {
         </Text>
         <FontScaleLimit>
           <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="onHeader">
-            {firstName === '' ? greeting : `${greeting}, ${firstName}`}
+            {greeting}
+            {firstName !== '' && (
+              <>
+                , <Emphasis>{firstName}</Emphasis>
+              </>
+            )}
           </Text>
         </FontScaleLimit>
         {traits && <HeaderTiles archetypeId={traits.archetypeId} />}

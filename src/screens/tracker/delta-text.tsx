@@ -8,11 +8,7 @@ const MIN_COLORED_DELTA = 1.5;
 export function DeltaText({ delta }: { delta: number }): ReactNode {
   const signColor = delta > 0 ? 'success' : 'warning';
   return (
-    <Text
-      variant="caption"
-      color={Math.abs(delta) < MIN_COLORED_DELTA ? 'secondaryText' : signColor}
-      maxFontSizeMultiplier={1.4}
-    >
+    <Text variant="caption" color={Math.abs(delta) < MIN_COLORED_DELTA ? 'secondaryText' : signColor}>
       {formatDelta(delta)}
     </Text>
   );

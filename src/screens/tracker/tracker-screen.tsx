@@ -60,7 +60,7 @@ function TrackerContent({
         <MetricTiles scores={countedChecks.at(-1)} selectedMetric={metric} onSelect={setSelectedMetric} />
       </Reveal>
       <Reveal index={1}>
-        <TrendCard metric={metric} />
+        <TrendCard metric={metric} firstCheckDate={hasEarlierMonths ? undefined : checks[0]?.date} />
       </Reveal>
       {!hasEarlierMonths && <FirstWeekCard checkCount={countedChecks.length} />}
       <CurrentVerdicts />

@@ -14,7 +14,7 @@ export const METRIC_EXPLANATIONS: Record<Metric, { icon: IconName; text: string 
   },
   texture: { icon: 'layers-outline', text: 'How smooth and even the surface of your cheeks looks.' },
   pores: { icon: 'aperture-outline', text: 'How little your pores show on your nose and cheeks.' },
-  aging: { icon: 'eye-outline', text: 'How soft the early lines under your eyes and on your forehead look.' },
+  aging: { icon: 'eye-outline', text: 'How smooth your forehead and under-eye area look.' },
 };
 
 const UNCOUNTED_GUIDANCE: Record<BaselineMismatch | 'low_light' | 'blurred' | 'not_comparable', Guidance> = {

@@ -1,5 +1,5 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
-import { addCalendarDays } from '@tonelle/engine/dates/local-date';
+import { addCalendarDays, countCalendarDays, type LocalDate } from '@tonelle/engine/dates/local-date';
 import { METRIC_LABELS } from '@tonelle/engine/schemas/labels';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import type { TrendPoint } from '@tonelle/engine/tracker/trend';
@@ -10,7 +10,7 @@ import { playSelectionHaptic } from '../../components/ui/haptics';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { SkeletonBlock } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
-import { SPACE } from '../../constants/tokens';
+import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useToday } from '../../state/clock';
 import { useTrend, useWeeklyTable } from '../../state/tracker';
 import { CHART_HEIGHT } from './chart-layout';
@@ -21,11 +21,23 @@ const RANGE_DAY_COUNTS = { '6W': 42, '3M': 91, '1Y': 365 };
 type RangeName = keyof typeof RANGE_DAY_COUNTS;
 const RANGE_OPTIONS = (['6W', '3M', '1Y'] as const).map((name) => ({ value: name, label: name }));
 
-export function TrendCard({ metric }: { metric: Metric }): ReactNode {
+/** A history that fits in this many days is drawn at this range, where it fills more of the chart. */
+const SHORT_RANGE_DAY_COUNT = 14;
+
+interface TrendCardProps {
+  metric: Metric;
+  /** Undefined when the first check is in a month that is not loaded. */
+  firstCheckDate: LocalDate | undefined;
+}
+
+export function TrendCard({ metric, firstCheckDate }: TrendCardProps): ReactNode {
   const today = useToday();
   const [rangeName, setRangeName] = useState<RangeName>('6W');
   const [scrubbedPoint, setScrubbedPoint] = useState<TrendPoint>();
-  const range = { startDate: addCalendarDays(today, 1 - RANGE_DAY_COUNTS[rangeName]), endDate: today };
+  const isShortHistory =
+    firstCheckDate !== undefined && countCalendarDays(firstCheckDate, today) < SHORT_RANGE_DAY_COUNT;
+  const dayCount = isShortHistory ? SHORT_RANGE_DAY_COUNT : RANGE_DAY_COUNTS[rangeName];
+  const range = { startDate: addCalendarDays(today, 1 - dayCount), endDate: today };
   const segments = useTrend(metric, range);
   const [currentWeek] = useWeeklyTable(1).weeks;
   const weeklyDelta = currentWeek ? getRoundedDelta(currentWeek.metrics[metric]) : null;
@@ -51,12 +63,14 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
         <Text role="heading" variant="subheading">
           {METRIC_LABELS[metric]}
         </Text>
-        <SegmentedControl
-          label="Chart range"
-          options={RANGE_OPTIONS}
-          value={rangeName}
-          onChange={setRangeName}
-        />
+        {!isShortHistory && (
+          <SegmentedControl
+            label="Chart range"
+            options={RANGE_OPTIONS}
+            value={rangeName}
+            onChange={setRangeName}
+          />
+        )}
       </View>
       <Text variant="small" color={scrubbedPoint ? 'text' : 'secondaryText'} style={styles.subtitle}>
         {getSubtitle()}
@@ -78,6 +92,13 @@ export function TrendCard({ metric }: { metric: Metric }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  subtitle: { marginTop: -2, marginBottom: SPACE.sm },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  subtitle: { marginTop: -2, marginBottom: SPACE.md },
 });

@@ -54,12 +54,12 @@ export function describeEvidence(
   adherence: Adherence | null,
 ): string {
   const [low, high] = [formatDelta(likelyRange[0]), formatDelta(likelyRange[1])];
-  const range = low === high ? `Likely about ${low}.` : `Likely between ${low} and ${high}.`;
+  const range = low === high ? '' : `Likely between ${low} and ${high}. `;
   const basis = `Based on ${before.checkCount} checks before and ${after.checkCount} after`;
   const use = adherence
     ? `; you used it on ${adherence.doneDayCount} of ${adherence.scheduledDayCount} days`
     : '';
-  return `${range} ${basis}${use}.`;
+  return `${range}${basis}${use}.`;
 }
 
 /** Says when a `not_enough_data` verdict is due, or why it never will be. */

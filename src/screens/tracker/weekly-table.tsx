@@ -8,9 +8,10 @@ import { View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { SectionTitle } from '../../components/ui/headers';
+import { useHasLargeText } from '../../components/ui/large-text';
 import { Text } from '../../components/ui/text';
 import { createThemedStyles, usePalette } from '../../components/ui/theme';
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { CARD_INSET, RADIUS, SPACE } from '../../constants/tokens';
 import { useVisibleMetrics, useWeeklyTable } from '../../state/tracker';
 import { DeltaText } from './delta-text';
 import { formatDelta, getRoundedDelta } from './tracker-text';
@@ -26,8 +27,45 @@ function describeMeans(week: WeekSummary, metrics: readonly Metric[]): string[] 
   });
 }
 
+function ColumnTitles({ metrics }: { metrics: readonly Metric[] }): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      {metrics.map((metric) => (
+        <View key={metric} style={styles.columnTitle}>
+          <View style={[styles.swatch, { backgroundColor: palette.metrics[metric] }]} />
+          <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+            {METRIC_LABELS[metric]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One column of a week or, with large text, one line that names its metric. */
+function MeanCell({ metric, week }: { metric: Metric; week: WeekSummary }): ReactNode {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const { mean } = week.metrics[metric];
+  const delta = getRoundedDelta(week.metrics[metric]);
+  return (
+    <View style={[styles.cell, !hasLargeText && styles.fill]}>
+      <Text variant="label">{mean === null ? '–' : Math.round(mean)}</Text>
+      {hasLargeText && (
+        <Text variant="small" color="secondaryText" style={styles.metricName}>
+          {METRIC_LABELS[metric]}
+        </Text>
+      )}
+      {delta !== null && <DeltaText delta={delta} />}
+    </View>
+  );
+}
+
 function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metric[] }): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const dates = `${formatLocalDate(week.startDate, 'short')} – ${formatLocalDate(week.endDate, 'short')}`;
   const count = week.checkCount === 0 ? 'No checks' : formatCount(week.checkCount, 'check');
   return (
@@ -44,19 +82,10 @@ function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metri
         </Text>
       </View>
       {week.checkCount > 0 && (
-        <View style={styles.row}>
-          {metrics.map((metric) => {
-            const { mean } = week.metrics[metric];
-            const delta = getRoundedDelta(week.metrics[metric]);
-            return (
-              <View key={metric} style={styles.cell}>
-                <Text variant="label" maxFontSizeMultiplier={1.4}>
-                  {mean === null ? '–' : Math.round(mean)}
-                </Text>
-                {delta !== null && <DeltaText delta={delta} />}
-              </View>
-            );
-          })}
+        <View style={!hasLargeText && styles.row}>
+          {metrics.map((metric) => (
+            <MeanCell key={metric} metric={metric} week={week} />
+          ))}
         </View>
       )}
     </View>
@@ -66,7 +95,7 @@ function WeekRow({ week, metrics }: { week: WeekSummary; metrics: readonly Metri
 /** Each week's mean scores, with the change from the week before. */
 export function WeeklyTable(): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const metrics = useVisibleMetrics();
   const [weekCount, setWeekCount] = useState(WEEK_PAGE_SIZE);
   const { weeks, hasEarlierChecks } = useWeeklyTable(weekCount);
@@ -76,22 +105,7 @@ export function WeeklyTable(): ReactNode {
     <>
       <SectionTitle title="Week by week" />
       <Card style={styles.card}>
-        <View aria-hidden style={[styles.row, styles.header]}>
-          {metrics.map((metric) => (
-            <View key={metric} style={styles.columnTitle}>
-              <View style={[styles.swatch, { backgroundColor: palette.metrics[metric] }]} />
-              <Text
-                variant="caption"
-                color="secondaryText"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
-              >
-                {METRIC_LABELS[metric]}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {!hasLargeText && <ColumnTitles metrics={metrics} />}
         {weeks.map((week) => (
           <WeekRow key={week.endDate} week={week} metrics={metrics} />
         ))}
@@ -109,12 +123,19 @@ export function WeeklyTable(): ReactNode {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: { paddingBottom: SPACE.xs },
-  header: { paddingBottom: SPACE.sm },
+  card: { paddingTop: 0, paddingBottom: SPACE.xs },
+  header: { paddingTop: CARD_INSET, paddingBottom: SPACE.sm },
   row: { flexDirection: 'row' },
-  columnTitle: { flex: 1, gap: SPACE.xs },
+  columnTitle: { flex: 1, gap: SPACE.xs, marginRight: 2 },
   swatch: { width: 20, height: 3, borderRadius: RADIUS.pill },
   week: { gap: 2, paddingVertical: 10, borderTopWidth: 1, borderColor: palette.border },
-  weekHeader: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  cell: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
+  weekHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  fill: { flex: 1 },
+  metricName: { flexGrow: 1, marginLeft: SPACE.xs },
+  cell: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
 }));

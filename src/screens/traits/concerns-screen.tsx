@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { NavigationHeader, PageTitle } from '../../components/ui/headers';
+import { RowDecoration } from '../../components/ui/large-text';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
 import { showToast } from '../../components/ui/toast';
@@ -45,7 +46,9 @@ export function ConcernsScreen(): ReactNode {
       {CONCERN_TYPES.filter((type) => type !== 'fine_lines' || !isMinor(ageBand)).map((type) => (
         <Card key={type} style={styles.card}>
           <View style={styles.heading}>
-            <ConcernThumbnail type={type} />
+            <RowDecoration>
+              <ConcernThumbnail type={type} />
+            </RowDecoration>
             <View style={styles.text}>
               <Text variant="label">{CONCERN_LABELS[type]}</Text>
               <Text variant="small" color="secondaryText">

@@ -51,6 +51,8 @@ const useStyles = createThemedStyles((palette) => ({
   frame: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.md,
     overflow: 'hidden',
     backgroundColor: palette.brandTint,

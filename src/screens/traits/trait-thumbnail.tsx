@@ -4,6 +4,7 @@ import type { ContrastLevel, Undertone } from '@tonelle/engine/schemas/vocabular
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { PaletteStripes } from '../../components/palette/palette-stripes';
+import { Icon } from '../../components/ui/icon';
 import { usePalette } from '../../components/ui/theme';
 import { useContent } from '../../state/content';
 import { FaceWithZone, OutlinePath, ThumbnailFrame } from './thumbnail-parts';
@@ -68,7 +69,8 @@ function TraitDrawing({
 
 function ArchetypeStripes({ archetypeId }: { archetypeId: string }): ReactNode {
   const archetype = useContent().archetypes.find(({ id }) => id === archetypeId);
-  return <PaletteStripes palette={archetype?.palette ?? []} stripeCount={6} />;
+  if (!archetype) return <Icon name="color-palette-outline" size={24} color="brand" />;
+  return <PaletteStripes palette={archetype.palette} stripeCount={6} />;
 }
 
 /** A small picture of one value of a trait. */

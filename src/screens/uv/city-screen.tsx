@@ -8,9 +8,9 @@ import { navigateBack, NavigationHeader } from '../../components/ui/headers';
 import { ChoiceRow, ListGroup, ListRow } from '../../components/ui/list';
 import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
+import { SearchField } from '../../components/ui/search-field';
 import { SkeletonList } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
-import { SearchField } from '../../components/ui/text-field';
 import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useCitySearch, type CitySearch } from '../../state/cities';
 import { usePreferences } from '../../state/member';
@@ -49,6 +49,7 @@ function CurrentLocation(): ReactNode {
         )}
       </ListGroup>
       <Notice
+        isStatic
         icon="lock-closed-outline"
         message="Only your rough area leaves this phone, never your exact position. UV changes little from town to town, so the nearest large city works well too."
       />

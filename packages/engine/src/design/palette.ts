@@ -9,7 +9,7 @@ export interface Palette {
   text: string;
   secondaryText: string;
   brand: string;
-  /** The brand color at low opacity, for selected backgrounds. */
+  /** A translucent warm tint, for selected and secondary backgrounds. */
   brandTint: string;
   onBrand: string;
   buttonGradient: readonly [string, string];
@@ -38,7 +38,7 @@ export const LIGHT_PALETTE: Palette = {
   text: '#2B2722',
   secondaryText: 'rgba(43, 39, 34, 0.69)',
   brand: '#74634D',
-  brandTint: 'rgba(116, 99, 77, 0.08)',
+  brandTint: 'rgba(183, 155, 110, 0.14)',
   onBrand: '#FFFFFF',
   buttonGradient: ['#806E56', '#665845'],
   headerGradient: ['#5A4D3D', '#75644C'],
