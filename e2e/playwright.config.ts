@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { PHONE_VIEWPORT } from './support/screen-inspection';
+import { PHONE_VIEWPORT } from './support/phone-variants';
 import { MUNICH_TIME_ZONE } from './support/summer-day';
 
 // Members are seeded in this process, whose local date must equal the browser's.

@@ -82,6 +82,11 @@ test('massage', async ({ page, phone }) => {
   await waitForVideoPosition(page, 9, 16);
   await clickButton(page, 'Pause');
   await inspectScreen(page, 'massage-player');
+
+  await clickButton(page, /^Go to step 5/);
+  await clickButton(page, 'Finish massage');
+  await expect(page.getByText('Massage complete')).toBeVisible();
+  await inspectScreen(page, 'massage-complete');
 });
 
 test('downloads', async ({ page, phone }) => {

@@ -57,3 +57,16 @@ test('profile before the first scan', async ({ page, phone }) => {
   await expectHeading(page, 'Meet your colors');
   await inspectScreen(page, 'profile-empty');
 });
+
+test('a trait chosen by the member', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 3 }] }, '/trait/contrast');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await expect(page.getByText('Your choice stays when you rescan.')).toBeVisible();
+  await inspectScreen(page, 'profile-contrast-chosen');
+});
+
+test('a trait link before the first scan', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/trait/faceShape');
+  await expectHeading(page, 'It starts with a scan');
+  await inspectScreen(page, 'profile-trait-no-scan');
+});

@@ -20,6 +20,7 @@ test('routine, a step and its forms', async ({ page, phone }) => {
   await page.getByRole('button', { name: 'Choose a product' }).click();
   await inspectScreen(page, 'routine-picker');
   await page.getByLabel('Search by name or ingredient').fill('Glow glycolic tonic');
+  await inspectScreen(page, 'routine-picker-empty');
   await pressButton(page, 'Add it as my own product');
   await page.getByLabel('Link (optional)').fill('the corner shop');
   await pressButton(page, 'Save step');
@@ -58,6 +59,11 @@ test('step edit form', async ({ page, phone }) => {
   await pressButton(page, 'Edit step');
   await expectHeading(page, 'Edit step');
   await inspectScreen(page, 'routine-edit');
+
+  await page.getByLabel('Step name').fill('Wash');
+  await pressButton(page, 'Close');
+  await expectHeading(page, 'Discard your changes?');
+  await inspectScreen(page, 'routine-discard');
 });
 
 test('deleted step with Undo', async ({ page, phone }) => {
@@ -78,4 +84,16 @@ test('missing step', async ({ page, phone }) => {
   await phone.openAsMember({}, `/routine/${randomUUID()}`);
   await expectHeading(page, 'This step is gone');
   await inspectScreen(page, 'routine-step-missing');
+});
+
+test('routine before the first scan', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/routine');
+  await expectHeading(page, 'A routine for your skin');
+  await inspectScreen(page, 'routine-no-scan');
+});
+
+test('review without proposals', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/routine/review');
+  await expectHeading(page, 'Your routine is up to date');
+  await inspectScreen(page, 'routine-review-empty');
 });

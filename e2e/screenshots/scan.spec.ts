@@ -56,3 +56,12 @@ test('capture without the camera', async ({ page, phone }) => {
   await expectHeading(page, 'Come a little closer');
   await inspectScreen(page, 'scan-crop');
 });
+
+test('capture in low light', async ({ page, phone, setCameraImage }) => {
+  await setCameraImage((await renderPortrait({ brightness: 0.15 })).jpeg);
+  await phone.openAsMember({}, '/scan');
+  await pressButton(page, 'Begin');
+  await phone.takePhoto();
+  await expectHeading(page, 'It’s too dark');
+  await inspectScreen(page, 'scan-low-light');
+});

@@ -2,7 +2,12 @@ import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
 
-const MEMBER = { email: 'member@example.com', scans: [{ ageDays: 3 }] };
+const MEMBER = {
+  email: 'member@example.com',
+  // 40 characters, the longest name that a profile accepts.
+  firstName: 'Maria de los Ángeles Featherstone-Okafor',
+  scans: [{ ageDays: 3 }],
+};
 
 test('settings pages', async ({ page, phone }) => {
   await phone.openAsMember(MEMBER, '/settings');
@@ -34,4 +39,12 @@ test('signing out with unsent changes', async ({ page, phone }) => {
   await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
 
   await inspectScreen(page, 'settings-sign-out-unsent');
+});
+
+test('account deletion dialog', async ({ page, phone }) => {
+  await phone.openAsMember(MEMBER, '/settings/delete-account');
+  await pressButton(page, 'Delete my account');
+  await expectHeading(page, 'Delete everything?');
+
+  await inspectScreen(page, 'settings-delete-dialog');
 });

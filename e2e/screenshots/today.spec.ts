@@ -20,7 +20,7 @@ test('Today finished and offline, with a rescan due and a long name', async ({ p
   await setSummerTime(page, server, '21:30');
   await page.route('**/uv?*', (route) => route.abort());
   await phone.openAsMember({
-    firstName: 'Maria de los Ángeles Wolfeschlegelstein',
+    firstName: 'Mariam de los Ángeles Wolfeschlegelstein',
     today: SUMMER_DATE,
     scans: [{ ageDays: 56 }],
     checks: [{ date: SUMMER_DATE }],
@@ -62,4 +62,34 @@ test('Today with an expired session', async ({ page, phone, server }) => {
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await page.getByText('Good morning').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'today-session-expired');
+});
+
+test('Today while the content and the UV index load', async ({ page, phone, server }) => {
+  await page.route(`${server.url}/content`, () => undefined);
+  await page.route('**/uv?*', () => undefined);
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] });
+  await expect(page.getByRole('progressbar', { name: 'Loading the UV index' })).toBeVisible();
+  await inspectScreen(page, 'today-loading');
+});
+
+test('Today with location denied', async ({ page, phone, context }) => {
+  // Granting an empty list denies every permission.
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] });
+  await expectHeading(page, 'How strong is your sun?');
+  await inspectScreen(page, 'today-location-denied');
+});
+
+test('a render error on Today', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/learn');
+  await expectHeading(page, 'A path made for you');
+  await page.evaluate(() => {
+    Date.prototype.getHours = () => {
+      throw new Error('Injected render error');
+    };
+  });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expectHeading(page, 'Something went wrong');
+  await inspectScreen(page, 'render-error');
 });

@@ -58,6 +58,15 @@ test('tracker with several switches', async ({ page, phone }) => {
   );
   await expectHeading(page, 'Earlier verdicts');
   await inspectScreen(page, 'tracker-verdicts');
+
+  await page.getByRole('button', { name: 'Rose water toner' }).click();
+  await expectHeading(page, 'Verdict');
+  await inspectScreen(page, 'tracker-earlier-verdict');
+  await pressButton(page, 'Close');
+
+  await page.getByRole('button', { name: 'not counted' }).click();
+  await expect(page.getByText('Left out of your charts')).toBeVisible();
+  await inspectScreen(page, 'check-detail-uncounted');
 });
 
 test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
@@ -112,4 +121,26 @@ test('missing check', async ({ page, phone }) => {
   await phone.openAsMember({}, `/check/2027-01-01_${randomUUID()}`);
   await expectHeading(page, 'This check is gone');
   await inspectScreen(page, 'check-missing');
+});
+
+test('a check being scored', async ({ page, phone, server, setCameraImage }) => {
+  await setCameraImage();
+  await page.route(
+    (url) => url.origin === server.url && url.pathname === '/media',
+    () => undefined,
+  );
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] }, '/check/new');
+  await phone.takePhoto();
+  await expectHeading(page, 'Reading your skin');
+  await inspectScreen(page, 'check-scoring');
+});
+
+test('tracker before the first scan', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/tracker');
+  await expectHeading(page, 'See what really works');
+  await inspectScreen(page, 'tracker-no-scan');
+
+  await page.goto('/check/compare');
+  await expectHeading(page, 'It takes two photos');
+  await inspectScreen(page, 'check-comparison-empty');
 });

@@ -1,3 +1,4 @@
+import { getPermissionKey } from '../../dev/mobile/preview-settings';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
@@ -39,4 +40,20 @@ test('UV from choosing a city to going offline', async ({ page, phone, server })
   await pressButton(page, 'Lisbon');
   await expectHeading(page, 'UV unavailable');
   await inspectScreen(page, 'uv-unavailable');
+});
+
+test('UV is loading', async ({ page, phone, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await page.route('**/uv?*', () => undefined);
+  await phone.openAsMember({}, '/uv');
+  await expect(page.getByRole('progressbar', { name: 'Loading the UV index' })).toBeVisible();
+  await inspectScreen(page, 'uv-loading');
+});
+
+test('reapply reminder with notifications blocked', async ({ page, phone, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await phone.openAsMember({}, '/uv', { [getPermissionKey('notifications')]: 'blocked' });
+  await page.getByRole('switch', { name: 'Remind me to reapply' }).click();
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await inspectScreen(page, 'uv-notifications-blocked');
 });

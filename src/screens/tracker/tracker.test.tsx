@@ -66,6 +66,19 @@ describe('the chart', () => {
     expect(screen.getByLabelText(/^Hydration chart\. 3 checks/)).toBeOnTheScreen();
   });
 
+  it('offers no range while the history fits in two weeks', async () => {
+    await openTracker([createCheck({ date: '2027-03-23' })]);
+
+    expect(screen.getByLabelText(/^Hydration chart\. 1 check/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: '6W' })).toBeNull();
+  });
+
+  it('selects six weeks once the history is longer than two', async () => {
+    await openTracker([createCheck({ date: '2027-03-22' })]);
+
+    expect(screen.getByRole('radio', { name: '6W' })).toBeChecked();
+  });
+
   it('marks a product switch', async () => {
     await openTracker(keepChecks, [SERUM_SWITCH]);
 
