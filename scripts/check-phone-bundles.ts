@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { inspectPhoneBundles } from './phone-bundles';
+import { inspectPhoneBundles, MAX_BUNDLE_SIZE_MB, readSizeMb } from './phone-bundles';
 
 const ENTRY_PATH = '/src/register-app.tsx';
 const DEVELOPMENT_PATH_PATTERN = /^\/(dev|e2e|bench)\/|^\/(src|packages)\/(.*\/)?testing\//;
@@ -16,4 +16,11 @@ await inspectPhoneBundles(true, async (platform, bundlePath) => {
   const developmentPaths = sources.filter((sourcePath) => DEVELOPMENT_PATH_PATTERN.test(sourcePath));
   assert(developmentPaths.length === 0, `The ${platform} bundle contains ${developmentPaths.join(', ')}`);
   console.log(`The ${platform} bundle has ${sources.length} modules and no development code.`);
+});
+
+await inspectPhoneBundles(false, async (platform, bundlePath) => {
+  const sizeMb = await readSizeMb(bundlePath);
+  const summary = `The ${platform} bytecode is ${sizeMb.toFixed(2)} MB; the limit is ${MAX_BUNDLE_SIZE_MB} MB.`;
+  assert(sizeMb <= MAX_BUNDLE_SIZE_MB, summary);
+  console.log(summary);
 });

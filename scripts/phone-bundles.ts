@@ -1,9 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
+
+/** The budget for each platform's bytecode, debug information included. */
+export const MAX_BUNDLE_SIZE_MB = 6.5;
 
 const PLATFORMS = ['ios', 'android'] as const;
 
@@ -41,4 +44,8 @@ export async function inspectPhoneBundles(
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
+}
+
+export async function readSizeMb(bundlePath: string): Promise<number> {
+  return (await stat(bundlePath)).size / 1_000_000;
 }
