@@ -1,5 +1,4 @@
 import type { SkinType } from '@tonelle/engine/schemas/vocabulary';
-import { getSpfAdvice } from '@tonelle/engine/uv/spf-advice';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +7,9 @@ import { Text } from '../../components/ui/text';
 import { usePalette } from '../../components/ui/theme';
 import { CARD_INSET, RADIUS, SPACE } from '../../constants/tokens';
 import {
-  describePeak,
+  describeOutlook,
   describeProtection,
+  getCurrentAdvice,
   getDayAdvice,
   SUNSCREEN_TEXTURES,
   type ReadingView,
@@ -30,8 +30,8 @@ function AdviceLine({ icon, text }: { icon: IconName; text: string }): ReactNode
 
 export function AdviceCard({ view, skinType }: { view: ReadingView; skinType?: SkinType }): ReactNode {
   const palette = usePalette();
-  const peakText = describePeak(view);
-  const advice = getSpfAdvice(view.reading.current);
+  const outlookText = describeOutlook(view);
+  const advice = getCurrentAdvice(view);
   const dayAdvice = getDayAdvice(view);
   return (
     <LinearGradient
@@ -48,7 +48,7 @@ export function AdviceCard({ view, skinType }: { view: ReadingView; skinType?: S
           {advice.label}
         </Text>
       </View>
-      {peakText !== null && <AdviceLine icon="sunny-outline" text={`${peakText}.`} />}
+      {outlookText !== null && <AdviceLine icon="sunny-outline" text={`${outlookText}.`} />}
       <AdviceLine icon="time-outline" text={`${describeProtection(view)}.`} />
       {dayAdvice.advisesShade && (
         <AdviceLine icon="umbrella-outline" text="Seek shade around midday, and wear a hat and sunglasses." />

@@ -1,5 +1,5 @@
 import type { UvReading } from '@tonelle/engine/schemas/uv';
-import { formatUvIndex, getExposureLabel, getSpfAdvice } from '@tonelle/engine/uv/spf-advice';
+import { formatUvIndex, getExposureLabel } from '@tonelle/engine/uv/spf-advice';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,10 +16,11 @@ import { useUv, useUvLocation } from '../../state/uv';
 import { computeCurveLayout } from './curve-layout';
 import { UvCurve } from './uv-curve';
 import {
-  describePeak,
+  describeOutlook,
   describeProtection,
   FAILURE_MESSAGES,
   formatUpdateTime,
+  getCurrentAdvice,
   getDayAdvice,
 } from './uv-text';
 
@@ -33,10 +34,10 @@ function ReadingCard({ reading }: { reading: UvReading }): ReactNode {
   const hasLargeText = useHasLargeText();
   const view = { reading, now, timeFormat };
 
-  const advice = getSpfAdvice(reading.current);
+  const advice = getCurrentAdvice(view);
   const indexText = `UV ${formatUvIndex(reading.current)} · ${getExposureLabel(reading.current)}`;
   const outlookText =
-    (advice.advisesShade ? 'Seek shade. ' : '') + (describePeak(view) ?? describeProtection(view));
+    (advice.advisesShade ? 'Seek shade. ' : '') + (describeOutlook(view) ?? describeProtection(view));
   const sourceText = `Clear-sky estimate${city ? ` for ${city.name}` : ''} · last updated ${formatUpdateTime(view)}`;
 
   return (
@@ -93,13 +94,13 @@ export function UvCard(): ReactNode {
           : FAILURE_MESSAGES[failure]}
       </Text>
       <View style={styles.buttons}>
-        {!needsLocation && (
+        {!needsLocation && failure !== 'no_session' && (
           <Button {...buttonProps} label="Try again" isLoading={isRefreshing} onPress={onRefresh} />
         )}
         {needsLocation && !isLocationBlocked && (
           <Button {...buttonProps} label="Use my location" onPress={() => void selectDevicePosition()} />
         )}
-        {failure !== 'no_response' && (
+        {(needsLocation || failure === 'no_position') && (
           <Button {...buttonProps} label="Choose a city" onPress={() => router.push('/uv/city')} />
         )}
       </View>

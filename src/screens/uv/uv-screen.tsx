@@ -27,6 +27,8 @@ import { HourlyChart } from './hourly-chart';
 import { ReapplyControls } from './reapply-controls';
 import { FAILURE_MESSAGES, formatUpdateTime, getDayAdvice, type ReadingView } from './uv-text';
 
+const SIGN_IN_ACTION = { label: 'Sign in again', onPress: (): void => router.push('/welcome') };
+
 function openCitySearch(): void {
   router.push('/uv/city');
 }
@@ -104,7 +106,11 @@ function UvContent(): ReactNode {
         icon="partly-sunny-outline"
         title="UV unavailable"
         message={FAILURE_MESSAGES[failure]}
-        action={{ label: 'Try again', onPress: onRefresh, isLoading: isRefreshing }}
+        action={
+          failure === 'no_session'
+            ? SIGN_IN_ACTION
+            : { label: 'Try again', onPress: onRefresh, isLoading: isRefreshing }
+        }
         secondaryAction={
           failure === 'no_position' ? { label: 'Choose a city', onPress: openCitySearch } : undefined
         }
@@ -121,7 +127,7 @@ function UvContent(): ReactNode {
           tone="warning"
           icon="cloud-offline-outline"
           message="We can’t update this right now, so it’s your last saved reading."
-          action={{ label: 'Try again', onPress: onRefresh }}
+          action={failure === 'no_session' ? SIGN_IN_ACTION : { label: 'Try again', onPress: onRefresh }}
         />
       )}
       {failure === 'no_position' && (

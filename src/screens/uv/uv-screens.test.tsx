@@ -38,6 +38,29 @@ describe('the UV card', () => {
     expect(screen.getByText('Clear-sky estimate · last updated Jun 11, 12:05 pm')).toBeOnTheScreen();
   });
 
+  it('advises for the time of day when a morning reading is shown offline in the afternoon', async () => {
+    jest.setSystemTime(new Date('2027-06-11T07:00:00Z'));
+    const device = createUvDevice(0.5);
+    (await renderApp(device)).unmount();
+
+    device.api.isOffline = true;
+    jest.setSystemTime(new Date('2027-06-11T14:00:00Z'));
+    await launchApp(device);
+
+    expect(
+      screen.getByRole('button', { name: /^UV 0.5 · Low, SPF 30–50, Likely about 7.2 by now/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks for a sign-in when the session has expired', async () => {
+    const device = createUvDevice();
+    device.api.setHandler('GET /uv', () => createErrorResponse(401, 'unauthorized'));
+
+    await renderApp(device);
+
+    expect(screen.getByText(/^Sign in again to see it/)).toBeOnTheScreen();
+  });
+
   it('shows "UV unavailable" without a response or a cached reading', async () => {
     const device = createUvDevice();
     device.api.setHandler('GET /uv', () => createErrorResponse(503, 'database_unavailable'));

@@ -4,6 +4,7 @@ import type { Preferences } from '@tonelle/engine/schemas/profile';
 import type { UvReading } from '@tonelle/engine/schemas/uv';
 import type { SkinType } from '@tonelle/engine/schemas/vocabulary';
 import {
+  estimateCurrentIndex,
   findPeak,
   findProtectionWindow,
   findUpcomingPeak,
@@ -25,6 +26,7 @@ export interface ReadingView {
 export const FAILURE_MESSAGES: Record<UvFailure, string> = {
   no_permission: 'Share your rough location or choose a city to see which SPF you need.',
   no_position: 'We couldn’t find where you are. Check that location is on, or choose a city.',
+  no_session: 'Sign in again to see it. SPF 30 is a good everyday choice.',
   no_response: 'We can’t reach Tonelle right now. SPF 30 is a good everyday choice.',
 };
 
@@ -53,23 +55,32 @@ export function formatUpdateTime({ reading, now, timeFormat }: ReadingView): str
   return fetchDate === toLocalDate(now) ? timeText : `${formatLocalDate(fetchDate, 'short')}, ${timeText}`;
 }
 
-/** Returns the strongest advice that may still apply. A reading of an earlier day contributes its peak. */
-export function getDayAdvice({ reading, now }: ReadingView): SpfAdvice {
-  const peak = coversTime(reading, now) ? findUpcomingPeak(reading) : findPeak(reading.hourly);
-  return getSpfAdvice(Math.max(reading.current, peak?.uv ?? 0));
+export function getCurrentAdvice({ reading, now }: ReadingView): SpfAdvice {
+  return getSpfAdvice(estimateCurrentIndex(reading, now));
 }
 
-/** Returns the peak, with its advice when that differs from the current advice; null once it has passed. */
-export function describePeak(view: ReadingView): string | null {
+/** Returns the strongest advice that may still apply. A reading of an earlier day contributes its peak. */
+export function getDayAdvice({ reading, now }: ReadingView): SpfAdvice {
+  const peak = coversTime(reading, now) ? findUpcomingPeak(reading, now) : findPeak(reading.hourly);
+  return getSpfAdvice(Math.max(estimateCurrentIndex(reading, now), peak?.uv ?? 0));
+}
+
+/** Returns the coming peak, or else a rise since the reading that changes its advice; null without either. */
+export function describeOutlook(view: ReadingView): string | null {
   const { reading, now } = view;
   const { label } = getDayAdvice(view);
   if (!coversTime(reading, now))
     return `That day peaked at ${formatUvIndex(findPeak(reading.hourly).uv)}, so wear ${label}`;
 
-  const peak = findUpcomingPeak(reading);
-  if (!peak) return null;
-  const peakText = `Peaks at ${formatUvIndex(peak.uv)} around ${formatLocationTime(view, peak.time)}`;
-  return label === getSpfAdvice(reading.current).label ? peakText : `${peakText}, so wear ${label}`;
+  const isStrongerThanReading = label !== getSpfAdvice(reading.current).label;
+  const peak = findUpcomingPeak(reading, now);
+  if (peak) {
+    const peakText = `Peaks at ${formatUvIndex(peak.uv)} around ${formatLocationTime(view, peak.time)}`;
+    return isStrongerThanReading ? `${peakText}, so wear ${label}` : peakText;
+  }
+  return isStrongerThanReading
+    ? `Likely about ${formatUvIndex(estimateCurrentIndex(reading, now))} by now`
+    : null;
 }
 
 export function describeProtection(view: ReadingView): string {

@@ -35,7 +35,7 @@ const storedUvSchema = z.object({
 });
 type StoredUv = z.infer<typeof storedUvSchema>;
 
-export type UvFailure = 'no_permission' | 'no_position' | 'no_response';
+export type UvFailure = 'no_permission' | 'no_position' | 'no_session' | 'no_response';
 
 export interface UvState {
   /** The latest reading for the chosen city or the device position, however old. */
@@ -129,8 +129,11 @@ export class UvService {
 
     const { latitude, longitude } = roundCoordinates(coordinates);
     const result = await api.requestJson('GET', `/uv?lat=${latitude}&lon=${longitude}`, uvResponseSchema);
-    this.requestFailure = result.ok ? null : 'no_response';
-    if (!result.ok) return;
+    if (!result.ok) {
+      this.requestFailure = result.failure.kind === 'unauthorized' ? 'no_session' : 'no_response';
+      return;
+    }
+    this.requestFailure = null;
     const reading = { ...result.data, latitude, longitude, fetchedAt: now.toISOString() };
     await this.saveFields({ readings: addCachedReading(this.stored.get().readings, reading) });
   }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  estimateCurrentIndex,
   findProtectionWindow,
   findUpcomingPeak,
   listReapplyTimes,
@@ -8,24 +9,39 @@ import {
 import { createHourly, createReading } from './testing/readings';
 
 const WINTER_HOURLY = createHourly([0, 0.4, 2.9, 0.4, 0]);
+const MORNING_READING = createReading({ fetchedAt: '2027-06-11T07:00:00Z', current: 0.5 });
 
 function createTime(clockTime: string): Date {
   return new Date(`2027-06-11T${clockTime}:00Z`);
 }
 
 describe('findUpcomingPeak', () => {
-  it('returns the peak for a morning reading', () => {
-    const reading = createReading({ fetchedAt: '2027-06-11T07:00:00Z', current: 0.5 });
-
-    expect(findUpcomingPeak(reading)).toEqual({ time: '2027-06-11T13:00:00Z', uv: 7.7 });
+  it('returns the peak in the morning', () => {
+    expect(findUpcomingPeak(MORNING_READING, createTime('07:00'))).toEqual({
+      time: '2027-06-11T13:00:00Z',
+      uv: 7.7,
+    });
   });
 
-  it('returns null after the peak', () => {
-    expect(findUpcomingPeak(createReading({ fetchedAt: '2027-06-11T15:00:00Z', current: 6 }))).toBeNull();
+  it('returns null after the peak, also for a morning reading', () => {
+    expect(findUpcomingPeak(MORNING_READING, createTime('15:00'))).toBeNull();
   });
 
   it('returns null in polar night', () => {
-    expect(findUpcomingPeak(createReading({ current: 0, hourly: createHourly([0, 0, 0]) }))).toBeNull();
+    const reading = createReading({ current: 0, hourly: createHourly([0, 0, 0]) });
+
+    expect(findUpcomingPeak(reading, new Date('2027-06-10T23:59:00Z'))).toBeNull();
+  });
+});
+
+describe('estimateCurrentIndex', () => {
+  it.each([
+    ['the reading while it is recent', '2027-06-11T07:14:00Z', 0.5],
+    ['the curve once that is higher', '2027-06-11T10:30:00Z', 5],
+    ['the curve at the same time of a later day', '2027-06-13T10:30:00Z', 5],
+    ['the reading when the curve is lower', '2027-06-11T22:00:00Z', 0.5],
+  ])('returns the index of %s', (_description, time, expectedIndex) => {
+    expect(estimateCurrentIndex(MORNING_READING, new Date(time))).toBe(expectedIndex);
   });
 });
 

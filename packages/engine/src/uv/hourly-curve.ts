@@ -1,9 +1,12 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { interpolateValue } from '../math/scalar';
 import type { UvReading, UvSample } from '../schemas/uv';
 import { PROTECTION_UV_INDEX } from './spf-advice';
 
 const REAPPLY_INTERVAL_MS = 2 * millisecondsInHour;
 const WINDOW_RESOLUTION_MS = 10 * millisecondsInMinute;
+/** A younger reading is more exact than an interpolation between hourly samples. */
+const MIN_ESTIMATE_AGE_MS = 15 * millisecondsInMinute;
 
 interface ProtectionWindow {
   start: Date;
@@ -15,10 +18,21 @@ export function findPeak(hourly: readonly UvSample[]): UvSample {
   return hourly.reduce((peak, sample) => (sample.uv > peak.uv ? sample : peak));
 }
 
-/** Returns the day's peak if `reading` was taken before it and is lower. */
-export function findUpcomingPeak(reading: UvReading): UvSample | null {
+/** Returns the day's peak if it is after `now` and higher than `reading`. */
+export function findUpcomingPeak(reading: UvReading, now: Date): UvSample | null {
   const peak = findPeak(reading.hourly);
-  return Date.parse(peak.time) > Date.parse(reading.fetchedAt) && peak.uv > reading.current ? peak : null;
+  return Date.parse(peak.time) > now.getTime() && peak.uv > reading.current ? peak : null;
+}
+
+/** Returns the index to advise for at `now`: the reading's, or its curve's at this time of day if that is higher. */
+export function estimateCurrentIndex({ current, fetchedAt, hourly }: UvReading, now: Date): number {
+  if (now.getTime() - Date.parse(fetchedAt) < MIN_ESTIMATE_AGE_MS) return current;
+  const curveIndexes = hourly.flatMap((sample, index) => {
+    const elapsedHours = ((now.getTime() - Date.parse(sample.time)) % millisecondsInDay) / millisecondsInHour;
+    if (elapsedHours < 0 || elapsedHours >= 1) return [];
+    return interpolateValue(sample.uv, (hourly[index + 1] ?? sample).uv, elapsedHours);
+  });
+  return Math.max(current, ...curveIndexes);
 }
 
 /** Returns when the line from `inside` (at or above the threshold) to `outside` crosses the threshold. */
