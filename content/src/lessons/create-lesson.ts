@@ -1,10 +1,8 @@
+import { estimateDurationMin } from '@tonelle/engine/learn/duration';
 import type { Lesson } from '@tonelle/engine/schemas/lesson';
 
 /** The duration of each step's chapter in a rendered starter video. */
 export const CHAPTER_SECONDS = 8;
-
-const SECONDS_PER_MINUTE = 60;
-const READING_WORDS_PER_MINUTE = 180;
 
 type LessonDraft<Step> = Pick<Lesson, 'id' | 'title' | 'summary' | 'level' | 'goals' | 'productIds'> &
   Partial<Pick<Lesson, 'result' | 'caution' | 'archetypeIds' | 'skinTypes' | 'isAntiAging'>> & {
@@ -34,15 +32,15 @@ const LESSON_DEFAULTS = {
 } satisfies Partial<Lesson>;
 
 function createVideoLesson(kind: 'epic' | 'massage', draft: LessonDraft<TimedStep>): Lesson {
-  const totalSeconds = draft.steps.reduce((sum, step) => sum + step.durationSeconds, 0);
+  const steps = draft.steps.map((step, index) => ({ ...step, startSeconds: index * CHAPTER_SECONDS }));
   return {
     ...LESSON_DEFAULTS,
     ...draft,
     kind,
-    durationMin: Math.round(totalSeconds / SECONDS_PER_MINUTE),
+    durationMin: estimateDurationMin({ kind, steps }),
     coverKey: `covers/${draft.id}.webp`,
     videoKey: `videos/${draft.id}.mp4`,
-    steps: draft.steps.map((step, index) => ({ ...step, startSeconds: index * CHAPTER_SECONDS })),
+    steps,
   };
 }
 
@@ -55,19 +53,19 @@ export function createMassage(draft: LessonDraft<TimedStep>): Lesson {
 }
 
 export function createArticle(draft: LessonDraft<ArticleSection>): Lesson {
-  const wordCount = draft.steps.flatMap((section) => section.paragraphs.join(' ').split(' ')).length;
+  const steps = draft.steps.map(({ title, paragraphs }) => ({
+    title,
+    text: paragraphs.join('\n\n'),
+    startSeconds: null,
+    durationSeconds: null,
+  }));
   return {
     ...LESSON_DEFAULTS,
     ...draft,
     kind: 'article',
-    durationMin: Math.ceil(wordCount / READING_WORDS_PER_MINUTE),
+    durationMin: estimateDurationMin({ kind: 'article', steps }),
     coverKey: `covers/${draft.id}.webp`,
     videoKey: null,
-    steps: draft.steps.map(({ title, paragraphs }) => ({
-      title,
-      text: paragraphs.join('\n\n'),
-      startSeconds: null,
-      durationSeconds: null,
-    })),
+    steps,
   };
 }

@@ -1,4 +1,4 @@
-import { NumberInput, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { GOAL_LABELS, SKILL_LEVEL_LABELS, SKIN_TYPE_LABELS } from '@tonelle/engine/schemas/labels';
 import { MAX_LESSON_PRODUCT_COUNT } from '@tonelle/engine/schemas/lesson';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { toOptions } from '../../format';
 import { SECTIONS } from '../../sections';
 import { CardPreview } from './card-preview';
 import { FormLayout, type FormProps } from './form-layout';
+import { LessonLengthField } from './lesson-length-field';
 import { LessonSteps } from './lesson-steps';
 import { VideoCard } from './video-card';
 
@@ -51,13 +52,7 @@ export function LessonForm({ form }: FormProps<'lessons'>): ReactNode {
         <SimpleGrid cols={{ base: 1, lg: 3 }}>
           <TextInput label="Author" placeholder="Optional" {...form.getInputProps('authorName')} />
           <TextInput label="Author’s role" {...form.getInputProps('authorRole')} />
-          <NumberInput
-            label="Length in minutes"
-            allowDecimal={false}
-            allowNegative={false}
-            hideControls
-            {...form.getInputProps('durationMin')}
-          />
+          <LessonLengthField form={form} />
         </SimpleGrid>
         <ImageField label="Cover image" {...form.getInputProps('coverKey')} />
       </TitledCard>
