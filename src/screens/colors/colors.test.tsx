@@ -29,9 +29,7 @@ describe('Color guide', () => {
   it('gives the reason for a pick', async () => {
     await renderApp(createPicksDevice(), '/colors');
 
-    expect(
-      await screen.findByText('An everyday depth for your skin. From your Soft Autumn palette.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('An everyday depth for your skin.')).toBeOnTheScreen();
   });
 
   it('opens the link of a pick', async () => {

@@ -30,10 +30,11 @@ export function PickList({ traits }: { traits: Traits }): ReactNode {
             message="Your foundation matches arrive as soon as this phone has synced."
           />
         ) : (
-          <Notice message="Nothing in the catalog is close enough to your colors yet." />
+          <Notice isStatic message="Nothing in the catalog is close enough to your colors yet." />
         ))}
       {category === 'foundation' && picks.foundation.length > 0 && (
         <Notice
+          isStatic
           icon="sunny-outline"
           message="Cameras and screens shift color. Try a stripe along your jaw in daylight before you buy."
         />

@@ -53,6 +53,18 @@ describe('loadPicksCache', () => {
     expect(api.requests.map((request) => request.route)).not.toContain('GET /picks');
   });
 
+  it('downloads the picks again on return to the foreground, although the content is unchanged', async () => {
+    const device = createPicksDevice();
+    const { api, member } = await startWithPicks(device);
+    api.setHandler('GET /content', () => new Response(null, { status: 304 }));
+    api.content = { ...api.content, products: [] };
+
+    device.adapters.foregroundEntries.emit();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(listLipstickIds(member)).toEqual([]);
+  });
+
   it('repeats a failed download after the next sync, although the content is unchanged', async () => {
     const device = createPicksDevice();
     device.api.setHandler('GET /picks', () => createErrorResponse(503, 'database_unavailable'));

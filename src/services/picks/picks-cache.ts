@@ -24,7 +24,7 @@ export function getPicksPath({ archetypeId, undertone, skinLightness }: PicksQue
 
 /** Downloads the picks after a sync whenever the traits or the catalog have changed, so that they open offline. */
 export async function loadPicksCache(core: MemberCore): Promise<PicksCache> {
-  const { api, storage, records, sync, content, stopSignal } = core;
+  const { adapters, api, storage, records, sync, content, stopSignal } = core;
   const cache = await loadPersistedValue(storage.values, 'picks', cachedPicksSchema, null);
   let downloadedInputs = {};
 
@@ -48,6 +48,10 @@ export async function loadPicksCache(core: MemberCore): Promise<PicksCache> {
   unsubscribeOnAbort(stopSignal, [
     sync.successes.subscribe(() => void runDownload()),
     content.store.subscribe(() => void runDownload()),
+    // The bundle omits foundations, so an edit of one shows only in a new request. A sync follows this event.
+    adapters.subscribeToForeground(() => {
+      downloadedInputs = {};
+    }),
   ]);
   return cache;
 }

@@ -108,7 +108,7 @@ describe('palette picks', () => {
   });
 
   it.each([
-    ['#B9705F', 'An everyday depth for your skin. From your Dusk palette.'],
+    ['#B9705F', 'An everyday depth for your skin.'],
     ['#C07458', 'An everyday depth for your skin. Close to Clay in your palette.'],
   ])('explain how %s relates to the palette', (shadeHex, expectedReason) => {
     expect(computeWarmPicks([createLipstick('shade', shadeHex)], 66).lipstick[0]?.reason).toBe(

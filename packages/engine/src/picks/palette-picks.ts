@@ -1,8 +1,8 @@
 import { convertHexToLab } from '../color/color';
 import { interpolateValue } from '../math/scalar';
-import type { Archetype, Swatch, SwatchRole } from '../schemas/archetype';
+import type { Archetype, SwatchRole } from '../schemas/archetype';
 import type { PickCategory, ProductPick } from '../schemas/picks';
-import { findClosestShade, type ProductShade, type ShadeMatch } from './shades';
+import { findClosestShade, type ProductShade } from './shades';
 
 /** Below this CIEDE2000 difference a product and a swatch look the same. */
 const SAME_COLOR_DELTA_E = 2;
@@ -61,12 +61,6 @@ const PALETTE_RULES = {
 
 export type PaletteCategory = keyof typeof PALETTE_RULES;
 
-function describeMatch({ deltaE }: ShadeMatch, swatch: Swatch, archetype: Archetype): string {
-  return deltaE < SAME_COLOR_DELTA_E
-    ? `From your ${archetype.name} palette.`
-    : `Close to ${swatch.name} in your palette.`;
-}
-
 /** Takes the palette's swatches that best suit the skin's depth, and matches one distinct product to each. */
 export function pickPaletteShades(
   category: PaletteCategory,
@@ -91,7 +85,10 @@ export function pickPaletteShades(
     const depthAdvice = swatch === targets[0]?.swatch ? advice.first : relativeAdvice;
     picks.push({
       product: match.product,
-      reason: `${depthAdvice} ${describeMatch(match, swatch, archetype)}`,
+      reason:
+        match.deltaE < SAME_COLOR_DELTA_E
+          ? depthAdvice
+          : `${depthAdvice} Close to ${swatch.name} in your palette.`,
     });
   }
   return picks;
