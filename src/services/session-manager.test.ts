@@ -82,6 +82,14 @@ describe('a sign-in that opens a different account', () => {
     expect(problems).toEqual(['Your earlier account no longer exists, so this is a fresh start.']);
   });
 
+  it('erases the data of an account whose address now has another user id', async () => {
+    const device = await startRejectedDevice();
+
+    await device.session.signIn({ ...OTHER_SESSION, email: TEST_SESSION.email });
+
+    expect(listMemberData(device)).toEqual([]);
+  });
+
   it('says nothing when the address differs', async () => {
     const { session, problems } = await startRejectedDevice();
 
@@ -112,6 +120,18 @@ describe('erasing a member', () => {
     await member.records.save('routineSteps', TEST_STEP_ID, TEST_STEP);
 
     expect(listMemberData(device)).toEqual([]);
+  });
+
+  it('keeps the next session’s files when a write finishes after sign-out', async () => {
+    const { session, member } = await startTestMember(createTestDevice());
+    await session.signOut();
+    await session.signIn(TEST_SESSION);
+    const documents = session.store.getState().member?.storage.documents;
+    await documents?.writeText('captures/new.jpg', 'photo');
+
+    await member.storage.documents.writeText('content.json', '{}');
+
+    expect(await documents?.readText('captures/new.jpg')).toBe('photo');
   });
 
   it('removes everything when the API answers account_deleted', async () => {

@@ -54,7 +54,8 @@ export class SessionManager {
     } else {
       await this.startMember(account.userId);
       // The address has a new user id: its account was deleted, or was lost in a restore.
-      if (account.email !== null && account.email === previousAccount?.email) {
+      if (member !== null && account.email !== null && account.email === previousAccount?.email) {
+        await this.eraseStoredData(member);
         this.reportProblem('Your earlier account no longer exists, so this is a fresh start.');
       }
     }
@@ -106,14 +107,18 @@ export class SessionManager {
     this.store.setState({ member, isExpired: false });
   }
 
-  /** The account is forgotten last, so an interrupted erase leaves no data without an owner. */
+  private async eraseStoredData({ storage, userId }: MemberServices): Promise<void> {
+    await storage.erase();
+    await this.adapters.secretStore.remove(getTokenKey(userId));
+  }
+
+  /** The account is cleared last, so an interrupted erase leaves no data without an owner. */
   private async eraseMember(): Promise<void> {
     const { member } = this.store.getState();
     if (member === null) return;
     this.stop();
     await this.adapters.notifications.replaceScheduled([]);
-    await member.storage.erase();
-    await this.adapters.secretStore.remove(getTokenKey(member.userId));
+    await this.eraseStoredData(member);
     await this.account.set(null);
     this.store.setState({ member: null, isExpired: false });
   }

@@ -33,17 +33,17 @@ export function createAccountStorage(
   };
 
   function scopeFileStore(files: FileStore): FileStore {
-    async function finishWrite(write: Promise<void>): Promise<void> {
+    async function finishWrite(path: string, write: Promise<void>): Promise<void> {
       await write;
-      if (isErased) await files.remove(directory);
+      if (isErased) await files.remove(prefix + path);
     }
     return {
       find: (path) => files.find(prefix + path),
       readText: (path) => files.readText(prefix + path),
       readBlob: (path) => files.readBlob(prefix + path),
-      writeText: (path, text) => finishWrite(files.writeText(prefix + path, text)),
-      copyFrom: (sourceUri, path) => finishWrite(files.copyFrom(sourceUri, prefix + path)),
-      download: (url, path, options) => finishWrite(files.download(url, prefix + path, options)),
+      writeText: (path, text) => finishWrite(path, files.writeText(prefix + path, text)),
+      copyFrom: (sourceUri, path) => finishWrite(path, files.copyFrom(sourceUri, prefix + path)),
+      download: (url, path, options) => finishWrite(path, files.download(url, prefix + path, options)),
       remove: (path) => files.remove(prefix + path),
     };
   }
