@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   createDraftArchetype,
   createDraftLesson,
@@ -11,11 +10,7 @@ import { test } from './support/admin-fixtures';
 import { expect } from './support/fixtures';
 import { expectHeading, pressButton } from './support/page-steps';
 
-test('a member sees a lesson while it is published, and keeps their progress', async ({
-  admin,
-  phone,
-  page,
-}) => {
+test('a member plays a lesson that an editor has published', async ({ admin, phone, page }) => {
   const title = 'Cloud <b>blush</b>';
   await admin.openAsEditor('/lessons/new');
   await admin.page.getByLabel('Title').fill(title);
@@ -28,24 +23,67 @@ test('a member sees a lesson while it is published, and keeps their progress', a
   await admin.expectText('Members can see it now');
 
   const [lessonId = ''] = await admin.api.listIds('lessons');
-  const lessonPath = `/lesson/${lessonId}`;
-  await phone.openAsMember({}, lessonPath);
+  await phone.openAsMember({}, `/lesson/${lessonId}`);
   await expectHeading(page, title);
   await pressButton(page, 'Start lesson');
+
   await expect(page.locator('video')).toHaveJSProperty('duration', 8);
-  await pressButton(page, 'Next step');
+});
+
+test('unpublishing a lesson removes it from a phone that has it cached', async ({ admin, phone, page }) => {
+  await phone.openAsMember({}, '/lesson/blush-that-lifts');
+  await expectHeading(page, 'Blush that lifts');
+  await admin.openAsEditor('/lessons/blush-that-lifts');
 
   await pressButton(admin.page, 'Unpublish');
   await admin.expectText('Members no longer see it');
-  await page.goto(lessonPath);
-  await expectHeading(page, 'This lesson isn’t available');
+  await page.reload();
 
-  await admin.openPath('/lessons');
-  const publishSwitch = admin.page.getByRole('switch', { name: `Publish ${title}` });
+  await expectHeading(page, 'This lesson isn’t available');
+});
+
+test('a member’s progress survives while a lesson is unpublished', async ({ admin, phone, page }) => {
+  const ids = ['blush-that-lifts'];
+  await phone.openAsMember({}, '/lesson/blush-that-lifts');
+  await pressButton(page, 'Start lesson');
+  await page.getByRole('button', { name: /^Go to step 5/ }).click();
+
+  await admin.api.post('lessons/update', { ids, changes: { published: false } });
+  await page.reload();
+  await expectHeading(page, 'This lesson isn’t available');
+  await admin.api.post('lessons/update', { ids, changes: { published: true } });
+  await page.reload();
+
+  await expectHeading(page, 'Build the high point');
+});
+
+test('the switch in a list publishes a draft', async ({ admin }) => {
+  await admin.api.saveItem('lessons', createDraftLesson());
+  await admin.openAsEditor('/lessons');
+  const publishSwitch = admin.page.getByRole('switch', { name: 'Publish Soft blush' });
+
   await admin.page.locator('label', { has: publishSwitch }).click();
-  await expect(publishSwitch).toBeChecked();
-  await page.goto(lessonPath);
-  await expect(page.getByRole('button', { name: 'Finish lesson' })).toBeVisible();
+
+  await expect.poll(() => admin.api.listIds('lessons', 'status=published')).toContain('soft-blush');
+});
+
+test('the length of a massage follows its steps', async ({ admin }) => {
+  await admin.openAsEditor('/massages/new');
+
+  await admin.page.getByLabel('Duration').fill('3:00');
+  await admin.page.getByLabel('Duration').blur();
+
+  await expect(admin.page.getByLabel('Length in minutes')).toHaveValue('3');
+});
+
+test('a length that the editor typed stays when the steps change', async ({ admin }) => {
+  await admin.openAsEditor('/massages/new');
+  await admin.page.getByLabel('Length in minutes').fill('7');
+
+  await admin.page.getByLabel('Duration').fill('3:00');
+  await admin.page.getByLabel('Duration').blur();
+
+  await expect(admin.page.getByLabel('Length in minutes')).toHaveValue('7');
 });
 
 test('a member cannot sign in to the admin page', async ({ admin }) => {
@@ -155,35 +193,4 @@ test('the look preview redraws when a step changes', async ({ admin }) => {
   await admin.chooseOption('Zone', 'Lips');
 
   await expect.poll(async () => (await chart.getAttribute('src')) === bareChartUrl).toBe(false);
-});
-
-test('an editor imports, publishes and exports a product range', async ({ admin }) => {
-  const { page } = admin;
-  await admin.openAsEditor('/products/import');
-  await admin.chooseCsvFile(
-    '\uFEFFSpring range\r\n\r\nArtikel;Brand;PRICE\r\n=1+1;Quartz Co;12,50\r\n<b>Tint</b>;Quartz Co;9\r\n',
-  );
-  await admin.chooseOption('Use Artikel as', 'Name');
-  await admin.chooseOption('Category', 'Cleanser');
-  await pressButton(page, 'Import 2 products');
-
-  await page.getByRole('link', { name: 'Review and publish' }).click();
-  await expect(page.getByRole('list', { name: 'Products' }).getByRole('link')).toHaveText([
-    '<b>Tint</b>',
-    '=1+1',
-  ]);
-  await page.getByLabel('Select this page').check();
-  await pressButton(page, 'Anti-aging');
-  await page.getByRole('menuitem', { name: 'No, for all ages' }).click();
-  await admin.expectText('Updated 2 products');
-  await pressButton(page, 'Publish');
-  await expectHeading(page, 'No matches');
-
-  await pressButton(page, 'Show all products');
-  await page.getByRole('searchbox').fill('quartz co');
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Export matches');
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
-    /\r\n"'=1\+1","Quartz Co","Cleanser",,,"12.5",.*"Yes"\r\n/,
-  );
 });

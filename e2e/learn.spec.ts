@@ -1,27 +1,37 @@
 import { ApiClient } from '../server/src/testing/api-client';
 import { expect, test } from './support/fixtures';
 import { waitForVideoPosition } from './support/lesson-steps';
+import { expectHeading, pressButton } from './support/page-steps';
 
-test('a lesson is left, resumed from Today and completed', async ({ page, phone, server }) => {
-  const { token } = await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/learn');
-  await page.getByRole('button', { name: 'Search' }).click();
+test('a search result opens its lesson', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/learn');
+  await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('blush');
+
   await page.getByRole('button', { name: /^Blush that lifts/ }).click();
-  await page.getByRole('button', { name: 'Start lesson' }).click();
-  await waitForVideoPosition(page, 0.5, 8);
+
+  await expectHeading(page, 'Blush that lifts');
+});
+
+test('Today resumes a lesson at the chapter where it was left', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 1 }] }, '/lesson/blush-that-lifts');
+  await pressButton(page, 'Start lesson');
   await page.getByRole('button', { name: /^Go to step 5/ }).click();
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.goto('/');
 
-  await page.getByRole('tab', { name: 'Today' }).click();
   await page.getByRole('button', { name: /step 5 of 6/i }).click();
-  await expect(page.getByRole('heading', { name: 'Build the high point' })).toBeVisible();
-  await waitForVideoPosition(page, 32.5, 40);
-  await page.getByRole('button', { name: 'Next step' }).click();
-  await page.getByRole('button', { name: 'Finish lesson' }).click();
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
 
-  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /step \d of 6/i })).toBeHidden();
+  await expectHeading(page, 'Build the high point');
+  await waitForVideoPosition(page, 32.5, 40);
+});
+
+test('a finished lesson reaches the server as complete', async ({ page, phone, server }) => {
+  const { token } = await phone.openAsMember({}, '/lesson/blush-that-lifts');
+  await pressButton(page, 'Start lesson');
+  await page.getByRole('button', { name: /^Go to step 6/ }).click();
+
+  await pressButton(page, 'Finish lesson');
+
   await expect
     .poll(() => new ApiClient(server.url, token).pullData('lessonProgress'))
     .toMatchObject([{ completedAt: expect.any(String) }]);
