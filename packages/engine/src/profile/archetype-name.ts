@@ -8,6 +8,6 @@ export function getArchetypeName(
 ): string {
   const archetype = archetypes.find(({ id }) => id === archetypeId);
   if (archetype) return archetype.name;
-  if (!SEASONAL_ARCHETYPE_IDS.some((id) => id === archetypeId)) return 'Custom Palette';
+  if (!SEASONAL_ARCHETYPE_IDS.some((id) => id === archetypeId)) return 'Custom';
   return archetypeId.replace('-', ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 }
