@@ -2,6 +2,7 @@ import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import type { Preferences, Profile } from '@tonelle/engine/schemas/profile';
 import { useEffect, useState } from 'react';
 import { shareDataExport } from '../services/data-export';
+import { countUnsentChanges } from '../services/unsent-changes';
 import { useAppServices, useMemberServices } from './contexts';
 import { usePreferences, useProfile } from './member';
 import { useRecordWriter } from './records';
@@ -24,16 +25,11 @@ export function useSettingsWriter(): SettingsWriter {
 
 /** Returns a function that sends what it can, and resolves with the number of changes that exist only on this phone. */
 export function useFlushChanges(): () => Promise<number> {
-  const { sync, records, checkQueue, scan, stepDeletions } = useMemberServices();
+  const services = useMemberServices();
   return async () => {
-    await stepDeletions.commitDeletions();
-    if (await sync.run()) await checkQueue.flush();
-    const checkCount = checkQueue.state
-      .get()
-      .pendingChecks.filter(({ errorCode }) => errorCode === null).length;
-    const { status, captures } = scan.draft.get();
-    const scanCount = status !== 'failed' && Object.keys(captures).length > 0 ? 1 : 0;
-    return records.store.getState().unsentCount + checkCount + scanCount;
+    await services.stepDeletions.commitDeletions();
+    if (await services.sync.run()) await services.checkQueue.flush();
+    return countUnsentChanges(services);
   };
 }
 

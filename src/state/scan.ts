@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import type { ScanDraft } from '../services/scan/scan-draft';
+import { isScanUnfinished, type ScanDraft } from '../services/scan/scan-draft';
 import type { ScanWorkflow } from '../services/scan/scan-workflow';
 import { useMemberServices } from './contexts';
 
@@ -8,6 +8,10 @@ export type { ScanDraft };
 
 export function useScanDraft(): ScanDraft {
   return useStore(useMemberServices().scan.draft.store, ({ value }) => value);
+}
+
+export function useHasUnfinishedScan(): boolean {
+  return isScanUnfinished(useScanDraft());
 }
 
 export function useScanActions(): Pick<

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { SyncOutcome } from '../services/sync/sync-scheduler';
+import { countUnsentChanges } from '../services/unsent-changes';
 import { useMemberServices } from './contexts';
 
 export function useSyncOutcome(): SyncOutcome {
@@ -8,7 +9,16 @@ export function useSyncOutcome(): SyncOutcome {
 }
 
 export function useUnsentCount(): number {
-  return useStore(useMemberServices().records.store, (state) => state.unsentCount);
+  const services = useMemberServices();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const sources = [services.records, services.checkQueue.state, services.scan.draft];
+      const subscriptions = sources.map(({ store }) => store.subscribe(listener));
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [services],
+  );
+  return useSyncExternalStore(subscribe, () => countUnsentChanges(services));
 }
 
 /** Synchronizes records and content on request, for pull-to-refresh and Retry buttons. */

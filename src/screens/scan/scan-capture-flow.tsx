@@ -2,6 +2,7 @@ import type { ScanCaptureKind } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { navigateBack } from '../../components/ui/headers';
 import { useScanActions, useScanDraft } from '../../state/scan';
+import { useSyncOutcome } from '../../state/sync';
 import { CaptureView } from '../capture/capture-view';
 import { ColorGuideStep, SkinQuestionsStep } from './question-steps';
 import { ScanReview } from './scan-review';
@@ -17,6 +18,7 @@ const SERVER_CHECK_TIMEOUT_MS = 6000;
 export function ScanCaptureFlow(): ReactNode {
   const draft = useScanDraft();
   const actions = useScanActions();
+  const isOffline = useSyncOutcome() === 'offline';
   const nextStep = findNextStep(draft);
   // A step stays on screen until it ends, even when the draft changes meanwhile; null asks for the next one.
   const [shownStep, setShownStep] = useState<ScanStep | null>(null);
@@ -28,7 +30,7 @@ export function ScanCaptureFlow(): ReactNode {
 
   async function handleCaptured(kind: ScanCaptureKind, captureId: string): Promise<void> {
     const upload = actions.setCapture(kind, captureId);
-    if (SERVER_CHECKED_KINDS.includes(kind)) {
+    if (SERVER_CHECKED_KINDS.includes(kind) && !isOffline) {
       await Promise.race([upload, new Promise((resolve) => setTimeout(resolve, SERVER_CHECK_TIMEOUT_MS))]);
     }
     endStep();

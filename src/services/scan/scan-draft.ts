@@ -33,3 +33,7 @@ export const EMPTY_SCAN_DRAFT: ScanDraft = {
   answers: {},
   errorCode: null,
 };
+
+export function isScanUnfinished({ status, captures }: ScanDraft): boolean {
+  return status !== 'failed' && Object.keys(captures).length > 0;
+}

@@ -108,7 +108,7 @@ export class ScanWorkflow {
     }
   }
 
-  /** The server removes uploads that no scan has used for a day; forgetting the keys uploads them again. */
+  /** The server removes uploads that no scan has used for a day; clearing the keys uploads them again. */
   private handleRefusedAnalysis(code: string): Promise<void> {
     if (code !== 'media_not_found')
       return this.updateDraft({ status: 'failed', errorCode: 'analysis_error' });
