@@ -83,14 +83,19 @@ export function createCannedScanResult(
   };
 }
 
+function roundPoint([x, y]: Point): Point {
+  return [Math.round(x), Math.round(y)];
+}
+
 /** Returns regions whose corners are face mesh landmarks of `portrait`. */
 export function createCannedGeometry({ landmarks, size }: Portrait): CheckGeometry {
   function getMidpoint(firstIndex: number, secondIndex: number): Point {
-    const [x, y] = interpolatePoint(getPoint(landmarks, firstIndex), getPoint(landmarks, secondIndex), 0.5);
-    return [Math.round(x), Math.round(y)];
+    return roundPoint(
+      interpolatePoint(getPoint(landmarks, firstIndex), getPoint(landmarks, secondIndex), 0.5),
+    );
   }
   function getPolygon(...landmarkIndices: number[]): Point[] {
-    return landmarkIndices.map((index) => getMidpoint(index, index));
+    return landmarkIndices.map((index) => roundPoint(getPoint(landmarks, index)));
   }
   return {
     photoSize: size,

@@ -1,3 +1,4 @@
+import { createOwnProduct, createRoutineStep } from '@tonelle/engine/routine/testing/routine-fixtures';
 import { revokeSession } from '@tonelle/server/auth/sessions';
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import { createDemoHistory } from '../../dev/demo/demo-history';
@@ -32,6 +33,14 @@ test('Today finished and offline, with a rescan due and a long name', async ({ p
   await expect(page.getByText('All done. Sleep well.')).toBeVisible();
   await page.getByText('Good evening').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'today-evening');
+});
+
+test('Today with a retinoid on the checklist', async ({ page, phone, server }) => {
+  await setSummerTime(page, server, '21:30');
+  const { id, ...data } = createRoutineStep({ title: 'Treat', product: createOwnProduct('Retinol serum') });
+  await phone.openAsMember({ scans: [{ ageDays: 3 }], records: [{ collection: 'routineSteps', id, data }] });
+  await expect(page.getByText('Skip retinoids')).toBeVisible();
+  await inspectScreen(page, 'today-caution');
 });
 
 test('Today early, before the UV peak', async ({ page, phone, server }) => {

@@ -69,6 +69,28 @@ test('tracker with several switches', async ({ page, phone }) => {
   await inspectScreen(page, 'check-detail-uncounted');
 });
 
+test('tracker with a product that was replaced early', async ({ page, phone }) => {
+  const firstSwitch = createSwitch(addCalendarDays(SUMMER_DATE, -21), 'Rich night cream');
+  const nextSwitch = {
+    ...createSwitch(addCalendarDays(SUMMER_DATE, -18)),
+    oldProduct: firstSwitch.newProduct,
+  };
+  await phone.openAsMember(
+    {
+      scans: [{ ageDays: 30 }],
+      checks: createChecks({ startDate: addCalendarDays(SUMMER_DATE, -30), count: 31, hydration: 68 }),
+      records: [firstSwitch, nextSwitch].map((data) => ({
+        collection: 'productSwitches',
+        id: randomUUID(),
+        data,
+      })),
+    },
+    '/tracker',
+  );
+  await expectHeading(page, 'Stopped after 3 days');
+  await inspectScreen(page, 'tracker-stopped-verdict');
+});
+
 test('first checks', async ({ page, phone, fakeAnalyzer, setCameraImage }) => {
   await setCameraImage();
   await phone.openAsMember({ scans: [{ ageDays: 0 }] }, '/tracker');

@@ -57,3 +57,11 @@ test('reapply reminder with notifications blocked', async ({ page, phone, contex
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await inspectScreen(page, 'uv-notifications-blocked');
 });
+
+test('city search when the list cannot be read', async ({ page, phone }) => {
+  await page.route('**/*.tsv', (route) => route.abort());
+  await phone.openAsMember({}, '/uv/city');
+  await page.getByLabel('Search for a city').fill('lisbon');
+  await expectHeading(page, 'The city list didn’t open');
+  await inspectScreen(page, 'uv-city-error');
+});

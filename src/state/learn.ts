@@ -7,6 +7,7 @@ import {
   type ProgressIndex,
 } from '@tonelle/engine/learn/progress';
 import { rankLessons, type RankedLesson } from '@tonelle/engine/learn/ranking';
+import { listHarshLessonIds } from '@tonelle/engine/learn/suggestions';
 import type { LessonProgress } from '@tonelle/engine/schemas/lesson';
 import { useMemo } from 'react';
 import { useContent } from './content';
@@ -25,8 +26,8 @@ export interface Library {
 }
 
 export function useLibrary(): Library {
-  const { lessons, archetypes } = useContent();
-  const { skillLevel, goals } = useProfile();
+  const { lessons, products, archetypes } = useContent();
+  const { ageBand, skillLevel, goals } = useProfile();
   const records = useRecords('lessonProgress');
   const traits = useTraits();
   const archetypeId = traits?.archetypeId ?? null;
@@ -36,16 +37,23 @@ export function useLibrary(): Library {
     () => rankLessons(lessons, { archetypeId, skinType, skillLevel, goals }),
     [lessons, archetypeId, skinType, skillLevel, goals],
   );
+  const harshLessonIds = useMemo(
+    () => listHarshLessonIds({ lessons, products }, ageBand, traits),
+    [lessons, products, ageBand, traits],
+  );
   return useMemo(() => {
     const progressIndex = indexProgress(records);
     return {
       rankedLessons,
       progressIndex,
-      path: archetypeId === null ? null : buildLearningPath(rankedLessons, progressIndex, skillLevel),
+      path:
+        archetypeId === null
+          ? null
+          : buildLearningPath(rankedLessons, progressIndex, skillLevel, harshLessonIds),
       resumableLessonId: findLessonToContinue(lessons, records)?.lesson.id ?? null,
       archetypeName: archetypes.find((archetype) => archetype.id === archetypeId)?.name ?? null,
     };
-  }, [rankedLessons, lessons, records, archetypes, archetypeId, skillLevel]);
+  }, [rankedLessons, lessons, records, archetypes, archetypeId, skillLevel, harshLessonIds]);
 }
 
 interface LessonProgressControls {

@@ -11,6 +11,7 @@ import { compareChecks, type DateRange } from '@tonelle/engine/tracker/counted-c
 import {
   computeAdherence,
   listVisibleSwitches,
+  markStoppedSwitches,
   type Adherence,
   type SwitchRecord,
 } from '@tonelle/engine/tracker/switch-context';
@@ -82,7 +83,7 @@ export function useWeeklyTable(weekCount: number): { weeks: WeekSummary[]; hasEa
 export function useProductSwitches(): SwitchRecord[] {
   const switches = useRecords('productSwitches');
   const { ageBand } = useProfile();
-  return useMemo(() => listVisibleSwitches(switches, ageBand), [switches, ageBand]);
+  return useMemo(() => listVisibleSwitches(markStoppedSwitches(switches), ageBand), [switches, ageBand]);
 }
 
 /** Returns null while the history is loading, so that a partial history never reads as "Not enough data". */

@@ -37,7 +37,7 @@ export const APPLICATION_ARTICLES: Lesson[] = [
         title: 'When layers disagree',
         paragraphs: [
           'Little rolls of product, known as pilling, mean too much product or too much rubbing. Use less of the layers under your sunscreen, wait a bit longer, and press instead of massaging.',
-          'Stinging and peeling usually mean too many strong ingredients at once. Put two acids, or an acid and benzoyl peroxide, on different evenings. Niacinamide, hyaluronic acid and ceramides get along with nearly everything, including vitamin C.',
+          'Stinging and peeling usually mean too many strong ingredients at once. If you use two strong treatments, put them on different evenings. Niacinamide, hyaluronic acid and ceramides get along with nearly everything, including vitamin C.',
         ],
       },
       {

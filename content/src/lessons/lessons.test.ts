@@ -31,7 +31,7 @@ describe('starter lessons', () => {
   });
 
   it('have unique ids', () => {
-    expect(new Set(lessons.map((lesson) => lesson.id)).size).toBe(38);
+    expect(new Set(lessons.map((lesson) => lesson.id)).size).toBe(lessons.length);
   });
 
   it.each([
@@ -103,12 +103,12 @@ describe('starter lessons', () => {
     expect(articles.map(listRecommendedActives)).toEqual([[]]);
   });
 
-  it('caution a teenager wherever they recommend an exfoliating acid', () => {
-    const acidLessons = filterContentForAge(STARTER_CONTENT, '13-17').lessons.filter((lesson) =>
-      listRecommendedActives(lesson).includes('exfoliating_acid'),
+  it('caution a teenager wherever they recommend a harsh active', () => {
+    const harshLessons = filterContentForAge(STARTER_CONTENT, '13-17').lessons.filter(
+      (lesson) => listRecommendedActives(lesson).length > 0,
     );
 
-    expect(acidLessons.filter(({ caution }) => !caution.includes('under 18')).map(({ id }) => id)).toEqual(
+    expect(harshLessons.filter(({ caution }) => !caution.includes('under 18')).map(({ id }) => id)).toEqual(
       [],
     );
   });

@@ -31,7 +31,7 @@ export const LIFE_STAGE_ARTICLES: Lesson[] = [
         paragraphs: [
           'Morning: a gentle cleanser, a light moisturizer and sunscreen. Evening: cleanser and moisturizer. Wash after sports too, and always take makeup off before bed. Drugstore products do all of this well.',
           'If you break out, add one gentle product, such as a niacinamide serum. Spread a thin layer over the whole area each evening, and give it six to eight weeks.',
-          'Stronger spot treatments work, but they can sting and peel, so your routine leaves them out. If two months bring no change, ask a pharmacist or doctor which one suits you.',
+          'The strongest spot treatments work, but they can sting and peel, so your routine leaves them out. If two months bring no change, ask a pharmacist or doctor which one suits you.',
         ],
       },
       {

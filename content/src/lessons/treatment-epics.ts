@@ -48,7 +48,7 @@ export const TREATMENT_EPICS: Lesson[] = [
       'Moisturizer before and after makes retinol easier to get used to. Any softening of fine lines takes three to six months of regular use.',
     result: 'A thin, even layer, and skin that still feels comfortable in the morning.',
     caution:
-      'Don’t use retinol if you are pregnant, trying to be or breastfeeding. Skip acids on the same night, wear sunscreen daily, and pause if your skin is sore.',
+      'Don’t use retinol if you are pregnant, trying to be or breastfeeding. Skip acids on the same night, wear sunscreen daily, and pause if your skin is sore. If you have sensitive skin, ask a pharmacist or doctor first.',
     level: 'intermediate',
     goals: ['fine_lines', 'smooth_texture'],
     productIds: ['retinol-serum', 'ceramide-cream', 'fluid-sunscreen'],
@@ -93,7 +93,7 @@ export const TREATMENT_EPICS: Lesson[] = [
       'Vitamin C supports a brighter, more even look, and sunscreen keeps marks from deepening. Marks fade over months, so the habit matters most.',
     result: 'A fresh, even finish, with darker marks softened under a sheer tint.',
     caution:
-      'Have a doctor look at any spot that is new and unusual, changes shape or color, itches or bleeds.',
+      'Have a doctor look at any spot that is new and unusual, changes shape or color, itches or bleeds. If you are under 18 or have sensitive skin, choose a gentle, non-acidic vitamin C.',
     level: 'intermediate',
     goals: ['even_tone', 'sun_protection'],
     productIds: ['vitamin-c-serum', 'azelaic-cream', 'oil-free-gel-moisturizer', 'tinted-mineral-sunscreen'],

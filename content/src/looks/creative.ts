@@ -150,7 +150,7 @@ export const CREATIVE_LOOKS: LookDefinition[] = [
       createStep(
         ['lids', 'metallic', 'bold', 'winged'],
         'Foil the lids',
-        'Mix metallic pigment with a drop of setting spray and paint it on, out past the corner.',
+        'Mix metallic pigment with a drop of eye-safe mixing medium and paint it on, out past the corner.',
       ),
       createStep(
         ['crease', 'accent', 'bold'],

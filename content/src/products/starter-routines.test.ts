@@ -1,4 +1,4 @@
-import { findActiveOverlaps, listStepCautions } from '@tonelle/engine/routine/cautions';
+import { listStepCautions } from '@tonelle/engine/routine/cautions';
 import { generateRoutine } from '@tonelle/engine/routine/generate-routine';
 import { proposeRoutineChanges } from '@tonelle/engine/routine/proposals';
 import type { StepRecord } from '@tonelle/engine/routine/schedule';
@@ -22,7 +22,11 @@ const USER_ID = '3f2b8c1e-7a4d-4e6f-9b21-5c8d7e6fabcd';
 
 // Independent of the engine's detection, so that a gap in it fails these tests.
 const RETINOID_PATTERN = /retin|adapalene/i;
-const HARSH_PATTERN = /retin|adapalene|glycolic|lactic|mandelic|salicylic|benzoyl|ascorbic acid/i;
+const ACID_PATTERN = /glycolic|lactic|mandelic|salicylic|gluconolactone/i;
+const HARSH_PATTERN = new RegExp(
+  `${RETINOID_PATTERN.source}|${ACID_PATTERN.source}|benzoyl|ascorbic acid`,
+  'i',
+);
 
 const memberArbitrary: fc.Arbitrary<RoutineMember> = fc.record({
   skinType: fc.constantFrom(...SKIN_TYPES),
@@ -122,7 +126,14 @@ describe.each([
   });
 
   it('never puts a retinoid and an exfoliating acid on one evening', () => {
-    expect(routines.flatMap(({ steps }) => findActiveOverlaps(steps, STARTER_PRODUCTS))).toEqual([]);
+    const sharedWeekdays = routines.flatMap(({ steps }) => {
+      const acidWeekdays = filterByIngredient(steps, ACID_PATTERN).flatMap(({ weekdays }) => weekdays);
+      return filterByIngredient(steps, RETINOID_PATTERN)
+        .flatMap(({ weekdays }) => weekdays)
+        .filter((weekday) => acidWeekdays.includes(weekday));
+    });
+
+    expect(sharedWeekdays).toEqual([]);
   });
 
   it('uses only products that suit the skin type', () => {

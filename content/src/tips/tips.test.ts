@@ -12,7 +12,7 @@ describe('starter tips', () => {
   });
 
   it('have unique ids', () => {
-    expect(new Set(tips.map((tip) => tip.id)).size).toBe(30);
+    expect(new Set(tips.map((tip) => tip.id)).size).toBe(tips.length);
   });
 
   it('each link to a starter lesson', () => {

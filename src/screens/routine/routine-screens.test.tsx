@@ -102,7 +102,7 @@ describe('adding a step', () => {
 
     await startOwnToner('Glycolic tonic');
 
-    expect(screen.getByText('Two strong steps · Mon, Wed, Fri')).toBeOnTheScreen();
+    expect(screen.getByText('Two strong steps · Mon, Thu')).toBeOnTheScreen();
   });
 });
 

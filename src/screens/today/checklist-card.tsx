@@ -1,5 +1,5 @@
 import type { LocalDate } from '@tonelle/engine/dates/local-date';
-import { findActiveOverlaps } from '@tonelle/engine/routine/cautions';
+import { findActiveOverlaps, listStepCautions } from '@tonelle/engine/routine/cautions';
 import { getTrialDay } from '@tonelle/engine/routine/product-switches';
 import { getCurrentPeriod } from '@tonelle/engine/routine/schedule';
 import { PERIOD_LABELS } from '@tonelle/engine/schemas/labels';
@@ -36,11 +36,12 @@ function ChecklistRow({ item, date }: { item: ChecklistItem; date: LocalDate }):
   const trialDay = getTrialDay(step, useProductSwitches(), date);
   const trialText = trialDay !== null && (trialDay === 0 ? 'new' : `day ${trialDay}`);
   const detail = [step.product?.name, trialText].filter(Boolean).join(' · ');
+  const caution = listStepCautions(step, useContent().products).join(' ');
   return (
     <Touchable
       role="checkbox"
       label={step.title}
-      accessibilityHint={detail}
+      accessibilityHint={[detail, caution].filter(Boolean).join('. ')}
       aria-checked={isDone}
       onPress={toggleDone}
       style={styles.row}
@@ -53,6 +54,11 @@ function ChecklistRow({ item, date }: { item: ChecklistItem; date: LocalDate }):
         {detail !== '' && (
           <Text variant="small" color="secondaryText">
             {detail}
+          </Text>
+        )}
+        {caution !== '' && (
+          <Text variant="caption" color="warning">
+            {caution}
           </Text>
         )}
       </View>

@@ -1,25 +1,20 @@
-import { buildLearningPath } from '@tonelle/engine/learn/path';
-import { findLessonToContinue, indexProgress } from '@tonelle/engine/learn/progress';
-import { rankLessons } from '@tonelle/engine/learn/ranking';
-import type { Traits } from '@tonelle/engine/members/traits';
+import { findLessonToContinue } from '@tonelle/engine/learn/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MediaCard } from '../../components/ui/media-card';
 import { useContent } from '../../state/content';
-import { useProfile } from '../../state/member';
+import { useLibrary } from '../../state/learn';
 import { useRecords } from '../../state/records';
 import { MediaImage } from '../shared/media-image';
 
 /** The lesson in progress or, without one, the next one of the learning path. */
-export function NextLessonCard({ traits }: { traits: Traits }): ReactNode {
+export function NextLessonCard(): ReactNode {
   const { lessons } = useContent();
   const progress = useRecords('lessonProgress');
-  const profile = useProfile();
+  const { path } = useLibrary();
 
   const resumable = findLessonToContinue(lessons, progress);
-  const rankedLessons = rankLessons(lessons, { ...traits, ...profile });
-  const { nextLesson } = buildLearningPath(rankedLessons, indexProgress(progress), profile.skillLevel);
-  const lesson = (resumable ?? nextLesson)?.lesson;
+  const lesson = (resumable ?? path?.nextLesson)?.lesson;
   if (!lesson) return null;
 
   return (

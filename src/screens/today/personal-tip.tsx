@@ -1,3 +1,4 @@
+import { listSuitableTips } from '@tonelle/engine/learn/suggestions';
 import { selectTip } from '@tonelle/engine/learn/tips';
 import type { Traits } from '@tonelle/engine/members/traits';
 import { convertUnitsInText } from '@tonelle/engine/members/units';
@@ -18,15 +19,15 @@ import { MediaImage } from '../shared/media-image';
 
 export function PersonalTip({ traits }: { traits: Traits }): ReactNode {
   const styles = useStyles();
-  const { tips, lessons } = useContent();
-  const { goals } = useProfile();
+  const content = useContent();
+  const { ageBand, goals } = useProfile();
   const { units } = usePreferences();
   const date = useRoutineDate();
   const period = useClockValue(getCurrentPeriod);
 
-  const tip = selectTip(tips, { goals, traits }, date, period);
+  const tip = selectTip(listSuitableTips(content, ageBand, traits), { goals, traits }, date, period);
   if (!tip) return null;
-  const lesson = lessons.find(({ id }) => id === tip.lessonId);
+  const lesson = content.lessons.find(({ id }) => id === tip.lessonId);
 
   return (
     <View style={styles.tip}>

@@ -88,6 +88,19 @@ describe('the checklist', () => {
     },
   );
 
+  it('shows the pregnancy caution of a retinoid', async () => {
+    const device = createDeviceAt('2027-06-11T21:30');
+    device.api.putRecord('routineSteps', device.adapters.createUuid(), {
+      ...TEST_STEP,
+      period: 'PM',
+      title: 'Retinol',
+    });
+
+    await renderApp(device);
+
+    expect(screen.getByText(/^Skip retinoids if you’re pregnant/)).toBeOnTheScreen();
+  });
+
   it('shows a tick while its request is unanswered', async () => {
     const device = createDeviceAt('2027-06-11T07:30');
     await renderApp(device);

@@ -47,7 +47,7 @@ export function TodayScreen(): ReactNode {
         <Reveal index={2} style={styles.cards}>
           <ProposalPrompt />
           <ChecklistCard />
-          <NextLessonCard traits={traits} />
+          <NextLessonCard />
           <PersonalTip traits={traits} />
         </Reveal>
       )}

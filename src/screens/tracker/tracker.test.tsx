@@ -164,6 +164,17 @@ describe('the verdict card', () => {
     expect(screen.getByText(/^You also started Clay mask/)).toBeOnTheScreen();
   });
 
+  it('gives no verdict for a product that was replaced after three days', async () => {
+    const nextSwitch = {
+      ...createSwitch('2027-03-18', 'Barrier serum'),
+      oldProduct: SERUM_SWITCH.newProduct,
+    };
+
+    await openTracker(keepChecks, [SERUM_SWITCH, nextSwitch]);
+
+    expect(screen.getByRole('heading', { name: 'Stopped after 3 days' })).toBeOnTheScreen();
+  });
+
   it('opens for a switch of last year', async () => {
     const oldChecks = [
       ...createChecks({ startDate: '2026-05-27', count: 5, hydration: 70 }),

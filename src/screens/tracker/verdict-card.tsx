@@ -17,6 +17,7 @@ import { useAdherence, useProductSwitches, useVerdict, useVisibleMetrics } from 
 import { DeltaText } from './delta-text';
 import {
   countMeanFractionDigits,
+  describeEarlyStop,
   describeEvidence,
   describeMissingData,
   getVerdictHeadline,
@@ -89,6 +90,14 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
   if (verdict === null) return <SkeletonBlock style={styles.skeleton} />;
 
   const { target, before, after } = verdict;
+  const { startedOn, stoppedOn } = productSwitch;
+  const { headline, detail } =
+    stoppedOn && target === null
+      ? describeEarlyStop(startedOn, stoppedOn)
+      : {
+          headline: getVerdictHeadline(verdict),
+          detail: target ? describeEvidence(verdict, target, adherence) : describeMissingData(verdict, today),
+        };
   const fractionDigitCount = target ? countMeanFractionDigits(target) : 0;
   return (
     <Card style={styles.card}>
@@ -104,11 +113,11 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
       </View>
       <View>
         <Text role="heading" variant="subheading">
-          {getVerdictHeadline(verdict)}
+          {headline}
         </Text>
         {target === null && (
           <Text variant="small" color="secondaryText">
-            {METRIC_LABELS[productSwitch.targetMetric]} · switch on {formatLocalDate(productSwitch.startedOn)}
+            {METRIC_LABELS[productSwitch.targetMetric]} · switch on {formatLocalDate(startedOn)}
           </Text>
         )}
       </View>
@@ -127,7 +136,7 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
         fractionDigitCount={fractionDigitCount}
       />
       <Text variant="small" color="secondaryText">
-        {target ? describeEvidence(verdict, target, adherence) : describeMissingData(verdict, today)}
+        {detail}
       </Text>
       {target && verdict.isProvisional && (
         <Notice

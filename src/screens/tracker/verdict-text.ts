@@ -1,5 +1,5 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
-import type { LocalDate } from '@tonelle/engine/dates/local-date';
+import { countCalendarDays, type LocalDate } from '@tonelle/engine/dates/local-date';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import { formatCount } from '@tonelle/engine/text/format-number';
 import type { Adherence } from '@tonelle/engine/tracker/switch-context';
@@ -79,4 +79,16 @@ export function describeMissingData(
       ? 'the two weeks before a switch'
       : 'the third and fourth week after a switch';
   return `A fair answer needs ${MIN_WINDOW_CHECK_COUNT} checks in ${period}. Keep checking, and your next switch will have them.`;
+}
+
+/** For a product that was replaced before it had enough checks. */
+export function describeEarlyStop(
+  startedOn: LocalDate,
+  stoppedOn: LocalDate,
+): { headline: string; detail: string } {
+  const dayCount = countCalendarDays(startedOn, stoppedOn);
+  return {
+    headline: dayCount === 0 ? 'Replaced on the same day' : `Stopped after ${formatCount(dayCount, 'day')}`,
+    detail: `You moved to another product on ${formatLocalDate(stoppedOn)}, too soon for a fair answer.`,
+  };
 }

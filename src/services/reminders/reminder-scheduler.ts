@@ -29,9 +29,7 @@ function computePlan({ records, content }: MemberCore, uv: UvService, now: Date)
     settings: resolveReminderSettings(selectRecords(state, 'reminders'), profile.reminderTime),
     traits: selectTraits(state),
     steps: listVisibleSteps(selectRecords(state, 'routineSteps'), profile.ageBand),
-    content: bundle
-      ? filterContentForAge({ ...bundle, products: [] }, profile.ageBand)
-      : { tips: [], lessons: [] },
+    content: bundle ? filterContentForAge(bundle, profile.ageBand) : { tips: [], lessons: [], products: [] },
     uv: { hourly: reading?.hourly ?? [], lastAppliedAt },
   });
 }

@@ -24,6 +24,9 @@ it.each([
   ["xi'an", 'Xi’an'],
   ['melb', 'Melbourne'],
   ['washington dc', 'Washington'],
+  ['Islamabad', 'Islamabad'],
+  ['Zaragoza', 'Zaragoza'],
+  ['Sydney NSW', 'Sydney'],
 ])('finds %j as %s', (text, expectedName) => {
   expect(searchCities(index, text)[0]?.name).toBe(expectedName);
 });

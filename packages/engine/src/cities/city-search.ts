@@ -41,10 +41,10 @@ function matchesFully(query: string, name: string, entry: IndexEntry): boolean {
 
 /** Ordered from the best match to the weakest. */
 const MATCHERS: readonly ((query: string, entry: IndexEntry) => boolean)[] = [
+  (query, entry) => matchesFully(query, entry.name, entry),
   (query, entry) =>
-    matchesFully(query, entry.name, entry) ||
-    (query.length >= MIN_ALIAS_QUERY_LENGTH &&
-      entry.aliases.some((alias) => matchesFully(query, alias, entry))),
+    query.length >= MIN_ALIAS_QUERY_LENGTH &&
+    entry.aliases.some((alias) => matchesFully(query, alias, entry)),
   (query, entry) => entry.name.startsWith(query),
   (query, entry) => entry.name.includes(` ${query}`),
   (query, entry) =>
@@ -57,7 +57,10 @@ export function searchCities(index: CityIndex, text: string): City[] {
   const query = foldCityName(text);
   if (query === '') return [];
   const matches = MATCHERS.flatMap((matchesQuery) => index.filter((entry) => matchesQuery(query, entry)));
-  return [...new Set(matches)].slice(0, MAX_RESULT_COUNT).map((entry) => entry.city);
+  // The list lacks some region abbreviations, as in "Sydney NSW", so the name alone is the last resort.
+  const entries =
+    matches.length > 0 ? [...new Set(matches)] : index.filter(({ name }) => query.startsWith(`${name} `));
+  return entries.slice(0, MAX_RESULT_COUNT).map((entry) => entry.city);
 }
 
 /** Returns the text that tells cities of one name apart, such as "Illinois, United States". */

@@ -43,6 +43,17 @@ describe('buildLearningPath', () => {
     expect(buildPath(completedIds).nextLesson?.lesson.id).toBe(expectedId);
   });
 
+  it('passes over a skipped Epic', () => {
+    const path = buildLearningPath(
+      RANKED_LESSONS,
+      indexProgress([]),
+      'intermediate',
+      new Set(['intermediate-goal']),
+    );
+
+    expect(path.nextLesson?.lesson.id).toBe('intermediate');
+  });
+
   it('has no stage when there is no Epic', () => {
     expect(buildLearningPath([], indexProgress([]), 'beginner').stages).toEqual([]);
   });

@@ -12,18 +12,19 @@ export interface PathStage {
 export interface LearningPath {
   /** From beginner to advanced, without levels that have no Epic. */
   stages: PathStage[];
-  /** Null when every Epic is completed. */
+  /** Null when every Epic is completed or skipped. */
   nextLesson: RankedLesson | null;
 }
 
 /**
  * Groups the Epics of `rankedLessons` by level. The next lesson is the best incomplete match at
- * `skillLevel`, then at the levels above it, and last at the levels below it.
+ * `skillLevel`, then at the levels above it, and last at the levels below it. It is never in `skippedIds`.
  */
 export function buildLearningPath(
   rankedLessons: readonly RankedLesson[],
   progressIndex: ProgressIndex,
   skillLevel: SkillLevel,
+  skippedIds: ReadonlySet<string> = new Set(),
 ): LearningPath {
   const isCompleted = ({ lesson }: RankedLesson): boolean => isLessonCompleted(progressIndex.get(lesson.id));
   const stages = SKILL_LEVELS.map((level) => {
@@ -33,6 +34,6 @@ export function buildLearningPath(
   const startIndex = SKILL_LEVELS.indexOf(skillLevel);
   const nextLesson = [...stages.slice(startIndex), ...stages.slice(0, startIndex)]
     .flatMap((stage) => stage.lessons)
-    .find((rankedLesson) => !isCompleted(rankedLesson));
+    .find((rankedLesson) => !isCompleted(rankedLesson) && !skippedIds.has(rankedLesson.lesson.id));
   return { stages: stages.filter((stage) => stage.lessons.length > 0), nextLesson: nextLesson ?? null };
 }

@@ -42,6 +42,20 @@ describe('searchLessons', () => {
     expect(searchIds(query)).toEqual([expectedId]);
   });
 
+  it.each([
+    ['eyeliner', { title: 'Winged liner' }],
+    ['acne', { summary: 'For breakouts' }],
+    ['wrinkles', { summary: 'Softens fine lines' }],
+    ['color', { title: 'Colour correcting' }],
+    ['colou', { title: 'Colour correcting' }],
+    ['glass', { title: 'The “glass skin” look' }],
+    ['pregnancy', { caution: 'Skip this if you are pregnant.' }],
+  ])('finds "%s" in a lesson with %j', (query, fields) => {
+    const index = createSearchIndex([{ lesson: createTestLesson(fields) }]);
+
+    expect(searchLessons(index, query)).toHaveLength(1);
+  });
+
   it('ranks a title match above a match in the steps', () => {
     expect(searchIds('sunscreen')).toEqual(['sunscreen', 'lip']);
   });

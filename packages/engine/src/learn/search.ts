@@ -7,16 +7,42 @@ const MAX_QUERY_LENGTH = 100;
 /** Shorter terms match across word boundaries by accident, such as "aha" in "a half". */
 const MIN_COMPOUND_TERM_LENGTH = 5;
 
-const AMERICAN_SPELLINGS = [
+/** What people type, and the word that lessons use for it. */
+const SYNONYMS = [
   ['colour', 'color'],
   ['moisturis', 'moisturiz'],
   ['ageing', 'aging'],
+  ['eyeliner', 'liner'],
+  ['eyeshadow', 'shadow'],
+  ['eyebrow', 'brow'],
+  ['eyelash', 'lash'],
+  ['blusher', 'blush'],
+  ['acne', 'breakout'],
+  ['pimple', 'breakout'],
+  ['wrinkle', 'fine line'],
+  ['sunblock', 'sunscreen'],
+  ['hyperpigmentation', 'dark spot'],
+  ['pregnancy', 'pregnant'],
 ] as const;
 
 interface SearchEntry<Item> {
   item: Item;
-  /** Normalized text in descending order of relevance: title, description, steps. */
+  /** Normalized text in descending order of relevance: title, description, steps and caution. */
   fields: string[];
+}
+
+function replaceSynonyms(foldedText: string): string {
+  return SYNONYMS.reduce((text, [synonym, term]) => text.replaceAll(synonym, term), foldedText);
+}
+
+/**
+ * Keeps the original words beside their replacements, so that a partly typed synonym matches too. The
+ * leading space lets a pattern anchor on the start of any word, including the first.
+ */
+function normalizeField(field: string): string {
+  const foldedText = foldText(field);
+  const replacedText = replaceSynonyms(foldedText);
+  return replacedText === foldedText ? ` ${foldedText}` : ` ${foldedText} ${replacedText}`;
 }
 
 function listSearchFields(lesson: Lesson): string[] {
@@ -30,8 +56,7 @@ function listSearchFields(lesson: Lesson): string[] {
     ...lesson.skinTypes.map((skinType) => SKIN_TYPE_LABELS[skinType]),
   ];
   const steps = lesson.steps.map((step) => `${step.title} ${step.text}`);
-  // The leading space lets a pattern anchor on the start of any word, including the first.
-  return [lesson.title, description.join(' '), steps.join(' ')].map((field) => ` ${foldText(field)}`);
+  return [lesson.title, description.join(' '), [...steps, lesson.caution].join(' ')].map(normalizeField);
 }
 
 export function createSearchIndex<Item extends { lesson: Lesson }>(
@@ -69,10 +94,7 @@ function computeFieldRank(fields: readonly string[], patterns: readonly RegExp[]
  * order. Characters past `MAX_QUERY_LENGTH` are ignored, and a query without terms matches every item.
  */
 export function searchLessons<Item>(index: readonly SearchEntry<Item>[], query: string): Item[] {
-  const terms = AMERICAN_SPELLINGS.reduce(
-    (text, [british, american]) => text.replaceAll(british, american),
-    foldText(query.slice(0, MAX_QUERY_LENGTH)),
-  ).split(' ');
+  const terms = replaceSynonyms(foldText(query.slice(0, MAX_QUERY_LENGTH))).split(' ');
   const patternSets = [terms.map(createTermPattern)];
   // The joined terms let "sun screen" find "sunscreen".
   if (terms.length > 1) patternSets.push([createTermPattern(terms.join(''))]);

@@ -7,8 +7,12 @@ const IMPERIAL_UNITS = new Map([
   ['mm', { name: 'in', metricPerUnit: 25.4 }],
 ]);
 
-/** Matches "45 cm", "1.25 ml" and ranges such as "2–3 mm" or "2 to 3 mm", each number as a whole. */
-const METRIC_QUANTITY_PATTERN = /(?:(\.?\d+(?:[.,/]\d+)*)( to |[–-]))?(\.?\d+(?:[.,/]\d+)*) ?(ml|cm|mm)\b/g;
+/** Half of the finest fraction; a smaller amount would be rounded up to several times its size. */
+const MIN_IMPERIAL_AMOUNT = 1 / 32;
+
+/** Matches "45 cm", "1.25 mL" and pairs such as "2–3 mm" or "2 or 3 ml", each number as a whole. */
+const METRIC_QUANTITY_PATTERN =
+  /(?:(\.?\d+(?:[.,/]\d+)*)( (?:to|or|and|by) | ?[–x×-] ?))?(\.?\d+(?:[.,/]\d+)*) ?(ml|cm|mm)\b/gi;
 
 /** Reads a decimal point or comma. Returns NaN for "1/2" and for "1,000", which reads two ways. */
 function parseAmount(text: string): number {
@@ -30,16 +34,19 @@ function formatFraction(amount: number): string {
   return `${whole > 0 ? `${whole} ` : ''}${numerator}/${denominator}`;
 }
 
-/** Rewrites the metric amounts and distances of content text in the member's units. */
+/** Rewrites the metric amounts and distances of content text in the member's units, where that is unambiguous. */
 export function convertUnitsInText(text: string, units: Preferences['units']): string {
   if (units === 'metric') return text;
   return text.replace(
     METRIC_QUANTITY_PATTERN,
     (match, low: string | undefined, separator: string, high: string, metricUnit: string) => {
-      const unit = IMPERIAL_UNITS.get(metricUnit);
+      const unit = IMPERIAL_UNITS.get(metricUnit.toLowerCase());
       const lowAmount = parseAmount(low ?? high);
       const highAmount = parseAmount(high);
       if (!unit || Number.isNaN(lowAmount) || Number.isNaN(highAmount)) return match;
+      // A pair that does not ascend is no range, as in "SPF 30 and 2 ml".
+      if (low !== undefined && lowAmount >= highAmount) return match;
+      if (lowAmount / unit.metricPerUnit < MIN_IMPERIAL_AMOUNT) return match;
       const lowText = formatFraction(lowAmount / unit.metricPerUnit);
       const highText = formatFraction(highAmount / unit.metricPerUnit);
       return `${lowText === highText ? '' : lowText + separator}${highText} ${unit.name}`;

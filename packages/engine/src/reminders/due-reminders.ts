@@ -25,11 +25,10 @@ export function listDueReminders(plan: readonly PlannedReminder[], now: Date): D
   const today = toLocalDate(now);
   return [addCalendarDays(today, -1), today]
     .flatMap((date) =>
-      plan.map((reminder) => ({
-        reminder,
-        date,
-        ageMs: now.getTime() - (findFiringTimeMs(reminder.trigger, date) ?? Infinity),
-      })),
+      plan.flatMap((reminder) => {
+        const firingTimeMs = findFiringTimeMs(reminder.trigger, date);
+        return firingTimeMs === null ? [] : [{ reminder, date, ageMs: now.getTime() - firingTimeMs }];
+      }),
     )
     .filter(
       ({ reminder, ageMs }) =>

@@ -7,6 +7,7 @@ import {
   parseLocalDate,
   type LocalDate,
 } from '../dates/local-date';
+import { listSuitableTips } from '../learn/suggestions';
 import { selectTip } from '../learn/tips';
 import { getNextRescanDate, type Traits } from '../members/traits';
 import { getCurrentPeriod } from '../routine/schedule';
@@ -42,10 +43,10 @@ export interface PlannedReminder {
 export interface ReminderInputs {
   today: LocalDate;
   settings: ReminderSettings;
-  profile: Pick<Profile, 'goals' | 'rescanWeeks'>;
+  profile: Pick<Profile, 'ageBand' | 'goals' | 'rescanWeeks'>;
   traits: Pick<Traits, 'scanDate' | 'skinType' | 'concerns'> | null;
   steps: readonly Pick<RoutineStep, 'period' | 'active'>[];
-  content: Pick<ContentBundle, 'tips' | 'lessons'>;
+  content: Pick<ContentBundle, 'tips' | 'lessons' | 'products'>;
   uv: { hourly: readonly UvSample[]; lastAppliedAt: string | null };
 }
 
@@ -90,7 +91,7 @@ function planSkinCheckReminders({ settings, traits }: ReminderInputs): PlannedRe
   ];
 }
 
-/** Reminds on the rescan date, and then weekly until the member rescans. */
+/** Reminds on the rescan date, and then weekly until the member rescans. A plan holds the next two. */
 function planRescanReminders({ today, settings, profile, traits }: ReminderInputs): PlannedReminder[] {
   const { enabled, time } = settings.rescan;
   if (!enabled || traits === null) return [];
@@ -115,12 +116,12 @@ function planTipReminders({ today, settings, profile, traits, content }: Reminde
   const lessonsById = new Map<string | null, ContentBundle['lessons'][number]>(
     content.lessons.map((lesson) => [lesson.id, lesson]),
   );
-  const tutorialTips = content.tips.filter((tip) => lessonsById.has(tip.lessonId));
+  const tips = listSuitableTips(content, profile.ageBand, traits);
   const period = getCurrentPeriod(combineDateAndTime(today, time));
 
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addCalendarDays(today, dayIndex)).flatMap(
     (date): PlannedReminder[] => {
-      const tip = selectTip(tutorialTips, { goals: profile.goals, traits }, date, period);
+      const tip = selectTip(tips, { goals: profile.goals, traits }, date, period);
       const lesson = tip && lessonsById.get(tip.lessonId);
       if (!lesson) return [];
       const weekday = parseLocalDate(date).getDay();

@@ -17,12 +17,13 @@ function planType(reminderId: ReminderId, overrides: Partial<ReminderInputs> = {
   return planReminders({
     today: '2027-06-11',
     settings: resolveReminderSettings([{ id: reminderId, ...reminder }], '08:00'),
-    profile: { goals: [], rescanWeeks: 6 },
+    profile: { ageBand: '30-44', goals: [], rescanWeeks: 6 },
     traits: { scanDate: '2027-06-11', skinType: 'normal', concerns: [] },
     steps: [{ period: 'AM', active: true }],
     content: {
       tips: [createTestTip({ lessonId: 'gua-sha' })],
       lessons: [createTestLesson({ id: 'gua-sha' })],
+      products: [],
     },
     uv: { hourly: HOURLY, lastAppliedAt: null },
     ...overrides,
@@ -101,7 +102,9 @@ describe('planReminders', () => {
 
   it('omits a tip whose lesson is unpublished', () => {
     expect(
-      planType('tip', { content: { tips: [createTestTip({ lessonId: 'gua-sha' })], lessons: [] } }),
+      planType('tip', {
+        content: { tips: [createTestTip({ lessonId: 'gua-sha' })], lessons: [], products: [] },
+      }),
     ).toEqual([]);
   });
 

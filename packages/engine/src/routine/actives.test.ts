@@ -12,6 +12,12 @@ it.each([
   'Differin gel',
   'Retinaldehyde',
   'Fragrance-free retinol cream',
+  'Retinol, free from fragrance',
+  'Retinol (free of parabens)',
+  'Retin-A™',
+  'tret0.025',
+  'Vitamin A serum',
+  'No7 retinol cream',
 ])('detects a retinoid in %j', (text) => {
   expect(detectActives(text)).toEqual(['retinoid']);
 });
@@ -23,11 +29,20 @@ it.each([
   'Acide salicylique',
   'ácido glicólico',
   'Salicylsäure',
+  'AHA30%+BHA2% peel',
 ])('detects an exfoliating acid in %j', (text) => {
   expect(detectActives(text)).toEqual(['exfoliating_acid']);
 });
 
 it.each([
+  ['Peroxyde de benzoyle', 'other_irritant'],
+  ['Hidroquinona 2%', 'hydroquinone'],
+])('detects in %j the active %s', (text, expectedActive) => {
+  expect(detectActives(text)).toEqual([expectedActive]);
+});
+
+it.each([
+  'Bakuchiol alternative to retinol',
   'Hyaluronic acid',
   'Butylene glycol',
   'Ethylhexyl salicylate',
@@ -41,13 +56,17 @@ it.each([
   expect(detectActives(text)).toEqual([]);
 });
 
-it('reads the key ingredients of a step’s catalog product', () => {
-  const product = createCatalogProduct({
-    id: 'night-cream',
-    category: 'moisturizer',
-    keyIngredients: ['Retinol'],
-  });
-  const step = createRoutineStep({ product: createProductReference(product) });
+const NIGHT_CREAM = createCatalogProduct({ id: 'night-cream', category: 'moisturizer' });
+const RETINOL_CREAM = { ...NIGHT_CREAM, keyIngredients: ['Retinol'] };
 
-  expect(detectStepActives(step, [product])).toEqual(['retinoid']);
+it('reads an ingredient that was added to a step’s catalog product', () => {
+  const step = createRoutineStep({ product: createProductReference(NIGHT_CREAM) });
+
+  expect(detectStepActives(step, [RETINOL_CREAM])).toEqual(['retinoid']);
+});
+
+it('keeps the actives of a product that left the catalog', () => {
+  const step = createRoutineStep({ product: createProductReference(RETINOL_CREAM) });
+
+  expect(detectStepActives(step, [])).toEqual(['retinoid']);
 });

@@ -1,27 +1,39 @@
 import type { Product } from '../schemas/product';
 import type { RoutineStep } from '../schemas/routine';
+import { HARSH_ACTIVES, type HarshActive } from '../schemas/vocabulary';
 import { foldText } from '../text/fold-text';
 
-const HARSH_ACTIVES = ['retinoid', 'exfoliating_acid', 'other_irritant'] as const;
-export type HarshActive = (typeof HARSH_ACTIVES)[number];
+/** Retinal and the prescription retinoids, which skin has to be used to. */
+const STRONG_RETINOID_PATTERN =
+  /retinal|tretinoin|\b(retinoic acid|retin ?a|tret|adapalen[eo]?|tazaroten[eo]?|trifarotene|differine?|epiduo|aklief|tazorac|altreno|arazlo)\b/;
+const MILD_RETINOID_PATTERN = /retin(ol|yl|oi|oate)|\bvitamin[ae]? a\b/;
 
 /** Matched against folded text. The stems also cover French, German and Spanish labels. */
-const ACTIVE_PATTERNS: Record<HarshActive, RegExp> = {
-  retinoid:
-    /retin(ol|al|yl|oi|oate)|\b(retin ?a|tret|adapalen[eo]?|tazaroten[eo]?|trifarotene|differine?|epiduo|aklief|tazorac)\b/,
-  exfoliating_acid:
-    /\b(gl[yi][ck]ol|lact|mandel|salic[yi]l|lactobion)(ic|ique|saure)|\b(ahas?|bhas?|phas?|milchsaure|gluconolactone|betaine salicylate)\b/,
-  other_irritant: /\b(benzoyl ?peroxide?|hydroquinone|ascorbic acid)\b/,
+const ACTIVE_PATTERNS: Record<HarshActive, RegExp[]> = {
+  retinoid: [MILD_RETINOID_PATTERN, STRONG_RETINOID_PATTERN],
+  exfoliating_acid: [
+    /\b(gl[yi][ck]ol|lact|mandel|salic[yi]l|lactobion)(ic|ique|saure)/,
+    /\b(ahas?|bhas?|phas?|milchsaure|gluconolactone|betaine salicylate)\b/,
+  ],
+  hydroquinone: [/\bh[yi]dro(qu|ch)inon/],
+  other_irritant: [/\b(benzoyl ?peroxide?|perox[yi]d[eo] de benzo[yi]l[eo]|ascorbic acid)\b/],
 };
 
 /** Phrases that name an ingredient in order to say that the product lacks it. */
 const NEGATION_PATTERN =
-  /\b(no|non|without|sans|ohne|sin|alternative to|free of|free from) \w+|\w+ (acid )?(free|alternative)\b/g;
+  /\b(no|non|without|sans|ohne|sin|alternative to|free of|free from) \w+|\w+ (acid )?(free(?! (of|from)\b)|alternative(?! to\b))\b/g;
+
+/** Folds `text`, splits words from numbers as in "BHA2%", and removes the ingredients that it negates. */
+function getAffirmedText(text: string): string {
+  return foldText(text.replace(/\d+/g, ' $& ')).replace(NEGATION_PATTERN, ' ');
+}
 
 /** Returns the harsh actives that `text` names, such as an ingredient or a typed product name. */
 export function detectActives(text: string): HarshActive[] {
-  const affirmedText = foldText(text).replace(NEGATION_PATTERN, ' ');
-  return HARSH_ACTIVES.filter((active) => ACTIVE_PATTERNS[active].test(affirmedText));
+  const affirmedText = getAffirmedText(text);
+  return HARSH_ACTIVES.filter((active) =>
+    ACTIVE_PATTERNS[active].some((pattern) => pattern.test(affirmedText)),
+  );
 }
 
 function detectActivesInAll(texts: readonly string[]): HarshActive[] {
@@ -32,15 +44,16 @@ export function detectProductActives(product: Product): HarshActive[] {
   return detectActivesInAll([product.name, ...product.keyIngredients]);
 }
 
-/** Reads the step's title, its product's name and, for a product in `catalog`, the key ingredients. */
+export function hasStrongRetinoid({ name, keyIngredients }: Product): boolean {
+  return [name, ...keyIngredients].some((text) => STRONG_RETINOID_PATTERN.test(getAffirmedText(text)));
+}
+
+/** Reads the step's title and its product: the stored reference and, while it is in `catalog`, its ingredients. */
 export function detectStepActives(
-  step: Pick<RoutineStep, 'title' | 'product'>,
+  { title, product }: Pick<RoutineStep, 'title' | 'product'>,
   catalog: readonly Product[],
 ): HarshActive[] {
-  const catalogProduct = catalog.find((product) => product.id === step.product?.productId);
-  return detectActivesInAll([
-    step.title,
-    step.product?.name ?? '',
-    ...(catalogProduct?.keyIngredients ?? []),
-  ]);
+  const keyIngredients = catalog.find(({ id }) => id === product?.productId)?.keyIngredients ?? [];
+  const namedActives = detectActivesInAll([title, product?.name ?? '', ...keyIngredients]);
+  return [...new Set([...namedActives, ...(product?.actives ?? [])])];
 }

@@ -15,6 +15,12 @@ describe('listStepCautions', () => {
     expect(listStepCautions({ ...RETINOID_STEP, period: 'AM' }, [])[0]).toContain('belong in the evening');
   });
 
+  it('gives hydroquinone the pregnancy caution', () => {
+    const step = createRoutineStep({ product: createOwnProduct('Hydroquinone 2% cream') });
+
+    expect(listStepCautions(step, [])).toEqual([expect.stringContaining('pregnant')]);
+  });
+
   it('gives other steps no caution', () => {
     expect(listStepCautions(ACID_STEP, [])).toEqual([]);
   });

@@ -1,9 +1,9 @@
 import type { Product } from '../schemas/product';
 import type { RoutineStep } from '../schemas/routine';
-import { detectStepActives, type HarshActive } from './actives';
+import type { HarshActive } from '../schemas/vocabulary';
+import { detectStepActives } from './actives';
 
-const PREGNANCY_CAUTION =
-  'Skip retinoids if you’re pregnant, trying to be, or breastfeeding, and ask your doctor first.';
+const PREGNANCY_CONDITION = 'if you’re pregnant, trying to be, or breastfeeding, and ask your doctor first.';
 const MORNING_RETINOID_CAUTION = 'Retinoids make skin more sensitive to sun, so they belong in the evening.';
 
 /** Returns the cautions to show with `step`. They are derived, so the member's own retinoid has them too. */
@@ -11,8 +11,12 @@ export function listStepCautions(
   step: Pick<RoutineStep, 'period' | 'title' | 'product'>,
   catalog: readonly Product[],
 ): string[] {
-  if (!detectStepActives(step, catalog).includes('retinoid')) return [];
-  return step.period === 'AM' ? [MORNING_RETINOID_CAUTION, PREGNANCY_CAUTION] : [PREGNANCY_CAUTION];
+  const actives = detectStepActives(step, catalog);
+  const cautions: string[] = [];
+  if (actives.includes('retinoid') && step.period === 'AM') cautions.push(MORNING_RETINOID_CAUTION);
+  if (actives.includes('retinoid')) cautions.push(`Skip retinoids ${PREGNANCY_CONDITION}`);
+  if (actives.includes('hydroquinone')) cautions.push(`Skip hydroquinone ${PREGNANCY_CONDITION}`);
+  return cautions;
 }
 
 export interface ActiveOverlap {

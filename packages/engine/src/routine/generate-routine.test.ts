@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import type { Product } from '../schemas/product';
 import { generateRoutine } from './generate-routine';
 import type { RoutineMember } from './skin-needs';
@@ -67,7 +67,7 @@ it('skips unpublished products', () => {
   ).toEqual([]);
 });
 
-it('requires SPF 50 for the sun protection goal', () => {
+it('prefers SPF 50 for the sun protection goal', () => {
   const sunscreens = [
     createCatalogProduct({ id: 'a', category: 'sunscreen', name: 'Lotion SPF 30' }),
     createCatalogProduct({ id: 'b', category: 'sunscreen', name: 'Fluid spf50+' }),
@@ -80,4 +80,51 @@ it.each(['Fluid SPF-50', 'Fluid (SPF: 30)', 'Sonnencreme LSF 50'])('reads the SP
   expect(listProductIds([createCatalogProduct({ id: 'fluid', category: 'sunscreen', name })])).toEqual([
     'fluid',
   ]);
+});
+
+it('falls back to SPF 30 for the sun protection goal', () => {
+  const sunscreen = createCatalogProduct({ id: 'lotion', category: 'sunscreen', name: 'Lotion SPF 30' });
+
+  expect(listProductIds([sunscreen], { goals: ['sun_protection'] })).toEqual(['lotion']);
+});
+
+it('never recommends hydroquinone', () => {
+  const serum = createCatalogProduct({
+    id: 'hydroquinone',
+    category: 'serum',
+    targetConcerns: ['uneven_tone'],
+  });
+
+  expect(listProductIds([serum], { skillLevel: 'advanced', goals: ['even_tone'] })).toEqual([]);
+});
+
+describe('a retinoid', () => {
+  const targetConcerns: Product['targetConcerns'] = ['fine_lines', 'uneven_texture'];
+  const retinol = createCatalogProduct({ id: 'retinol', category: 'treatment', targetConcerns });
+  const acid = createCatalogProduct({ id: 'glycolic', category: 'exfoliant', targetConcerns });
+  const member: Partial<RoutineMember> = { skillLevel: 'intermediate', goals: ['fine_lines'] };
+
+  it('starts on two evenings a week', () => {
+    const step = generateSteps([retinol], member).find(({ category }) => category === 'treatment');
+
+    expect(step?.weekdays).toEqual([1, 4]);
+  });
+
+  it('starts without an exfoliant', () => {
+    expect(listProductIds([retinol, acid], member)).toEqual(['retinol']);
+  });
+
+  it('is not recommended for texture alone', () => {
+    expect(listProductIds([retinol, acid], { ...member, goals: ['smooth_texture'] })).toEqual(['glycolic']);
+  });
+
+  it.each(['Retinal 0.05%', 'Adapalene'])('is not recommended when it is %s', (ingredient) => {
+    expect(listProductIds([{ ...retinol, keyIngredients: [ingredient] }], member)).toEqual([]);
+  });
+
+  it('is not recommended for severe redness', () => {
+    expect(
+      listProductIds([retinol], { ...member, concerns: [{ type: 'redness', severity: 'severe' }] }),
+    ).toEqual([]);
+  });
 });

@@ -3,6 +3,7 @@ import { matchesAudience } from '../members/audience';
 import type { Product } from '../schemas/product';
 import { foldText } from '../text/fold-text';
 import { detectProductActives } from './actives';
+import { requiresGentleCare } from './gentle-care';
 import { listSkinNeeds, type RoutineMember, type SkinNeed } from './skin-needs';
 
 export type ProductMismatch = 'age' | 'harsh_active' | 'skin_type';
@@ -10,8 +11,8 @@ export type ProductMismatch = 'age' | 'harsh_active' | 'skin_type';
 /** Returns why `product` must not be recommended to `member`, or null if it may be. */
 export function findProductMismatch(product: Product, member: RoutineMember): ProductMismatch | null {
   if (isMinor(member.ageBand) && product.isAntiAging !== false) return 'age';
-  const requiresGentleCare = isMinor(member.ageBand) || member.skinType === 'sensitive';
-  if (requiresGentleCare && detectProductActives(product).length > 0) return 'harsh_active';
+  if (requiresGentleCare(member.ageBand, member) && detectProductActives(product).length > 0)
+    return 'harsh_active';
   return matchesAudience(product.suitsSkinTypes, member.skinType) ? null : 'skin_type';
 }
 

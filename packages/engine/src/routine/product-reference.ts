@@ -1,6 +1,7 @@
 import type { Product } from '../schemas/product';
 import type { ProductReference } from '../schemas/routine';
 import { foldText } from '../text/fold-text';
+import { detectProductActives } from './actives';
 
 export function createProductReference(product: Product): ProductReference {
   return {
@@ -8,12 +9,16 @@ export function createProductReference(product: Product): ProductReference {
     name: product.name,
     linkUrl: product.linkUrl,
     isAntiAging: product.isAntiAging !== false,
+    actives: detectProductActives(product),
   };
 }
 
-/** Catalog products are compared by id, and the member's own products by folded name. */
+/** A catalog product is identified by its id, and the member's own product by its folded name. */
+export function getProductKey({ productId, name }: ProductReference): string {
+  return productId === null ? `own:${foldText(name)}` : `catalog:${productId}`;
+}
+
 export function isSameProduct(first: ProductReference | null, second: ProductReference | null): boolean {
   if (first === null || second === null) return first === second;
-  if (first.productId !== null || second.productId !== null) return first.productId === second.productId;
-  return foldText(first.name) === foldText(second.name);
+  return getProductKey(first) === getProductKey(second);
 }

@@ -139,3 +139,28 @@ it('proposes one change for a product that both periods use', () => {
     },
   ]);
 });
+
+it('proposes no serum that another step already uses', () => {
+  const product = { ...createOwnProduct('calming'), productId: 'calming' };
+  const morningSerum = createRoutineStep({ period: 'AM', category: 'serum', product });
+
+  expect(listProposals([...generateSteps(), morningSerum], WITH_REDNESS)).toEqual([]);
+});
+
+it('keeps a retinoid on the one evening that the member chose when it is replaced', () => {
+  const oilyRetinol: Product = { ...RETINOL, id: 'retinol-gel', suitsSkinTypes: ['oily'] };
+  const step = createRoutineStep({
+    category: 'treatment',
+    product: createProductReference(oilyRetinol),
+    weekdays: [3],
+  });
+
+  const proposals = proposeRoutineChanges({
+    member: createRoutineMember(WITH_FINE_LINES),
+    products: [oilyRetinol, RETINOL],
+    steps: [...generateSteps(), step],
+    date: '2027-06-11',
+  });
+
+  expect(proposals).toMatchObject([{ kind: 'replace', proposedStep: { weekdays: [3] } }]);
+});

@@ -4,9 +4,12 @@ import { MAX_STEPS_PER_PERIOD } from '../schemas/routine';
 import { detectStepActives } from './actives';
 import { findActiveOverlaps } from './cautions';
 import { findProductMismatch, listAddressedNeeds, type ProductMismatch } from './product-ranking';
+import { isSameProduct } from './product-reference';
 import { recommendSteps, type RecommendedStep } from './recommend-steps';
 import type { StepRecord } from './schedule';
 import { listSkinNeeds, type RoutineMember } from './skin-needs';
+
+const SHARED_CATEGORIES: readonly StepRecord['category'][] = ['cleanser', 'moisturizer'];
 
 export interface RoutineProposal {
   kind: 'add' | 'replace' | 'pause';
@@ -39,6 +42,19 @@ function conflictsWithRoutine(candidate: StepRecord, { steps, products }: Propos
       (detectStepActives(step, products).some((active) => actives.includes(active)) ||
         findActiveOverlaps([step, candidate], products).length > 0),
   );
+}
+
+/** One cleanser or moisturizer may serve both periods; any other product belongs to one step. */
+function repeatsProduct(candidate: StepRecord, { steps }: ProposalInput): boolean {
+  if (candidate.product === null || SHARED_CATEGORIES.includes(candidate.category)) return false;
+  return steps.some((step) => step.id !== candidate.id && isSameProduct(step.product, candidate.product));
+}
+
+/** A harsh replacement takes the recommended days, unless the member uses the step less often than that. */
+function getReplacementWeekdays(currentStep: StepRecord, recommendation: RecommendedStep): number[] {
+  const isHarsh = (recommendation.product?.actives ?? []).length > 0;
+  const isMoreFrequent = currentStep.weekdays.length >= recommendation.weekdays.length;
+  return isHarsh && isMoreFrequent ? recommendation.weekdays : currentStep.weekdays;
 }
 
 function explainMismatch(mismatch: ProductMismatch | null, member: RoutineMember): string | null {
@@ -76,15 +92,18 @@ function proposeChange(
 
   if (recommendation && replacement) {
     const explanation = mismatchText ?? explainImprovement(product, replacement, member);
-    const isHarsh = detectStepActives(recommendation, products).length > 0;
     const proposedStep = {
       ...currentStep,
       product: recommendation.product,
       reason: recommendation.reason,
-      weekdays: isHarsh ? recommendation.weekdays : currentStep.weekdays,
+      weekdays: getReplacementWeekdays(currentStep, recommendation),
       startedOn: date,
     };
-    if (explanation !== null && !conflictsWithRoutine(proposedStep, input)) {
+    if (
+      explanation !== null &&
+      !conflictsWithRoutine(proposedStep, input) &&
+      !repeatsProduct(proposedStep, input)
+    ) {
       return { kind: 'replace', currentStep, proposedStep, explanation };
     }
   }
@@ -103,7 +122,8 @@ function proposeAddition(recommendation: RecommendedStep, input: ProposalInput):
   const id = `${recommendation.period}-${recommendation.category}`;
   const proposedStep = { ...recommendation, id, startedOn: input.date, active: true };
   const isSlotFilled = input.steps.some((step) => isSameSlot(step, recommendation));
-  if (isSlotFilled || conflictsWithRoutine(proposedStep, input)) return null;
+  if (isSlotFilled || conflictsWithRoutine(proposedStep, input) || repeatsProduct(proposedStep, input))
+    return null;
   return { kind: 'add', currentStep: null, proposedStep, explanation: recommendation.reason };
 }
 

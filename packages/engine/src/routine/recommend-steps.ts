@@ -1,8 +1,9 @@
 import { isMinor } from '../members/age-rules';
 import type { Product } from '../schemas/product';
 import type { RoutineStep } from '../schemas/routine';
-import type { Goal, Period, SkincareCategory } from '../schemas/vocabulary';
-import { detectProductActives, type HarshActive } from './actives';
+import type { Goal, HarshActive, Period, SkincareCategory } from '../schemas/vocabulary';
+import { detectProductActives, hasStrongRetinoid } from './actives';
+import { requiresGentleCare } from './gentle-care';
 import { findSunscreen, listAddressedNeeds, rankProducts } from './product-ranking';
 import { createProductReference } from './product-reference';
 import { ALL_WEEKDAYS } from './schedule';
@@ -26,7 +27,8 @@ const MIN_DAILY_SPF = 30;
 const SUN_PROTECTION_GOAL_SPF = 50;
 const MAKEUP_GOALS: readonly Goal[] = ['everyday_makeup', 'creative_makeup'];
 
-/** Disjoint, so that no evening combines two of a harsh treatment, an exfoliant and a mask. */
+/** No evening combines two of a harsh treatment, an exfoliant and a mask. */
+const RETINOID_WEEKDAYS = [1, 4];
 const HARSH_TREATMENT_WEEKDAYS = [1, 3, 5];
 const EXFOLIANT_WEEKDAYS = [2, 6];
 const MASK_WEEKDAYS = [0];
@@ -44,7 +46,7 @@ function hasMakeupGoal(member: RoutineMember): boolean {
 }
 
 function canExfoliate(member: RoutineMember): boolean {
-  return isExperienced(member) && !isMinor(member.ageBand) && member.skinType !== 'sensitive';
+  return isExperienced(member) && !requiresGentleCare(member.ageBand, member);
 }
 
 /** In layering order, with at most one slot per period and category. */
@@ -88,21 +90,29 @@ function listSlotNeeds(slot: StepSlot, member: RoutineMember): SkinNeed[] {
   return listSkinNeeds(member).filter((need) => slot.category !== 'exfoliant' || need.concern !== 'dryness');
 }
 
+/** A retinoid is recommended only for fine lines, and only one that skin can start with. */
+function hasAllowedActives(product: Product, slot: StepSlot, needs: readonly SkinNeed[]): boolean {
+  const actives = detectProductActives(product);
+  if (!actives.every((active) => slot.allowedActives?.includes(active))) return false;
+  if (!actives.includes('retinoid')) return true;
+  return needs.some(({ concern }) => concern === 'fine_lines') && !hasStrongRetinoid(product);
+}
+
 function selectProduct(
   slot: StepSlot,
   member: RoutineMember,
   products: readonly Product[],
 ): Product | undefined {
   if (slot.category === 'sunscreen') {
-    const minSpf = member.goals.includes('sun_protection') ? SUN_PROTECTION_GOAL_SPF : MIN_DAILY_SPF;
-    return findSunscreen(products, member, minSpf);
+    const preferredSpf = member.goals.includes('sun_protection') ? SUN_PROTECTION_GOAL_SPF : MIN_DAILY_SPF;
+    return findSunscreen(products, member, preferredSpf) ?? findSunscreen(products, member, MIN_DAILY_SPF);
   }
   const statedNeeds = listSlotNeeds(slot, member).filter((need) => need.source !== 'baseline');
   const candidates = products.filter(
     (product) =>
       product.category === slot.category &&
       (slot.kind !== 'targeted' || listAddressedNeeds(product, statedNeeds).length > 0) &&
-      detectProductActives(product).every((active) => slot.allowedActives?.includes(active)),
+      hasAllowedActives(product, slot, statedNeeds),
   );
   return rankProducts(candidates, member)[0];
 }
@@ -110,8 +120,9 @@ function selectProduct(
 function getWeekdays(category: SkincareCategory, product: Product | undefined): readonly number[] {
   if (category === 'mask') return MASK_WEEKDAYS;
   if (category === 'exfoliant') return EXFOLIANT_WEEKDAYS;
-  const isHarshTreatment = category === 'treatment' && product && detectProductActives(product).length > 0;
-  return isHarshTreatment ? HARSH_TREATMENT_WEEKDAYS : ALL_WEEKDAYS;
+  const actives = category === 'treatment' && product ? detectProductActives(product) : [];
+  if (actives.includes('retinoid')) return RETINOID_WEEKDAYS;
+  return actives.length > 0 ? HARSH_TREATMENT_WEEKDAYS : ALL_WEEKDAYS;
 }
 
 function createStep(slot: StepSlot, member: RoutineMember, product: Product | undefined): RecommendedStep {
@@ -141,5 +152,7 @@ export function recommendSteps(member: RoutineMember, products: readonly Product
     const product = selectProduct(slot, member, availableProducts);
     if (product || isEssential) steps.push(createStep(slot, member, product));
   }
-  return steps;
+  // Skin that is getting used to a retinoid does not start an exfoliant too.
+  const hasRetinoid = steps.some(({ product }) => product?.actives?.includes('retinoid'));
+  return hasRetinoid ? steps.filter(({ category }) => category !== 'exfoliant') : steps;
 }

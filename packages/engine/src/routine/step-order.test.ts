@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { moveStepId, sortSteps } from './step-order';
-import { createRoutineStep } from './testing/routine-fixtures';
+import { createOwnProduct, createRoutineStep } from './testing/routine-fixtures';
 
 const STEPS = [
   createRoutineStep({ id: 'sunscreen', category: 'sunscreen' }),
@@ -15,6 +15,13 @@ function listSortedIds(orderedIds: string[]): string[] {
 
 it('defaults to layering order', () => {
   expect(listSortedIds([])).toEqual(['cleanser', 'serum', 'custom', 'sunscreen']);
+});
+
+it('puts spot patches directly after the cleanser', () => {
+  const product = createOwnProduct('Hydrocolloid spot patches');
+  const steps = [...STEPS, createRoutineStep({ id: 'patches', category: 'treatment', product })];
+
+  expect(sortSteps(steps, [])[1]?.id).toBe('patches');
 });
 
 it('follows the member’s order', () => {

@@ -3,7 +3,10 @@ import type { StepRecord } from './schedule';
 
 /** A step without a category is layered as a treatment, under moisturizer and sunscreen. */
 function getLayerIndex(step: StepRecord): number {
-  return SKINCARE_CATEGORIES.indexOf(step.category ?? 'treatment');
+  const category = step.category ?? 'treatment';
+  // A spot patch sticks only to bare skin, so it directly follows the cleanser.
+  const isSpotPatch = category === 'treatment' && /\bpatch/i.test(step.product?.name ?? step.title);
+  return isSpotPatch ? SKINCARE_CATEGORIES.indexOf('cleanser') + 0.5 : SKINCARE_CATEGORIES.indexOf(category);
 }
 
 /**

@@ -8,7 +8,7 @@ import {
   webUrlSchema,
 } from './primitives';
 import { MAX_PRODUCT_NAME_LENGTH } from './product';
-import { METRICS, PERIODS, SKINCARE_CATEGORIES } from './vocabulary';
+import { HARSH_ACTIVES, METRICS, PERIODS, SKINCARE_CATEGORIES } from './vocabulary';
 
 export const MAX_STEPS_PER_PERIOD = 20;
 
@@ -18,6 +18,8 @@ export const productReferenceSchema = z.object({
   name: createRequiredTextSchema(MAX_PRODUCT_NAME_LENGTH),
   linkUrl: webUrlSchema.nullable(),
   isAntiAging: z.boolean(),
+  /** Absent for the member's own product, and in records from version 1.0.0. */
+  actives: z.array(z.enum(HARSH_ACTIVES)).max(HARSH_ACTIVES.length).optional(),
 });
 export type ProductReference = z.infer<typeof productReferenceSchema>;
 

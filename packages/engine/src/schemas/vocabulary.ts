@@ -1,3 +1,5 @@
+// Stored step ids and review fingerprints hold indexes into these lists: append, and never reorder.
+
 export const AGE_BANDS = ['13-17', '18-29', '30-44', '45-59', '60+'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
@@ -165,3 +167,6 @@ export const LESSON_KINDS = ['epic', 'article', 'massage'] as const;
 export type LessonKind = (typeof LESSON_KINDS)[number];
 
 export const REMINDER_TYPES = ['routine', 'skin_check', 'uv_reapply', 'rescan', 'tip'] as const;
+
+export const HARSH_ACTIVES = ['retinoid', 'exfoliating_acid', 'hydroquinone', 'other_irritant'] as const;
+export type HarshActive = (typeof HARSH_ACTIVES)[number];

@@ -16,10 +16,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** Returns `text` as lowercase words without accents or punctuation, separated by single spaces. */
 export function foldText(text: string): string {
   return text
+    .replace(/[™®©℠]/g, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['`‘’ʻʼʾʿ]/g, '')
     .replace(/[ßæœøłđðþħıə]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/[\s!-/:-@[-_{-~\u2010-\u2015]+/g, ' ')
+    .replace(/[\s!-/:-@[-_{-~«»¡¿·\u2010-\u2027]+/g, ' ')
     .trim();
 }

@@ -1,19 +1,34 @@
 import { addCalendarDays, parseLocalDate, type LocalDate } from '../dates/local-date';
 import { isMinor } from '../members/age-rules';
+import { getProductKey } from '../routine/product-reference';
 import type { MemberRecord } from '../schemas/collections';
 import { createDatedId } from '../schemas/primitives';
-import type { ProductSwitch } from '../schemas/routine';
 import type { AgeBand } from '../schemas/vocabulary';
 import { isInRange } from './counted-checks';
-import { getVerdictRange } from './verdict';
+import { getVerdictRange, TRIAL_DAY_COUNT, type Trial } from './verdict';
 
-const TRIAL_DAY_COUNT = 28;
-
-export type SwitchRecord = MemberRecord<'productSwitches'>;
+export type SwitchRecord = MemberRecord<'productSwitches'> & Trial;
 
 export interface Adherence {
   doneDayCount: number;
   scheduledDayCount: number;
+}
+
+/** Sets `stoppedOn` on each switch whose product another switch replaced before the verdict was final. */
+export function markStoppedSwitches(switches: readonly SwitchRecord[]): SwitchRecord[] {
+  const stopDatesByProduct = new Map<string, LocalDate[]>();
+  for (const { oldProduct, startedOn } of switches) {
+    if (oldProduct === null) continue;
+    const productKey = getProductKey(oldProduct);
+    stopDatesByProduct.set(productKey, [...(stopDatesByProduct.get(productKey) ?? []), startedOn].sort());
+  }
+
+  return switches.map((productSwitch) => {
+    const { newProduct, startedOn } = productSwitch;
+    const stoppedOn = stopDatesByProduct.get(getProductKey(newProduct))?.find((date) => date >= startedOn);
+    const isEarly = stoppedOn !== undefined && stoppedOn <= addCalendarDays(startedOn, TRIAL_DAY_COUNT);
+    return isEarly ? { ...productSwitch, stoppedOn } : productSwitch;
+  });
 }
 
 /** Returns the switches that the member may see, newest first: a minor sees none that concerns aging. */
@@ -32,17 +47,17 @@ export function listOverlappingSwitches(
   switches: readonly SwitchRecord[],
   productSwitch: SwitchRecord,
 ): SwitchRecord[] {
-  const range = getVerdictRange(productSwitch.startedOn);
+  const range = getVerdictRange(productSwitch.startedOn, productSwitch.stoppedOn);
   return switches.filter((other) => other.id !== productSwitch.id && isInRange(other.startedOn, range));
 }
 
 /**
- * Counts how often the step was done in the first 28 days of a switch. A day counts as scheduled when
- * the step was done on it, or when it is one of `weekdays` (0 is Sunday) and precedes `today`.
+ * Counts how often the step was done in the first 28 days of a switch, before `stoppedOn`. A day counts as
+ * scheduled when the step was done on it, or when it is one of `weekdays` (0 is Sunday) and precedes `today`.
  */
 export function computeAdherence(
   completions: readonly MemberRecord<'routineCompletions'>[],
-  { stepId, startedOn }: Pick<ProductSwitch, 'stepId' | 'startedOn'>,
+  { stepId, startedOn, stoppedOn }: Pick<SwitchRecord, 'stepId' | 'startedOn' | 'stoppedOn'>,
   weekdays: readonly number[],
   today: LocalDate,
 ): Adherence {
@@ -52,7 +67,7 @@ export function computeAdherence(
     date < today && weekdays.includes(parseLocalDate(date).getDay());
   const dates = Array.from({ length: TRIAL_DAY_COUNT }, (_, dayIndex) =>
     addCalendarDays(startedOn, dayIndex),
-  );
+  ).filter((date) => stoppedOn === undefined || date < stoppedOn);
   return {
     doneDayCount: dates.filter(isDone).length,
     scheduledDayCount: dates.filter((date) => isDone(date) || wasDue(date)).length,

@@ -27,6 +27,19 @@ describe('computeVerdict', () => {
     expect(computeVerdict(checks, SWITCH, DAY_28).outcome).toBe(expectedOutcome);
   });
 
+  it.each([
+    ['2027-03-18', 'not_enough_data'],
+    ['2027-04-03', 'change'],
+  ])('ignores the checks from %s, when the product was replaced', (stoppedOn, expectedOutcome) => {
+    const checks = [
+      ...beforeChecks,
+      ...createChecks({ startDate: '2027-03-29', count: 5, hydration: 50 }),
+      ...createChecks({ startDate: '2027-04-03', count: 10, hydration: 80 }),
+    ];
+
+    expect(computeVerdict(checks, { ...SWITCH, stoppedOn }, DAY_28).outcome).toBe(expectedOutcome);
+  });
+
   it('returns keep for means of 63.6 and 68.6', () => {
     const checks = [
       ...createScoredChecks('2027-03-01', [63, 63, 64, 64, 64]),

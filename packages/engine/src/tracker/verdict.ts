@@ -15,7 +15,7 @@ export const MIN_WINDOW_CHECK_COUNT = 5;
 export const VERDICT_THRESHOLD_POINTS = 5;
 const BEFORE_START_DAY = -14;
 const AFTER_START_DAY = 14;
-const AFTER_END_DAY = 28;
+export const TRIAL_DAY_COUNT = 28;
 
 export type VerdictOutcome = 'keep' | 'change' | 'no_clear_effect' | 'not_enough_data';
 
@@ -33,9 +33,14 @@ export interface VerdictWindow extends DateRange {
   missingCheckCount: number;
 }
 
+export interface Trial extends Pick<ProductSwitch, 'startedOn' | 'targetMetric'> {
+  /** The day on which another product replaced this one, if that is day 28 or earlier. */
+  stoppedOn?: LocalDate;
+}
+
 export interface Verdict {
   outcome: VerdictOutcome;
-  /** True before day 28, while further checks can alter the outcome. */
+  /** True before the last day of `after`, while further checks can alter the outcome. */
   isProvisional: boolean;
   before: VerdictWindow;
   after: VerdictWindow;
@@ -48,11 +53,11 @@ export interface Verdict {
   excludedCheckCount: number;
 }
 
-/** Returns days -14 to +28 of a switch: every day that its verdict reads. */
-export function getVerdictRange(startedOn: LocalDate): DateRange {
+/** Returns every day that a switch's verdict reads: from day -14 to day +28, or to the day before `stoppedOn`. */
+export function getVerdictRange(startedOn: LocalDate, stoppedOn?: LocalDate): DateRange {
   return {
     startDate: addCalendarDays(startedOn, BEFORE_START_DAY),
-    endDate: addCalendarDays(startedOn, AFTER_END_DAY),
+    endDate: stoppedOn ? addCalendarDays(stoppedOn, -1) : addCalendarDays(startedOn, TRIAL_DAY_COUNT),
   };
 }
 
@@ -104,15 +109,15 @@ function getFillDate(window: VerdictWindow, nextCheckDate: LocalDate): LocalDate
 }
 
 /**
- * Compares days -14..-1 of a product switch with days +14..+28. It reads one series: the newest that
- * has enough checks in both windows or, failing that, the one that new checks join.
+ * Compares days -14..-1 of a product switch with days +14..+28, or up to the day before `stoppedOn`. It reads
+ * one series: the newest that has enough checks in both windows or, failing that, the one that new checks join.
  */
 export function computeVerdict(
   checks: readonly TrackedCheck[],
-  { startedOn, targetMetric }: Pick<ProductSwitch, 'startedOn' | 'targetMetric'>,
+  { startedOn, targetMetric, stoppedOn }: Trial,
   today: LocalDate,
 ): Verdict {
-  const range = getVerdictRange(startedOn);
+  const range = getVerdictRange(startedOn, stoppedOn);
   const beforeRange = { startDate: range.startDate, endDate: addCalendarDays(startedOn, -1) };
   const afterRange = { startDate: addCalendarDays(startedOn, AFTER_START_DAY), endDate: range.endDate };
   const splitByWindow = (group: readonly TrackedCheck[]): WindowChecks => ({
