@@ -6,7 +6,6 @@ import { pressButton } from './support/page-steps';
 
 const SCANNED_MEMBER = { scans: [{ ageDays: 3 }] };
 const DRAG_DISTANCE_PX = 20;
-const DRAG_START_TIMEOUT_MS = 5000;
 
 function getSteps(page: Page) {
   return page.getByRole('button', { name: /^Step \d/ });
@@ -19,18 +18,13 @@ function getCenter(locator: Locator) {
   });
 }
 
-/** Repeats the press until `handle` follows the mouse: the list ignores one made before it has measured its items. */
+/** Holds `handle` until the list enlarges its step, which it does once the drag has started. */
 async function startDrag(page: Page, handle: Locator): Promise<void> {
-  await expect(async () => {
-    await page.mouse.up();
-    await handle.hover();
-    const start = await getCenter(handle);
-    await page.mouse.down();
-    await expect(async () => {
-      await page.mouse.move(start.x, start.y + DRAG_DISTANCE_PX, { steps: 5 });
-      expect((await getCenter(handle)).y).toBeGreaterThan(start.y + DRAG_DISTANCE_PX / 2);
-    }).toPass({ timeout: DRAG_START_TIMEOUT_MS });
-  }).toPass();
+  const getWidth = () => handle.evaluate((element) => element.getBoundingClientRect().width);
+  await handle.hover();
+  const initialWidth = await getWidth();
+  await page.mouse.down();
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth);
 }
 
 test('dragging a step reorders the routine', async ({ page, phone }) => {

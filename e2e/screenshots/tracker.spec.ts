@@ -87,6 +87,7 @@ test('tracker with a product that was replaced early', async ({ page, phone }) =
     },
     '/tracker',
   );
+  await page.getByRole('button', { name: 'Rich night cream' }).click();
   await expectHeading(page, 'Stopped after 3 days');
   await inspectScreen(page, 'tracker-stopped-verdict');
 });

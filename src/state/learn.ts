@@ -21,7 +21,7 @@ export interface Library {
   progressIndex: ProgressIndex;
   /** Null until the member has a scan. */
   path: LearningPath | null;
-  resumableLessonId: string | null;
+  resumableLesson: ReturnType<typeof findLessonToContinue>;
   archetypeName: string | null;
 }
 
@@ -50,7 +50,7 @@ export function useLibrary(): Library {
         archetypeId === null
           ? null
           : buildLearningPath(rankedLessons, progressIndex, skillLevel, harshLessonIds),
-      resumableLessonId: findLessonToContinue(lessons, records)?.lesson.id ?? null,
+      resumableLesson: findLessonToContinue(lessons, records),
       archetypeName: archetypes.find((archetype) => archetype.id === archetypeId)?.name ?? null,
     };
   }, [rankedLessons, lessons, records, archetypes, archetypeId, skillLevel, harshLessonIds]);

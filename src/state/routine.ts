@@ -5,8 +5,10 @@ import { sortSteps } from '@tonelle/engine/routine/step-order';
 import { createDatedId } from '@tonelle/engine/schemas/primitives';
 import type { ProductSwitch } from '@tonelle/engine/schemas/routine';
 import type { Period } from '@tonelle/engine/schemas/vocabulary';
+import { listPauseUpdates } from '@tonelle/engine/tracker/trial-stops';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useToday } from './clock';
 import { useMemberServices } from './contexts';
 import { useProfile, useTraits } from './member';
 import { useHistory, useRecord, useRecords, useRecordWriter } from './records';
@@ -85,14 +87,20 @@ interface RoutineActions {
 export function useRoutineActions(): RoutineActions {
   const { stepDeletions } = useMemberServices();
   const { saveRecord, createUuid } = useRecordWriter();
-  return useMemo(
-    () => ({
-      saveStep: (step) => void saveRecord('routineSteps', step.id, step),
-      saveOrder: (period, stepIds) => void saveRecord('routineOrders', period, { stepIds }),
-      addSwitch: (productSwitch) => void saveRecord('productSwitches', createUuid(), productSwitch),
-      deleteStep: stepDeletions.scheduleDeletion,
-      restoreStep: stepDeletions.cancelDeletion,
-    }),
-    [saveRecord, createUuid, stepDeletions],
-  );
+  const switches = useRecords('productSwitches');
+  const today = useToday();
+
+  function saveStep(step: StepRecord): void {
+    void saveRecord('routineSteps', step.id, step);
+    for (const update of listPauseUpdates(switches, step, today))
+      void saveRecord('productSwitches', update.id, update);
+  }
+
+  return {
+    saveStep,
+    saveOrder: (period, stepIds) => void saveRecord('routineOrders', period, { stepIds }),
+    addSwitch: (productSwitch) => void saveRecord('productSwitches', createUuid(), productSwitch),
+    deleteStep: stepDeletions.scheduleDeletion,
+    restoreStep: stepDeletions.cancelDeletion,
+  };
 }

@@ -11,11 +11,11 @@ import { compareChecks, type DateRange } from '@tonelle/engine/tracker/counted-c
 import {
   computeAdherence,
   listVisibleSwitches,
-  markStoppedSwitches,
   type Adherence,
   type SwitchRecord,
 } from '@tonelle/engine/tracker/switch-context';
 import { computeTrend, getWeekEndingOn, type TrendPoint } from '@tonelle/engine/tracker/trend';
+import { markStoppedSwitches } from '@tonelle/engine/tracker/trial-stops';
 import { computeVerdict, getVerdictRange, type Verdict } from '@tonelle/engine/tracker/verdict';
 import { computeWeeklyTable, type WeekSummary } from '@tonelle/engine/tracker/weekly-table';
 import { useMemo } from 'react';
@@ -82,8 +82,12 @@ export function useWeeklyTable(weekCount: number): { weeks: WeekSummary[]; hasEa
 /** Returns the product switches that the member may see, newest first. */
 export function useProductSwitches(): SwitchRecord[] {
   const switches = useRecords('productSwitches');
+  const steps = useRecords('routineSteps');
   const { ageBand } = useProfile();
-  return useMemo(() => listVisibleSwitches(markStoppedSwitches(switches), ageBand), [switches, ageBand]);
+  return useMemo(
+    () => listVisibleSwitches(markStoppedSwitches(switches, steps), ageBand),
+    [switches, steps, ageBand],
+  );
 }
 
 /** Returns null while the history is loading, so that a partial history never reads as "Not enough data". */

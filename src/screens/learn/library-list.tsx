@@ -45,7 +45,7 @@ function RowContent({ row, library }: { row: LibraryRow; library: Library }): Re
     onPress: () => router.navigate(`/lesson/${id}`),
   };
   if (row.type === 'lesson') return <LessonCard {...cardProps} />;
-  return <FeaturedLessonCard {...cardProps} isResumable={id === library.resumableLessonId} />;
+  return <FeaturedLessonCard {...cardProps} isResumable={id === library.resumableLesson?.lesson.id} />;
 }
 
 interface LibraryListProps {

@@ -46,13 +46,14 @@ function createSuggestionRows(library: Library, kinds: LessonKind[], excludedId?
 
 /** Returns the rows of "For you": the lesson to take now, one suggestion of each kind, and the whole path. */
 export function createPathRows(library: Library): LibraryRow[] {
-  const { path, rankedLessons, resumableLessonId } = library;
+  const { path, rankedLessons, resumableLesson } = library;
   if (path === null) {
     const suggestionRows = createSuggestionRows(library, ['massage', 'article']);
     return [{ type: 'start_scan', key: 'start-scan' }, ...createSection('No scan needed', suggestionRows)];
   }
 
-  const featured = rankedLessons.find(({ lesson }) => lesson.id === resumableLessonId) ?? path.nextLesson;
+  const featured =
+    rankedLessons.find(({ lesson }) => lesson.id === resumableLesson?.lesson.id) ?? path.nextLesson;
   const suggestionRows = createSuggestionRows(library, ['epic', 'massage', 'article'], featured?.lesson.id);
   const stageRows = path.stages.flatMap((stage): LibraryRow[] => [
     { type: 'stage', key: stage.level, stage },

@@ -22,6 +22,7 @@ import { useThemeMode } from '../../state/theme-mode';
 import { RouteGuard } from './route-guard';
 
 const FONT_SOURCES = {
+  // package.json excludes the icon package from autolinking, which would embed a second copy of this font.
   Ionicons: ioniconsAssetId,
   [FONTS.serif]: CormorantGaramond_600SemiBold,
   [FONTS.serifItalic]: CormorantGaramond_600SemiBold_Italic,

@@ -7,7 +7,7 @@ import { useToday } from '../../state/clock';
 import { useRecordWriter } from '../../state/records';
 import { useRoutineActions } from '../../state/routine';
 import { StepForm } from './step-form';
-import { TrialFields, type Trial } from './trial-fields';
+import { TrialFields, type TrialDraft } from './trial-fields';
 import { usePeriodParameter } from './use-period-parameter';
 
 export function NewStepScreen(): ReactNode {
@@ -15,7 +15,7 @@ export function NewStepScreen(): ReactNode {
   const today = useToday();
   const { createUuid } = useRecordWriter();
   const { saveStep, addSwitch } = useRoutineActions();
-  const [trial, setTrial] = useState<Trial>({ startedOn: today, targetMetric: DEFAULT_TARGET_METRIC });
+  const [trial, setTrial] = useState<TrialDraft>({ startedOn: today, targetMetric: DEFAULT_TARGET_METRIC });
   const [emptyStep] = useState<StepRecord>(() => ({
     id: createUuid(),
     period,

@@ -16,11 +16,14 @@ import { useOpenLink } from '../../state/links';
 import { formatWeekdays } from './routine-text';
 import { StepThumbnail } from './step-thumbnail';
 
+/** A drag that started on `onPressIn` could begin after the finger had lifted, and would then never end. */
+const DRAG_DELAY_MS = 100;
+
 /** Hidden from screen readers, whose users move a step with the buttons on its own screen. */
 function DragHandle(): ReactNode {
   const startDrag = useReorderableDrag();
 
-  function handlePressIn(): void {
+  function handleLongPress(): void {
     playSelectionHaptic();
     startDrag();
   }
@@ -30,7 +33,8 @@ function DragHandle(): ReactNode {
       testID="drag-handle"
       aria-hidden
       tabIndex={-1}
-      onPressIn={handlePressIn}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={handleLongPress}
       style={styles.control}
     >
       <Icon name="reorder-two-outline" size={24} color="secondaryText" />

@@ -12,7 +12,8 @@ import { SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { useRoutineActions } from '../../state/routine';
 import { StepListItem } from './step-list-item';
 
-const DRAG_ACTIVATION_OFFSET = 4;
+/** The system's touch slop. An active pan cancels a tap, so a smaller offset would lose taps that drift. */
+const DRAG_ACTIVATION_OFFSET = 10;
 const DRAGGED_STEP_STYLE = { opacity: 1 };
 
 function renderStep({ item, index }: ListRenderItemInfo<StepRecord>): ReactElement {
@@ -22,7 +23,7 @@ function renderStep({ item, index }: ListRenderItemInfo<StepRecord>): ReactEleme
 function ReorderHint(): ReactNode {
   return (
     <Text variant="caption" color="secondaryText" align="center">
-      Tap a step to change it, or drag its handle to reorder.
+      Tap a step to change it, or hold its handle and drag to reorder.
     </Text>
   );
 }

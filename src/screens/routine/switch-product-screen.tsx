@@ -18,13 +18,13 @@ import { FormSection } from './form-section';
 import { ProductFields } from './product-fields';
 import { StepNotices } from './step-notices';
 import { StepRoute } from './step-route';
-import { TrialFields, type Trial } from './trial-fields';
+import { TrialFields, type TrialDraft } from './trial-fields';
 
 function SwitchForm({ step }: { step: StepRecord }): ReactNode {
   const today = useToday();
   const { saveStep, addSwitch } = useRoutineActions();
   const [draft, setDraft] = useState(createProductDraft(null));
-  const [trial, setTrial] = useState<Trial>({ startedOn: today, targetMetric: DEFAULT_TARGET_METRIC });
+  const [trial, setTrial] = useState<TrialDraft>({ startedOn: today, targetMetric: DEFAULT_TARGET_METRIC });
   const [includesOtherPeriod, setIncludesOtherPeriod] = useState(true);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
@@ -52,7 +52,7 @@ function SwitchForm({ step }: { step: StepRecord }): ReactNode {
     <FormScreen
       title="Switch product"
       saveLabel="Save switch"
-      isDirty={newProduct !== null}
+      isDirty={newProduct !== null || draft.ownName !== '' || draft.ownLink !== ''}
       hasErrors={hasSubmitted && !newProduct}
       onSave={handleSave}
     >

@@ -12,15 +12,15 @@ import { useToday } from '../../state/clock';
 import { useProfile } from '../../state/member';
 import { FormSection } from './form-section';
 
-export type Trial = Pick<ProductSwitch, 'startedOn' | 'targetMetric'>;
+export type TrialDraft = Pick<ProductSwitch, 'startedOn' | 'targetMetric'>;
 
 /** The start date and target metric of a product switch. */
 export function TrialFields({
   trial,
   onChange,
 }: {
-  trial: Trial;
-  onChange: (trial: Trial) => void;
+  trial: TrialDraft;
+  onChange: (trial: TrialDraft) => void;
 }): ReactNode {
   const today = useToday();
   const { ageBand } = useProfile();

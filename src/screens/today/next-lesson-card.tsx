@@ -1,19 +1,12 @@
-import { findLessonToContinue } from '@tonelle/engine/learn/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MediaCard } from '../../components/ui/media-card';
-import { useContent } from '../../state/content';
 import { useLibrary } from '../../state/learn';
-import { useRecords } from '../../state/records';
 import { MediaImage } from '../shared/media-image';
 
 /** The lesson in progress or, without one, the next one of the learning path. */
 export function NextLessonCard(): ReactNode {
-  const { lessons } = useContent();
-  const progress = useRecords('lessonProgress');
-  const { path } = useLibrary();
-
-  const resumable = findLessonToContinue(lessons, progress);
+  const { path, resumableLesson: resumable } = useLibrary();
   const lesson = (resumable ?? path?.nextLesson)?.lesson;
   if (!lesson) return null;
 

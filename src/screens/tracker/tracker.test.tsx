@@ -171,8 +171,9 @@ describe('the verdict card', () => {
     };
 
     await openTracker(keepChecks, [SERUM_SWITCH, nextSwitch]);
+    fireEvent.press(await screen.findByRole('button', { name: 'Hydrating serum, Not enough data' }));
 
-    expect(screen.getByRole('heading', { name: 'Stopped after 3 days' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Stopped after 3 days' })).toBeOnTheScreen();
   });
 
   it('opens for a switch of last year', async () => {

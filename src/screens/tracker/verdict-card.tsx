@@ -92,7 +92,7 @@ export function VerdictCard({ productSwitch }: { productSwitch: SwitchRecord }):
   const { target, before, after } = verdict;
   const { startedOn, stoppedOn } = productSwitch;
   const { headline, detail } =
-    stoppedOn && target === null
+    stoppedOn && after.missingCheckCount > 0
       ? describeEarlyStop(startedOn, stoppedOn)
       : {
           headline: getVerdictHeadline(verdict),

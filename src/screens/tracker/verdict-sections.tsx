@@ -1,5 +1,4 @@
 import { formatLocalDate } from '@tonelle/engine/dates/format';
-import { clampValue } from '@tonelle/engine/math/scalar';
 import type { SwitchRecord } from '@tonelle/engine/tracker/switch-context';
 import { getVerdictRange } from '@tonelle/engine/tracker/verdict';
 import { router } from 'expo-router';
@@ -22,9 +21,16 @@ const ROW_PAGE_SIZE = 3;
 function useSwitchGroups(): { cardSwitches: SwitchRecord[]; rowSwitches: SwitchRecord[] } {
   const today = useToday();
   const switches = useProductSwitches();
-  const runningCount = switches.filter(({ startedOn }) => getVerdictRange(startedOn).endDate >= today).length;
-  const cardCount = clampValue(runningCount, 1, MAX_CARD_COUNT);
-  return { cardSwitches: switches.slice(0, cardCount), rowSwitches: switches.slice(cardCount) };
+  const cardSwitches = switches
+    .filter(
+      ({ startedOn, stoppedOn }, index) =>
+        index === 0 || getVerdictRange(startedOn, stoppedOn).endDate >= today,
+    )
+    .slice(0, MAX_CARD_COUNT);
+  return {
+    cardSwitches,
+    rowSwitches: switches.filter((productSwitch) => !cardSwitches.includes(productSwitch)),
+  };
 }
 
 export function CurrentVerdicts(): ReactNode {

@@ -81,7 +81,7 @@ export function describeMissingData(
   return `A fair answer needs ${MIN_WINDOW_CHECK_COUNT} checks in ${period}. Keep checking, and your next switch will have them.`;
 }
 
-/** For a product that was replaced before it had enough checks. */
+/** For a product that the member stopped using before it had enough checks. */
 export function describeEarlyStop(
   startedOn: LocalDate,
   stoppedOn: LocalDate,
@@ -89,6 +89,6 @@ export function describeEarlyStop(
   const dayCount = countCalendarDays(startedOn, stoppedOn);
   return {
     headline: dayCount === 0 ? 'Replaced on the same day' : `Stopped after ${formatCount(dayCount, 'day')}`,
-    detail: `You moved to another product on ${formatLocalDate(stoppedOn)}, too soon for a fair answer.`,
+    detail: `You stopped using it on ${formatLocalDate(stoppedOn)}, too soon for a fair answer.`,
   };
 }

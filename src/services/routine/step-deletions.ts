@@ -1,7 +1,10 @@
+import { toLocalDate } from '@tonelle/engine/dates/local-date';
+import { listPauseUpdates } from '@tonelle/engine/tracker/trial-stops';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { MemberCore } from '../member-core';
 import { loadPersistedValue } from '../storage/persisted-value';
+import { selectRecords } from '../sync/record-selectors';
 
 const STORAGE_KEY = 'pending-step-deletions';
 /** Longer than the toast that offers Undo stays on screen. */
@@ -21,7 +24,7 @@ export interface StepDeletions {
  * that completions and switches refer to. Deletions pending at a restart are committed then.
  */
 export async function loadStepDeletions(core: MemberCore): Promise<StepDeletions> {
-  const { storage, records, stopSignal, reportProblem } = core;
+  const { adapters, storage, records, stopSignal, reportProblem } = core;
   const pendingIds = await loadPersistedValue(storage.values, STORAGE_KEY, z.array(z.uuid()), []);
   let timer: ReturnType<typeof setTimeout> | undefined;
   stopSignal.addEventListener('abort', () => clearTimeout(timer));
@@ -34,8 +37,17 @@ export async function loadStepDeletions(core: MemberCore): Promise<StepDeletions
     savePendingIds(pendingIds.get().filter((id) => id !== stepId));
   }
 
+  async function stopTrials(stepId: string): Promise<void> {
+    const switches = selectRecords(records.store.getState(), 'productSwitches');
+    const today = toLocalDate(new Date(adapters.getTime()));
+    for (const update of listPauseUpdates(switches, { id: stepId, active: false }, today)) {
+      await records.save('productSwitches', update.id, update);
+    }
+  }
+
   async function commitDeletions(): Promise<void> {
     for (const stepId of pendingIds.get()) {
+      await stopTrials(stepId);
       await records.delete('routineSteps', stepId);
       removePendingId(stepId);
     }

@@ -58,5 +58,7 @@ export const productSwitchSchema = z.object({
   newProduct: productReferenceSchema,
   startedOn: localDateSchema,
   targetMetric: z.enum(METRICS),
+  /** The day on which the step was paused or deleted while the verdict was running. */
+  pausedOn: localDateSchema.optional(),
 });
 export type ProductSwitch = z.infer<typeof productSwitchSchema>;

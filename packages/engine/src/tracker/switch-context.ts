@@ -1,6 +1,5 @@
 import { addCalendarDays, parseLocalDate, type LocalDate } from '../dates/local-date';
 import { isMinor } from '../members/age-rules';
-import { getProductKey } from '../routine/product-reference';
 import type { MemberRecord } from '../schemas/collections';
 import { createDatedId } from '../schemas/primitives';
 import type { AgeBand } from '../schemas/vocabulary';
@@ -12,23 +11,6 @@ export type SwitchRecord = MemberRecord<'productSwitches'> & Trial;
 export interface Adherence {
   doneDayCount: number;
   scheduledDayCount: number;
-}
-
-/** Sets `stoppedOn` on each switch whose product another switch replaced before the verdict was final. */
-export function markStoppedSwitches(switches: readonly SwitchRecord[]): SwitchRecord[] {
-  const stopDatesByProduct = new Map<string, LocalDate[]>();
-  for (const { oldProduct, startedOn } of switches) {
-    if (oldProduct === null) continue;
-    const productKey = getProductKey(oldProduct);
-    stopDatesByProduct.set(productKey, [...(stopDatesByProduct.get(productKey) ?? []), startedOn].sort());
-  }
-
-  return switches.map((productSwitch) => {
-    const { newProduct, startedOn } = productSwitch;
-    const stoppedOn = stopDatesByProduct.get(getProductKey(newProduct))?.find((date) => date >= startedOn);
-    const isEarly = stoppedOn !== undefined && stoppedOn <= addCalendarDays(startedOn, TRIAL_DAY_COUNT);
-    return isEarly ? { ...productSwitch, stoppedOn } : productSwitch;
-  });
 }
 
 /** Returns the switches that the member may see, newest first: a minor sees none that concerns aging. */

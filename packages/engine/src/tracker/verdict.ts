@@ -34,7 +34,7 @@ export interface VerdictWindow extends DateRange {
 }
 
 export interface Trial extends Pick<ProductSwitch, 'startedOn' | 'targetMetric'> {
-  /** The day on which another product replaced this one, if that is day 28 or earlier. */
+  /** The day on which the member stopped using the product, if that is day 28 or earlier. */
   stoppedOn?: LocalDate;
 }
 
