@@ -5,20 +5,16 @@ import {
   findOutput,
   type ModelRunner,
 } from '@tonelle/engine/capture/model-runner';
-import { scaleRectangle, type Rectangle } from '@tonelle/engine/capture/rectangle';
+import { scaleRectangle } from '@tonelle/engine/capture/rectangle';
 import { resampleImage, type RgbaImage } from '@tonelle/engine/capture/rgba-image';
-import type { Point } from '@tonelle/engine/schemas/primitives';
 import { LANDMARK_COUNT } from '@tonelle/engine/schemas/scan';
-import { extent, mean } from 'simple-statistics';
+import { mean } from 'simple-statistics';
+import { convertToGrayscale } from '../image/grayscale';
 import { reduceImage, type ReducedImage } from '../image/reduce';
-import { getLandmark, getPoint, OUTER_EYE_CORNERS, type Landmark } from './landmark';
+import { getLandmark, type Landmark } from './landmark';
+import { computeCropError, getDetectionCrop, getLandmarkCrop, type Crop } from './mesh-crop';
 
 const INPUT_SIZE_PX = 192;
-/** The model was trained on crops with a margin of 25% on each side of the face. */
-const CROP_SCALE = 1.5;
-/** The mesh's bounds relative to the detector's box, as means of the London set. */
-const MESH_TO_BOX_SIZE = 1.11;
-const MESH_CENTER_RISE = 0.063;
 /** The mesh drifts with its crop, so it runs again when the predicted crop was off by more than this. */
 const MAX_CROP_ERROR = 0.03;
 const MAX_BILINEAR_REDUCTION = 2.5;
@@ -26,56 +22,8 @@ const MIN_PRESENCE = 0.5;
 const REFINEMENT_SCALES = [0.94, 1, 1.06];
 const REFINEMENT_ANGLES_RADIANS = [-0.06, 0, 0.06];
 
-/** A square, rotated about its center so that the eyes are level. */
-interface Crop {
-  area: Rectangle;
-  angleRadians: number;
-}
-
-function getAngle([startX, startY]: Point, [endX, endY]: Point): number {
-  return Math.atan2(endY - startY, endX - startX);
-}
-
 function scaleLandmarks(landmarks: Landmark[], factor: number): Landmark[] {
   return landmarks.map(({ x, y, z }) => ({ x: x * factor, y: y * factor, z: z * factor }));
-}
-
-/** Predicts the crop that the landmarks would give, which often saves running the mesh a second time. */
-function getDetectionCrop({ box, eyes }: FaceDetection): Crop {
-  const angleRadians = getAngle(...eyes);
-  const area = scaleRectangle(box, CROP_SCALE * MESH_TO_BOX_SIZE);
-  const rise = MESH_CENTER_RISE * box.height;
-  return {
-    area: { ...area, x: area.x + rise * Math.sin(angleRadians), y: area.y - rise * Math.cos(angleRadians) },
-    angleRadians,
-  };
-}
-
-function getLandmarkCrop(landmarks: Landmark[]): Crop {
-  const [leftCorner, rightCorner] = OUTER_EYE_CORNERS;
-  const angleRadians = getAngle(getPoint(landmarks, leftCorner), getPoint(landmarks, rightCorner));
-  const cos = Math.cos(angleRadians);
-  const sin = Math.sin(angleRadians);
-  const [minU, maxU] = extent(landmarks.map(({ x, y }) => x * cos + y * sin));
-  const [minV, maxV] = extent(landmarks.map(({ x, y }) => y * cos - x * sin));
-  const centerU = (minU + maxU) / 2;
-  const centerV = (minV + maxV) / 2;
-  const side = CROP_SCALE * Math.max(maxU - minU, maxV - minV);
-  const x = centerU * cos - centerV * sin - side / 2;
-  const y = centerU * sin + centerV * cos - side / 2;
-  return { area: { x, y, width: side, height: side }, angleRadians };
-}
-
-/** Returns about how far the corners of two crops are apart, as a fraction of the side. */
-function computeCropError(predicted: Crop, actual: Crop): number {
-  const side = actual.area.width;
-  const sideError = (predicted.area.width - side) / side;
-  return Math.hypot(
-    (predicted.area.x - actual.area.x) / side + sideError / 2,
-    (predicted.area.y - actual.area.y) / side + sideError / 2,
-    sideError * Math.SQRT1_2,
-    (predicted.angleRadians - actual.angleRadians) * Math.SQRT1_2,
-  );
 }
 
 async function runMesh(
@@ -107,7 +55,7 @@ async function runMesh(
   });
 }
 
-/** Returns the 468 landmarks of a detected face in pixels of the original image, or null if it is no face. */
+/** Returns the 468 landmarks of a detected face in pixels of the original image, or null below `MIN_PRESENCE`. */
 export async function locateLandmarks(
   mesh: ModelRunner,
   image: ReducedImage,
@@ -123,19 +71,21 @@ export async function locateLandmarks(
   return landmarks && scaleLandmarks(landmarks, image.scale);
 }
 
-/** Averages the mesh over slightly different crops, which steadies the ratios that decide face shape. */
+/** Averages the mesh over slightly different crops, which reduces the noise in the ratios that decide face shape. */
 export async function refineLandmarks(
   mesh: ModelRunner,
   image: RgbaImage,
   landmarks: Landmark[],
 ): Promise<Landmark[]> {
   const reducedImage = reduceImage(image);
+  // In color, the mesh moves the face's outline toward dyed hair or a head covering.
+  const grayImage = convertToGrayscale(reducedImage);
   const crop = getLandmarkCrop(scaleLandmarks(landmarks, 1 / reducedImage.scale));
   const estimates: Landmark[][] = [];
   for (const scale of REFINEMENT_SCALES) {
     for (const angleOffset of REFINEMENT_ANGLES_RADIANS) {
       const area = scaleRectangle(crop.area, scale);
-      const estimate = await runMesh(mesh, reducedImage, {
+      const estimate = await runMesh(mesh, grayImage, {
         area,
         angleRadians: crop.angleRadians + angleOffset,
       });

@@ -6,7 +6,7 @@ import { computeColorFeatures } from './features';
 import { assignLabels } from './labels';
 
 const AVERAGE_PROPORTIONS: Proportions = {
-  length: 1.235,
+  length: 1.224,
   forehead: 0.875,
   jaw: 0.793,
   eyeAspectRatio: 0.34,
@@ -44,7 +44,7 @@ describe('face shape', () => {
   });
 
   it('names the runner-up of a face between two shapes', () => {
-    expect(getLabels({ length: 1.26 })).toMatchObject({ faceShape: 'oval', secondaryFaceShape: 'oblong' });
+    expect(getLabels({ length: 1.25 })).toMatchObject({ faceShape: 'oval', secondaryFaceShape: 'oblong' });
   });
 });
 
