@@ -85,17 +85,23 @@ describe('with a manifest saved with a byte order mark and CRLF', () => {
     });
   });
 
-  it('reports a missing file and names the cause', () => {
+  it('reports a missing file as unreadable_image', () => {
     expect(output.reports[2]).toMatchObject({
       photoPath: 'missing.jpg',
       errorCode: 'unreadable_image',
       scores: null,
     });
+  });
+
+  it('prints the cause of a missing file on stderr', () => {
     expect(output.stderr).toMatch(/missing\.jpg: .*no such file/);
   });
 
-  it('reports an invalid line and names its number and field', () => {
+  it('reports an invalid line as unreadable_image', () => {
     expect(output.reports[3]).toMatchObject({ photoPath: null, errorCode: 'unreadable_image' });
+  });
+
+  it('prints the number and the field of an invalid line on stderr', () => {
     expect(output.stderr).toMatch(/Manifest line 5 is invalid: .*photoPath/s);
   });
 
@@ -103,7 +109,7 @@ describe('with a manifest saved with a byte order mark and CRLF', () => {
     expect(output.reports[4]).toMatchObject({ errorCode: 'low_confidence' });
   });
 
-  it('judges quality against the baseline', () => {
+  it('classifies quality against the baseline', () => {
     expect(output.reports[5]).toMatchObject({ errorCode: null, quality: 'not_comparable' });
   });
 

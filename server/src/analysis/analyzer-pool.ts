@@ -5,7 +5,7 @@ import { AnalyzerBusyError, type Analyzer } from './analyzer';
 import type { AnalyzerTask } from './analyzer-worker';
 
 /** Increase it with any change that gives the same photo different skin scores. */
-const ANALYZER_VERSION = 1;
+const ANALYZER_VERSION = 2;
 const DEFAULT_QUEUED_TASKS_PER_WORKER = 16;
 const DEFAULT_TASK_TIMEOUT_MS = 30_000;
 

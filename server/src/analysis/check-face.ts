@@ -1,6 +1,6 @@
 import { getArea, getBounds, intersectRectangles } from '@tonelle/engine/capture/rectangle';
 import type { CaptureErrorCode } from '@tonelle/engine/schemas/vocabulary';
-import { measureSclera } from './color/eyes';
+import { measureSclera, MIN_SCLERA_LUMINANCE } from './color/eyes';
 import { areTeethVisible } from './color/mouth';
 import { measureClippedSkinFraction } from './color/skin-color';
 import type { FacePhoto } from './face-photo';
@@ -8,7 +8,7 @@ import { measureHeadPose } from './landmarks/head-pose';
 import { getLandmarkBounds, measureDistance, OUTER_EYE_CORNERS } from './landmarks/landmark';
 import { measureEyeAspectRatio } from './landmarks/proportions';
 
-/** The mesh guesses the part of a face that the frame cuts off. */
+/** The mesh extrapolates the part of a face that the frame cuts off. */
 const MIN_FRAMED_FACE_FRACTION = 0.93;
 /** Frontal studio portraits have a yaw within 8 degrees and a pitch from -9 to 13 degrees. */
 const MAX_YAW_DEGREES = 15;
@@ -19,8 +19,6 @@ const MIN_PARTED_LIP_GAP = 0.035;
 const MAX_CLOSED_LIP_GAP = 0.14;
 /** Eye height over eye width is about 0.10 when closed and at least 0.20 when open. */
 const MIN_EYE_ASPECT_RATIO = 0.14;
-/** Studio portraits of every skin depth measure 0.15 and up; two dim selfies measure under 0.07. */
-const MIN_SCLERA_LUMINANCE = 0.08;
 const MAX_CLIPPED_SKIN_FRACTION = 0.6;
 
 function hasNeutralExpression(face: FacePhoto): boolean {

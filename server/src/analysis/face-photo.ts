@@ -36,7 +36,7 @@ function checkLandmarks(kind: CaptureKind, face: FacePhoto | null): CaptureError
 
 /** Decodes a photo, runs the capture checks of its `kind`, and locates the member's landmarks. */
 export async function readPhoto(models: Models, kind: CaptureKind, bytes: Uint8Array): Promise<PhotoReading> {
-  const { errorCode, image } = await decodePhoto(bytes);
+  const { errorCode, output: image } = await decodePhoto(bytes);
   if (errorCode) return { errorCode, image, face: null };
 
   const reducedImage = reduceImage(image);

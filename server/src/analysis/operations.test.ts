@@ -4,9 +4,13 @@ import sharp from 'sharp';
 import { assert, describe, expect, it } from 'vitest';
 import { renderPortrait } from '../../../dev/portraits/render-portrait';
 import type { ScanInput } from './analyzer';
+import { getPolygon } from './landmarks/landmark';
 import { loadModels } from './models/models';
 import { analyzeScan, prepareCapture, scoreCheck } from './operations';
+import { paintMarks } from './skin/testing/paint-marks';
+import { readPortraitFace } from './skin/testing/portrait-face';
 import { addDistantFace, mapPixels, tintPhoto } from './testing/edit-photo';
+import { encodeJpeg } from './testing/encode-jpeg';
 import { createScanInput } from './testing/scan-input';
 
 const WARM_BULB: Rgb = [1.05, 0.94, 0.76];
@@ -80,7 +84,7 @@ describe('prepareCapture', () => {
       'two people',
       () => sharp(photo).extend({ right: 720, extendWith: 'repeat' }).toBuffer(),
     ],
-  ])('answers %s for %s', async (errorCode, _, createPhoto) => {
+  ])('returns %s for %s', async (errorCode, _, createPhoto) => {
     expect((await prepareCapture(models, 'face_shape', await createPhoto())).errorCode).toBe(errorCode);
   });
 
@@ -116,7 +120,7 @@ describe('analyzeScan', () => {
     expect((await analyzeAccepted(createScanInput(jpeg))).undertone).toBe(undertone);
   });
 
-  it('calls a face that is stretched lengthwise oblong', async () => {
+  it('classifies a vertically stretched face as oblong', async () => {
     const stretched = await sharp(photo).resize(720, 1130, { fit: 'fill' }).toBuffer();
 
     expect((await analyzeAccepted(createScanInput(stretched))).faceShape).toBe('oblong');
@@ -133,14 +137,30 @@ describe('analyzeScan', () => {
   });
 
   it('reads colors beside the paper, whatever the balance of the other shots', async () => {
-    const steady = await analyzeAccepted(createScanInput(photo, { white_balance: paperUnderChin }));
+    const reference = await analyzeAccepted(createScanInput(photo, { white_balance: paperUnderChin }));
     const rebalancedPhoto = await tintPhoto(photo, [0.95, 1, 1.05]);
 
     const rebalanced = await analyzeAccepted(
       createScanInput(rebalancedPhoto, { white_balance: paperUnderChin }),
     );
 
-    expect(computeHexDeltaE(rebalanced.coloring.skinHex, steady.coloring.skinHex)).toBeLessThan(1);
+    expect(computeHexDeltaE(rebalanced.coloring.skinHex, reference.coloring.skinHex)).toBeLessThan(1);
+  });
+
+  it('reports no shine for a face whose eyes are shaded', async () => {
+    const face = await readPortraitFace(models);
+    const eyeCenters = getPolygon(face.landmarks, [33, 159, 133, 362, 386, 263]);
+    const { image } = paintMarks(face, eyeCenters, {
+      radiusMm: 10,
+      featherMm: 1,
+      absorption: [0.55, 0.55, 0.55],
+    });
+
+    const scan = await analyzeAccepted(
+      createScanInput(photo, { skin: await encodeJpeg(image) }, { middayShine: 't_zone' }),
+    );
+
+    expect(scan.concerns.map(({ type }) => type)).not.toContain('shine');
   });
 
   it('leaves a covered forehead out of the skin color', async () => {

@@ -1,7 +1,7 @@
 import type { CaptureKind } from '@tonelle/engine/schemas/vocabulary';
 import type { CheckAnalysis, CheckInput, PreparedCapture, ScanAnalysis, ScanInput } from './analyzer';
 import { readPhoto, type PhotoReading } from './face-photo';
-import { decodePhoto, encodeJpeg } from './image/codec';
+import { transcodePhoto } from './image/codec';
 import type { Models } from './models/models';
 import { CLOSE_UP_KINDS, type CloseUp } from './scan/close-ups';
 import { measureScan } from './scan/measure-scan';
@@ -13,9 +13,9 @@ export async function prepareCapture(
   kind: CaptureKind,
   bytes: Uint8Array,
 ): Promise<PreparedCapture> {
-  const decoded = await decodePhoto(bytes);
-  if (decoded.errorCode) return { errorCode: decoded.errorCode };
-  const jpeg = await encodeJpeg(decoded.image);
+  const conversion = await transcodePhoto(bytes);
+  if (conversion.errorCode) return { errorCode: conversion.errorCode };
+  const jpeg = conversion.output;
   const { errorCode } = await readPhoto(models, kind, jpeg);
   return errorCode ? { errorCode } : { errorCode, jpeg };
 }

@@ -9,6 +9,9 @@ const EYE_OPENINGS = [
 /** The brightest part of the eye opening, without the catchlight. */
 const SCLERA_QUANTILES = [0.82, 0.97] as const;
 
+/** Selfies in a dim room measure 0.02-0.07; studio photos of every skin depth at -0.6 EV, 0.10 or more. */
+export const MIN_SCLERA_LUMINANCE = 0.08;
+
 interface Sclera {
   color: LinearRgb;
   /** Linear, 0-1: about the 90th percentile of the eye openings. */

@@ -26,7 +26,7 @@ const MAX_SCALP_HUE_DIFFERENCE_DEGREES = 10;
 const MIN_HAIR_FRACTION = 0.45;
 const MIN_HAIR_SAMPLE_COUNT = 50;
 
-/** Samples the band around the forehead, as far as the segmenter says that it belongs to the person. */
+/** Samples the band around the forehead, inside the segmenter's person mask. */
 export async function sampleCrown(
   segmenter: ModelRunner,
   { image, landmarks }: FacePhoto,

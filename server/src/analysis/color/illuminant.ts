@@ -16,7 +16,7 @@ import {
 import { measureSclera } from './eyes';
 import { averageColors, convertRgbToLinear, type LinearRgb } from './sampling';
 
-/** The mean sclera of the London set under white light. */
+/** The mean sclera of the London Set under white light. */
 const SCLERA_CHROMATICITY: Chromaticity = { red: 0.19, blue: -0.01 };
 /** Patches this close are parts of one surface; JPEG's chroma steps alone span up to 0.05. */
 const SAME_SURFACE_CHROMATICITY_DISTANCE = 0.065;
@@ -30,7 +30,7 @@ const CUE_ERRORS = { paperInOtherShot: 0.05, sclera: 0.07, neutralSurface: 0.018
 
 /** The linear luminance to which paper is normalized. */
 const PAPER_LUMINANCE = 0.65;
-/** Normalized sclera luminance, mean plus and minus about three SDs on the London set. */
+/** Normalized sclera luminance, mean plus and minus about three SDs on the London Set. */
 const SCLERA_LUMINANCE_RANGE = { min: 0.15, max: 0.7 };
 
 interface Cue {
@@ -53,7 +53,7 @@ function listLightPatches(image: RgbaImage, face: FacePhoto | null): LinearRgb[]
   return findPaper(image, face && getLandmarkBounds(face.landmarks)).colors.map(convertRgbToLinear);
 }
 
-function selectNear(colors: LinearRgb[], center: Chromaticity, maxDistance: number): LinearRgb[] {
+function selectNearColors(colors: LinearRgb[], center: Chromaticity, maxDistance: number): LinearRgb[] {
   return colors.filter((color) => computeChromaticityDistance(getChromaticity(color), center) <= maxDistance);
 }
 
@@ -62,9 +62,11 @@ export function measurePaper(image: RgbaImage, face: FacePhoto | null): LinearRg
   const patches = listLightPatches(image, face);
   const [brightest] = patches;
   if (!brightest) return null;
-  const sheet = selectNear(patches, getChromaticity(brightest), SAME_SURFACE_CHROMATICITY_DISTANCE).filter(
-    (color) => computeLuminanceDistance(color, brightest) <= SAME_SURFACE_LUMINANCE_DISTANCE,
-  );
+  const sheet = selectNearColors(
+    patches,
+    getChromaticity(brightest),
+    SAME_SURFACE_CHROMATICITY_DISTANCE,
+  ).filter((color) => computeLuminanceDistance(color, brightest) <= SAME_SURFACE_LUMINANCE_DISTANCE);
   return averageColors(sheet);
 }
 
@@ -85,10 +87,14 @@ function combineCues(cues: Cue[]): Chromaticity {
 
 /** Looks for a white or gray wall or garment, which the camera balanced together with the face. */
 function findNeutralSurface(face: FacePhoto, expectedCast: Chromaticity): Chromaticity | null {
-  const patches = selectNear(listLightPatches(face.image, face), expectedCast, MAX_NEUTRAL_SURFACE_DISTANCE);
+  const patches = selectNearColors(
+    listLightPatches(face.image, face),
+    expectedCast,
+    MAX_NEUTRAL_SURFACE_DISTANCE,
+  );
   if (patches.length === 0) return null;
   const center = computeMedianChromaticity(patches.map(getChromaticity));
-  const surface = selectNear(patches, center, SAME_SURFACE_CHROMATICITY_DISTANCE);
+  const surface = selectNearColors(patches, center, SAME_SURFACE_CHROMATICITY_DISTANCE);
   return surface.length < MIN_NEUTRAL_PATCH_COUNT ? null : getChromaticity(averageColors(surface));
 }
 

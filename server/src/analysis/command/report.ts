@@ -30,7 +30,7 @@ type Report = { [Field in ReportedField]: ScanResult[Field] | null } & {
 
 interface Outcome {
   report: Report;
-  /** Names the cause when the input, rather than what the photo shows, is at fault. */
+  /** The cause of an invalid manifest line, a file error or a failed analysis. */
   warning?: string;
 }
 

@@ -9,7 +9,7 @@ function createPhoto(width = 40, height = 30): Sharp {
 }
 
 async function readFirstPixel(photo: Sharp) {
-  const { image } = await decodePhoto(await photo.toBuffer());
+  const { output: image } = await decodePhoto(await photo.toBuffer());
   assert(image);
   return getPixel(image.data, 0);
 }
@@ -33,7 +33,7 @@ describe('decodePhoto', () => {
   });
 
   it('expands a grayscale JPEG to four channels', async () => {
-    const { image } = await decodePhoto(await createPhoto().toColorspace('b-w').jpeg().toBuffer());
+    const { output: image } = await decodePhoto(await createPhoto().toColorspace('b-w').jpeg().toBuffer());
 
     expect(image?.data).toHaveLength(4800);
   });
@@ -41,7 +41,7 @@ describe('decodePhoto', () => {
   it('applies the EXIF orientation', async () => {
     const photo = await createPhoto(40, 30).withMetadata({ orientation: 6 }).jpeg().toBuffer();
 
-    expect((await decodePhoto(photo)).image).toMatchObject({ width: 30, height: 40 });
+    expect((await decodePhoto(photo)).output).toMatchObject({ width: 30, height: 40 });
   });
 
   it.each([
@@ -50,7 +50,7 @@ describe('decodePhoto', () => {
     [4032, 1344],
     [8000, 1600],
   ])('decodes a width of %i px to %i px', async (width, expectedWidth) => {
-    const { image } = await decodePhoto(await createPhoto(width, 60).jpeg().toBuffer());
+    const { output: image } = await decodePhoto(await createPhoto(width, 60).jpeg().toBuffer());
 
     expect(image?.width).toBe(expectedWidth);
   });

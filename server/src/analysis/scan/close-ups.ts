@@ -14,7 +14,7 @@ type CloseUpKind = (typeof CLOSE_UP_KINDS)[number];
 
 /** Hue relative to the face: the inner arm averages 67 degrees and the cheek 55 (Lu et al. 2025). */
 const SITE_HUE_OFFSET_DEGREES: Record<CloseUpKind, number> = { cheek: 0, jaw: 0, wrist: 12 };
-/** Small, because the camera balanced each close-up anew and no paper is in its frame. */
+/** Small, because the camera white-balances each close-up separately and no paper is in its frame. */
 const CLOSE_UP_WEIGHT = 0.15;
 const MAX_HUE_ADJUSTMENT_DEGREES = 1.5;
 
@@ -37,7 +37,7 @@ export function measureCloseUpHueOffset(
   return offsets.length === 0 ? 0 : median(offsets);
 }
 
-/** Turns the hue of the facial skin color part of the way toward the close-ups. */
+/** Rotates the hue of the facial skin color part of the way toward the close-ups. */
 export function blendCloseUpHue(faceSkin: Lab, hueOffsetDegrees: number): Lab {
   const limit = MAX_HUE_ADJUSTMENT_DEGREES;
   return rotateHue(faceSkin, clampValue(CLOSE_UP_WEIGHT * hueOffsetDegrees, -limit, limit));

@@ -3,7 +3,7 @@ import type { MeasuredColoring } from '../color/coloring';
 import { computeHueDifferenceDegrees } from '../color/hue';
 import type { Proportions } from '../landmarks/proportions';
 
-/** Chroma steadies the reading against JPEG noise, but weighs little because cameras differ in saturation. */
+/** Chroma stabilizes the feature against JPEG noise, but weighs little because cameras differ in saturation. */
 const GOLDENNESS_DEGREES_PER_SATURATION = 12;
 /** CIELAB chroma and lightness plus this offset scale alike with exposure. */
 const LIGHTNESS_OFFSET = 16;
@@ -39,7 +39,7 @@ function isNaturalHairColor(hair: Lab): boolean {
   );
 }
 
-/** The brows stand in for hair that is absent, covered, dyed or of a color that hair does not grow. */
+/** Brow lightness replaces that of hair that is absent, covered, dyed or outside the natural hues. */
 export function computeColorFeatures(
   { skin, hair, brow, iris }: MeasuredColoring,
   isHairNatural: boolean,

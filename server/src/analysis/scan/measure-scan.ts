@@ -8,6 +8,7 @@ import { refineLandmarks } from '../landmarks/face-mesh';
 import { averageProportions, measureProportions } from '../landmarks/proportions';
 import type { Models } from '../models/models';
 import { assessSkin } from '../skin/assess-skin';
+import { estimateTone } from '../skin/tone';
 import { blendCloseUpHue, measureCloseUpHueOffset, type CloseUp } from './close-ups';
 import { computeConfidence } from './confidence';
 import { computeColorFeatures, type ScanFeatures } from './features';
@@ -28,12 +29,12 @@ export interface MeasuredScan {
   features: ScanFeatures;
 }
 
-function roundTo(value: number, digitCount: number): number {
+function roundToDigits(value: number, digitCount: number): number {
   return Number(value.toFixed(digitCount));
 }
 
 /** Returns the face in the paper's own frame if it is usable, since only it shares the paper's white balance. */
-function findAnchorFace(whiteBalance: PhotoReading | null): FacePhoto | null {
+function findFaceBesidePaper(whiteBalance: PhotoReading | null): FacePhoto | null {
   const face = whiteBalance?.face;
   return face && !checkFaceLight(face) && !checkPose(face) ? face : null;
 }
@@ -60,11 +61,11 @@ export async function measureScan(models: Models, captures: ScanCaptures): Promi
   const proportions = averageProportions(measureProportions(landmarks), measureProportions(skinLandmarks));
 
   const paperColor = whiteBalance?.image ? measurePaper(whiteBalance.image, whiteBalance.face) : null;
-  const anchorFace = findAnchorFace(whiteBalance);
-  const colorFace = anchorFace ?? { image: shapeFace.image, landmarks };
+  const faceBesidePaper = findFaceBesidePaper(whiteBalance);
+  const colorFace = faceBesidePaper ?? { image: shapeFace.image, landmarks };
   const illuminant = estimateIlluminant(
     colorFace,
-    paperColor && { color: paperColor, isSameFrame: anchorFace !== null },
+    paperColor && { color: paperColor, isSameFrame: faceBesidePaper !== null },
   );
   const faceColoring = await measureColoring(models.segmenter, colorFace, illuminant);
   const closeUpHueOffsetDegrees = measureCloseUpHueOffset(closeUps, illuminant.cast, faceColoring.skin);
@@ -83,15 +84,15 @@ export async function measureScan(models: Models, captures: ScanCaptures): Promi
   });
   const result: ScanResult = {
     ...assignLabels(features),
-    ...assessSkin(skinFace, answers),
+    ...assessSkin(skinFace, estimateTone(colorFace, illuminant.exposureGain), answers),
     faceRatios: {
-      length: roundTo(proportions.length, 3),
-      forehead: roundTo(proportions.forehead, 3),
-      jaw: roundTo(proportions.jaw, 3),
+      length: roundToDigits(proportions.length, 3),
+      forehead: roundToDigits(proportions.forehead, 3),
+      jaw: roundToDigits(proportions.jaw, 3),
     },
     coloring: formatColoring(coloring, answers),
-    landmarks: landmarks.map(({ x, y }) => [roundTo(x, 1), roundTo(y, 1)]),
+    landmarks: landmarks.map(({ x, y }) => [roundToDigits(x, 1), roundToDigits(y, 1)]),
     photoSize: { width: shapeFace.image.width, height: shapeFace.image.height },
   };
-  return { confidence: roundTo(confidence, 2), result, features };
+  return { confidence: roundToDigits(confidence, 2), result, features };
 }

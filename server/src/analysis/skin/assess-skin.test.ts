@@ -1,4 +1,6 @@
+import type { Concern, ScanAnswers } from '@tonelle/engine/schemas/scan';
 import { describe, expect, it } from 'vitest';
+import type { FacePhoto } from '../face-photo';
 import { loadModels } from '../models/models';
 import { assessSkin } from './assess-skin';
 import {
@@ -6,26 +8,32 @@ import {
   paintBlotches,
   paintBreakouts,
   paintDarkCircles,
+  paintFreckles,
   paintLines,
   paintPores,
   paintRedness,
   paintRoughness,
 } from './testing/paint-skin';
 import { readPortraitFace } from './testing/portrait-face';
+import { estimateTone } from './tone';
 
-const ANSWERS = {
+const ANSWERS: ScanAnswers = {
   hair: 'natural',
   feelAfterCleansing: 'comfortable',
   middayShine: 't_zone',
   productReactions: 'rarely',
-} as const;
+};
 
 const models = await loadModels();
 const face = await readPortraitFace(models);
 
+function listConcerns(photo: FacePhoto, answers: Partial<ScanAnswers> = {}): Concern[] {
+  return assessSkin(photo, estimateTone(photo, 1), { ...ANSWERS, ...answers }).concerns;
+}
+
 describe('assessSkin', () => {
   it('finds no concern on clear skin', () => {
-    expect(assessSkin(face, ANSWERS).concerns).toEqual([]);
+    expect(listConcerns(face)).toEqual([]);
   });
 
   it.each([
@@ -34,7 +42,7 @@ describe('assessSkin', () => {
     { type: 'fine_lines', paintedFace: paintLines(face, 2) },
     { type: 'dark_circles', paintedFace: paintDarkCircles(face) },
   ])('grades strongly painted $type as moderate, not severe', ({ type, paintedFace }) => {
-    expect(assessSkin(paintedFace, ANSWERS).concerns).toContainEqual({ type, severity: 'moderate' });
+    expect(listConcerns(paintedFace)).toContainEqual({ type, severity: 'moderate' });
   });
 
   describe.each(['very_fair', 'very_deep'] as const)('on %s skin', (skinDepth) => {
@@ -44,36 +52,38 @@ describe('assessSkin', () => {
     ])('grades widespread $type as severe', async ({ type, paintFace }) => {
       const paintedFace = paintFace(await readPortraitFace(models, { skinDepth }));
 
-      expect(assessSkin(paintedFace, ANSWERS).concerns).toContainEqual({ type, severity: 'severe' });
+      expect(listConcerns(paintedFace)).toContainEqual({ type, severity: 'severe' });
+    });
+
+    it('adds no concern for freckles', async () => {
+      const clearFace = await readPortraitFace(models, { skinDepth });
+
+      expect(listConcerns(clearFace)).toEqual(expect.arrayContaining(listConcerns(paintFreckles(clearFace))));
     });
   });
 
   it('reports painted blotches as uneven tone', () => {
-    expect(assessSkin(paintBlotches(face), ANSWERS).concerns).toMatchObject([{ type: 'uneven_tone' }]);
-  });
-
-  it('grades a few spots as mild breakouts', () => {
-    expect(assessSkin(paintBreakouts(face, 0.1), ANSWERS).concerns).toEqual([
-      { type: 'breakouts', severity: 'mild' },
+    expect(listConcerns(paintBlotches(face), { middayShine: 'none' })).toMatchObject([
+      { type: 'uneven_tone' },
     ]);
   });
 
+  it('grades a few spots as mild breakouts', () => {
+    expect(listConcerns(paintBreakouts(face, 0.1))).toEqual([{ type: 'breakouts', severity: 'mild' }]);
+  });
+
   it.each(Object.entries(NON_SKIN_PAINTERS))('raises no concern for painted %s', (_, paintFace) => {
-    expect(assessSkin(paintFace(face), ANSWERS).concerns).toEqual([]);
+    expect(listConcerns(paintFace(face))).toEqual([]);
   });
 
   it('reports dryness for skin that feels tight and never shines', () => {
-    const { concerns } = assessSkin(face, { ...ANSWERS, feelAfterCleansing: 'tight', middayShine: 'none' });
+    const concerns = listConcerns(face, { feelAfterCleansing: 'tight', middayShine: 'none' });
 
     expect(concerns).toMatchObject([{ type: 'dryness' }]);
   });
 
   it('reports shine for skin that feels oily and shines all over', () => {
-    const { concerns } = assessSkin(face, {
-      ...ANSWERS,
-      feelAfterCleansing: 'oily',
-      middayShine: 'all_over',
-    });
+    const concerns = listConcerns(face, { feelAfterCleansing: 'oily', middayShine: 'all_over' });
 
     expect(concerns).toMatchObject([{ type: 'shine' }]);
   });

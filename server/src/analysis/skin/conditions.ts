@@ -1,16 +1,14 @@
 import type { BaselineMismatch, CheckQuality } from '@tonelle/engine/schemas/vocabulary';
 import { mean, sum } from 'simple-statistics';
 import { z } from 'zod';
-import { measureSclera } from '../color/eyes';
+import { measureSclera, MIN_SCLERA_LUMINANCE } from '../color/eyes';
 import type { FacePhoto } from '../face-photo';
 import { extractPatch, getMeasuredFraction, measureLevel, measurePixelsPerMm } from './patch';
-import { filterBand, selectValues } from './plane';
+import { filterBand } from './plane';
 import { EYE_AND_BROW_OUTLINES, REGION_OUTLINES } from './regions';
 import { measureRootMeanSquare } from './statistics';
 import type { VisibleSkin } from './visible-skin';
 
-/** Real selfies in a dim room measured 0.02-0.07; studio photos at -0.6 EV measured 0.10 or more. */
-const MIN_SCLERA_LUMINANCE = 0.08;
 const FINEST_BAND_MM = [0.25, 0.5] as const;
 const SIDE_PATCH_COUNT = REGION_OUTLINES.cheeks.length + REGION_OUTLINES.underEyes.length;
 
@@ -57,16 +55,12 @@ export interface QualityResult {
   mismatch: BaselineMismatch | null;
 }
 
-/** Blur looks like better skin, so it is measured on the eyes and brows: their finest band over the next. */
+/** Blur and smoother skin both lower the skin's detail, so sharpness is measured on the eyes and brows. */
 function measureSharpness(face: FacePhoto): number {
   const ratios = EYE_AND_BROW_OUTLINES.map((outline) => {
     const { logLuminance, detail, pixelIndices } = extractPatch(face, outline);
-    const finest = measureRootMeanSquare(
-      selectValues(filterBand(logLuminance, FINEST_BAND_MM), pixelIndices),
-    );
-    return (
-      (finest + Number.EPSILON) / (measureRootMeanSquare(selectValues(detail, pixelIndices)) + Number.EPSILON)
-    );
+    const finest = measureRootMeanSquare(filterBand(logLuminance, FINEST_BAND_MM), pixelIndices);
+    return (finest + Number.EPSILON) / (measureRootMeanSquare(detail, pixelIndices) + Number.EPSILON);
   });
   return Math.log(mean(ratios));
 }
@@ -88,7 +82,12 @@ export function measureConditions(face: FacePhoto, { allPatches, patches }: Visi
   };
 }
 
-export function judgeConditions(conditions: PhotoConditions, baseline: PhotoConditions): QualityResult {
+/** Returns the linear luminance of the cheeks, 0-1. */
+export function getTone({ cheekLuminance }: PhotoConditions): number {
+  return Math.exp(cheekLuminance);
+}
+
+export function classifyQuality(conditions: PhotoConditions, baseline: PhotoConditions): QualityResult {
   if (conditions.scleraLuminance < MIN_SCLERA_LUMINANCE) return { quality: 'low_light', mismatch: null };
 
   for (const { condition, maxDifference, below, above } of BASELINE_TOLERANCES) {

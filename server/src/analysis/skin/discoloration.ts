@@ -1,46 +1,46 @@
-import { mean } from 'simple-statistics';
 import type { LinearRgb } from '../color/sampling';
-import { measureLevel } from './patch';
-import { filterBand, selectValues } from './plane';
-import { getColorNoiseFactor } from './spots';
+import { getColorNoiseFactor } from './color-noise';
+import { measureLevel, type Patch } from './patch';
+import { filterBand } from './plane';
 import { estimateQuantile } from './statistics';
-import type { RegionPatches } from './visible-skin';
+import { sumExcess, type WeightedRegions } from './weighted-patches';
 
-/** Means of the London Set. Neither depends much on skin depth. */
+/** Means of the London Set. None depends much on skin depth. */
 const TYPICAL_CHEEK_REDNESS = 0.25;
 const TYPICAL_SCLERA_REDNESS = 0.13;
+const TYPICAL_BLOTCHINESS = 0.019;
 const BLOTCH_BAND_MM = [2, 5] as const;
 const BLOTCH_QUANTILE = 0.2;
 
-/** Returns how much redder the cheeks are than the rest of the face or, if it is more, than typical skin. */
+/** Returns how much redder `cheeks` are than the rest of the face or, if it is more, than typical skin. */
 export function measureExcessRedness(
-  { cheeks, forehead, underEyes }: RegionPatches,
+  cheeks: readonly Patch[],
+  { forehead, underEyes }: WeightedRegions,
   [scleraRed, scleraGreen, scleraBlue]: LinearRgb,
 ): number {
   // A magenta light reddens the whites of the eyes as much as the skin.
   const scleraRedness = scleraGreen > 0 ? Math.log((scleraRed * scleraBlue) / scleraGreen ** 2) : 0;
   const typicalRedness = TYPICAL_CHEEK_REDNESS + Math.max(scleraRedness - TYPICAL_SCLERA_REDNESS, 0);
-  const otherLevels = [forehead, underEyes]
-    .filter((patches) => patches.length > 0)
-    .map((patches) => measureLevel(patches, 'redness'));
-  const ownRedness = otherLevels.length > 0 ? mean(otherLevels) : typicalRedness;
-  return measureLevel(cheeks, 'redness') - Math.min(ownRedness, typicalRedness);
+  const cheekRedness = measureLevel(cheeks, 'redness');
+  const measureExcess = (patch: Patch): number => cheekRedness - measureLevel([patch], 'redness');
+  const excessOverFace = (sumExcess(forehead, measureExcess) + sumExcess(underEyes, measureExcess)) / 2;
+  return Math.max(excessOverFace, cheekRedness - typicalRedness);
 }
 
-export function measureUnderEyeDarkness({ cheeks, underEyes }: RegionPatches): number {
-  return measureLevel(cheeks, 'logLuminance') - measureLevel(underEyes, 'logLuminance');
+export function measureUnderEyeDarkness(cheeks: readonly Patch[], { underEyes }: WeightedRegions): number {
+  const cheekLuminance = measureLevel(cheeks, 'logLuminance');
+  return sumExcess(underEyes, (patch) => cheekLuminance - measureLevel([patch], 'logLuminance'));
 }
 
-/** Measures browner areas about a centimeter wide on the cheeks and forehead. Returns 0 without a cheek. */
-export function measureBlotchiness({ cheeks, forehead }: RegionPatches): number {
-  if (cheeks.length === 0) return 0;
-  return mean(
-    [...cheeks, ...forehead].map((patch) => {
-      const contrasts = selectValues(filterBand(patch.blueness, BLOTCH_BAND_MM), patch.pixelIndices);
-      return (
-        -estimateQuantile(contrasts, BLOTCH_QUANTILE) /
-        getColorNoiseFactor(measureLevel([patch], 'logLuminance'))
-      );
-    }),
-  );
+function measureExcessBlotchiness(patch: Patch): number {
+  const band = filterBand(patch.blueness, BLOTCH_BAND_MM);
+  const noiseFactor = getColorNoiseFactor(measureLevel([patch], 'logLuminance'));
+  return -estimateQuantile(band, patch.pixelIndices, BLOTCH_QUANTILE) / noiseFactor - TYPICAL_BLOTCHINESS;
+}
+
+/** Measures browner areas about a centimeter wide, as a mean of the two cheeks and the forehead. */
+export function measureBlotchiness({ cheeks, forehead }: WeightedRegions): number {
+  const excess =
+    2 * sumExcess(cheeks, measureExcessBlotchiness) + sumExcess(forehead, measureExcessBlotchiness);
+  return TYPICAL_BLOTCHINESS + excess / 3;
 }

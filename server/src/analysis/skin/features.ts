@@ -1,9 +1,14 @@
 import { SHADING_SIGMA_MM, type Patch } from './patch';
-import { blurPlane, filterBand, selectValues, subtractPlanes, type Plane } from './plane';
+import { blurPlane, filterHighPass, subtractFromBlur, type Plane } from './plane';
 import { estimateQuantile, measureAmplitude } from './statistics';
 
-const ROUGHNESS_BAND_MM = [0.7, 1.4] as const;
-const CURVATURE_SIGMA_MM = 3;
+const ROUGHNESS_SIGMA_MM = 0.7;
+/**
+ * A band also responds to the curve of a smiling cheek or an eye socket, which a high-pass filter removes. On
+ * the cheeks it is finer, because the edges of highlights would outweigh roughness on deep skin.
+ */
+const CHEEK_CURVATURE_SIGMA_MM = 1.5;
+const LINE_CURVATURE_SIGMA_MM = 3;
 /** A blur along a line keeps it, and averages pores and noise away. */
 const ALONG_LINE_SIGMA_MM = 1.5;
 const ACROSS_LINE_SIGMA_MM = 0.17;
@@ -16,36 +21,27 @@ const SHEEN_OFFSET = 0.15;
 
 /** Measures how much brighter and less saturated the highlights are than the skin around them. */
 export function measureSheen({ shading, blueness, pixelIndices }: Patch): number {
-  const measureHighlight = (plane: Plane): number => {
-    const values = selectValues(plane, pixelIndices);
-    return estimateQuantile(values, HIGHLIGHT_QUANTILE) - estimateQuantile(values, MATTE_QUANTILE);
-  };
+  const measureHighlight = (plane: Plane): number =>
+    estimateQuantile(plane, pixelIndices, HIGHLIGHT_QUANTILE) -
+    estimateQuantile(plane, pixelIndices, MATTE_QUANTILE);
   const colorHighlight = measureHighlight(blurPlane(blueness, SHADING_SIGMA_MM));
   return SHEEN_OFFSET + measureHighlight(shading) + SHEEN_COLOR_WEIGHT * colorHighlight;
 }
 
-/** A band also responds to the curve of a smiling cheek or an eye socket, which varies slowly. */
-function removeCurvature(band: Plane): Plane {
-  return subtractPlanes(band, blurPlane(band, CURVATURE_SIGMA_MM));
-}
-
-export function measureRoughness({ logLuminance, pixelIndices }: Patch): number {
-  return measureAmplitude(
-    selectValues(removeCurvature(filterBand(logLuminance, ROUGHNESS_BAND_MM)), pixelIndices),
-  );
+export function measureRoughness({ logLuminance, shading, pixelIndices }: Patch): number {
+  const band = subtractFromBlur(logLuminance, ROUGHNESS_SIGMA_MM, shading);
+  return measureAmplitude(filterHighPass(band, CHEEK_CURVATURE_SIGMA_MM), pixelIndices);
 }
 
 export function measurePores({ detail, pixelIndices }: Patch): number {
-  return measureAmplitude(selectValues(detail, pixelIndices));
+  return measureAmplitude(detail, pixelIndices);
 }
 
 export function measureHorizontalLines({ detail, pixelIndices }: Patch): number {
   const lines = blurPlane(detail, ALONG_LINE_SIGMA_MM, ACROSS_LINE_SIGMA_MM);
-  return measureAmplitude(selectValues(removeCurvature(lines), pixelIndices));
+  return measureAmplitude(filterHighPass(lines, LINE_CURVATURE_SIGMA_MM), pixelIndices);
 }
 
 export function measureVerticalLines({ detail, pixelIndices }: Patch): number {
-  return measureAmplitude(
-    selectValues(blurPlane(detail, ACROSS_LINE_SIGMA_MM, ALONG_LINE_SIGMA_MM), pixelIndices),
-  );
+  return measureAmplitude(blurPlane(detail, ACROSS_LINE_SIGMA_MM, ALONG_LINE_SIGMA_MM), pixelIndices);
 }

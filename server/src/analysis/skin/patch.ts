@@ -11,7 +11,8 @@ import {
   OUTER_EYE_CORNERS,
   type Landmark,
 } from '../landmarks/landmark';
-import { blurPlane, PIXELS_PER_MM, selectValues, subtractPlanes, type Plane } from './plane';
+import type { Mask } from './mask';
+import { blurPlane, PIXELS_PER_MM, subtractFromBlur, type Plane } from './plane';
 import type { Outline } from './regions';
 import { estimateQuantile } from './statistics';
 
@@ -72,6 +73,11 @@ function convertToLogPlanes({ width, height, data }: RgbaImage): LogPlanes {
   return planes;
 }
 
+export function computeLuminanceBands(logLuminance: Plane): Pick<Patch, 'shading' | 'detail'> {
+  const shading = blurPlane(logLuminance, SHADING_SIGMA_MM);
+  return { shading, detail: subtractFromBlur(logLuminance, DETAIL_SIGMA_MM, shading) };
+}
+
 /** Resamples the part of the photo that the landmarks at `outlineIndices` enclose. */
 export function extractPatch({ image, landmarks }: FacePhoto, outlineIndices: Outline): Patch {
   const [leftX, leftY] = getPoint(landmarks, OUTER_EYE_CORNERS[0]);
@@ -99,10 +105,14 @@ export function extractPatch({ image, landmarks }: FacePhoto, outlineIndices: Ou
   const outline = leveled.map(([x, y]): Point => [x - left, y - top]);
 
   const planes = convertToLogPlanes(pixels);
-  const shading = blurPlane(planes.logLuminance, SHADING_SIGMA_MM);
-  const detail = subtractPlanes(blurPlane(planes.logLuminance, DETAIL_SIGMA_MM), shading);
   const pixelIndices = listPolygonPixels(outline, pixels);
-  return { ...planes, shading, detail, polygon, pixelIndices, outlinePixelCount: pixelIndices.length };
+  return {
+    ...planes,
+    ...computeLuminanceBands(planes.logLuminance),
+    polygon,
+    pixelIndices,
+    outlinePixelCount: pixelIndices.length,
+  };
 }
 
 export function getMeasuredFraction({ pixelIndices, outlinePixelCount }: Patch): number {
@@ -111,30 +121,9 @@ export function getMeasuredFraction({ pixelIndices, outlinePixelCount }: Patch):
 
 /** Returns the median of one plane, averaged over one or more `patches`. */
 export function measureLevel(patches: readonly Patch[], planeName: keyof LogPlanes): number {
-  return mean(
-    patches.map((patch) => estimateQuantile(selectValues(patch[planeName], patch.pixelIndices), 0.5)),
-  );
+  return mean(patches.map((patch) => estimateQuantile(patch[planeName], patch.pixelIndices, 0.5)));
 }
 
-/** Returns `patch` without the pixels within `radiusMm` of one for which `isFlagged` holds. */
-export function excludePixels(
-  patch: Patch,
-  radiusMm: number,
-  isFlagged: (pixelIndex: number) => boolean,
-): Patch {
-  const { width, height } = patch.detail;
-  const radius = Math.round(radiusMm * PIXELS_PER_MM);
-  const excluded = new Uint8Array(width * height);
-  // The planes are smooth at this resolution, so every second pixel is enough to test.
-  for (let row = 0; row < height; row += 2) {
-    for (let column = 0; column < width; column += 2) {
-      if (!isFlagged(row * width + column)) continue;
-      const startColumn = Math.max(column - radius, 0);
-      const endColumn = Math.min(column + radius + 1, width);
-      for (let y = Math.max(row - radius, 0); y <= Math.min(row + radius, height - 1); y += 1) {
-        excluded.fill(1, y * width + startColumn, y * width + endColumn);
-      }
-    }
-  }
-  return { ...patch, pixelIndices: patch.pixelIndices.filter((index) => excluded[index] === 0) };
+export function excludePixels(patch: Patch, mask: Mask): Patch {
+  return { ...patch, pixelIndices: patch.pixelIndices.filter((index) => mask[index] === 0) };
 }

@@ -4,14 +4,18 @@ import { METRICS, SKIN_DEPTHS } from '@tonelle/engine/schemas/vocabulary';
 import { describe, expect, it } from 'vitest';
 import type { ScoredCheck } from '../analyzer';
 import type { FacePhoto } from '../face-photo';
+import { convertToGrayscale } from '../image/grayscale';
 import { encodeSrgb, SRGB_TO_LINEAR } from '../image/srgb';
 import { loadModels } from '../models/models';
 import { scoreFace } from './score-face';
 import {
+  paintBreakouts,
   paintFaceCovering,
+  paintFreckles,
   paintFringe,
   paintGlasses,
   paintLines,
+  paintMoles,
   paintPores,
   paintRoughness,
   paintShine,
@@ -21,6 +25,10 @@ import { readPortraitFace } from './testing/portrait-face';
 const models = await loadModels();
 const face = await readPortraitFace(models);
 const baseline = scoreFace(face, null);
+const distantFace = await readPortraitFace(models, {}, (photo) =>
+  photo.extend({ top: 240, bottom: 240, left: 180, right: 180, background: '#DEDEDE' }),
+);
+const blurredFace = await readPortraitFace(models, {}, (photo) => photo.blur(1.5));
 
 /** `getGain` receives the channel index and the horizontal position, 0-1. */
 function relightFace(getGain: (channel: number, position: number) => number): FacePhoto {
@@ -53,6 +61,32 @@ describe('scores', () => {
 
     expect(faintScore).toBeLessThan(baseline.scores[metric]);
     expect(strongScore).toBeLessThan(faintScore - 10);
+  });
+
+  it.each([
+    { name: 'freckles', paintFace: paintFreckles },
+    { name: 'moles', paintFace: paintMoles },
+  ])('move by at most 5 points when $name appear after the baseline', ({ paintFace }) => {
+    expect(getLargestShift(scoreFace(paintFace(face), baseline.measurements))).toBeLessThanOrEqual(5);
+  });
+
+  it('move by at most 5 points when the baseline has freckles', () => {
+    expect(getLargestShift(scoreFace(paintFreckles(face), null))).toBeLessThanOrEqual(5);
+  });
+
+  it('hold for texture when compression removes the color of freckles', () => {
+    const freckledFace = paintFreckles(face);
+    const { scores, measurements } = scoreFace(freckledFace, null);
+
+    const check = scoreFace({ ...face, image: convertToGrayscale(freckledFace.image) }, measurements);
+
+    expect(Math.abs(check.scores.texture - scores.texture)).toBeLessThanOrEqual(2);
+  });
+
+  it('fall for texture with breakouts, which are not pigment', () => {
+    const { scores } = scoreFace(paintBreakouts(face), baseline.measurements);
+
+    expect(scores.texture).toBeLessThan(baseline.scores.texture - 10);
   });
 
   it('rise for hydration with more sheen', () => {
@@ -109,27 +143,18 @@ describe('quality', () => {
     });
   });
 
-  it('names the distance in both directions', async () => {
-    const distantFace = await readPortraitFace(models, {}, (photo) =>
-      photo.extend({ top: 240, bottom: 240, left: 180, right: 180, background: '#DEDEDE' }),
-    );
-
-    expect(scoreFace(distantFace, baseline.measurements).mismatch).toBe('farther');
-    expect(scoreFace(face, scoreFace(distantFace, null).measurements).mismatch).toBe('closer');
+  it.each([
+    { mismatch: 'farther', checkFace: distantFace, baselineFace: face },
+    { mismatch: 'closer', checkFace: face, baselineFace: distantFace },
+    { mismatch: 'sharper', checkFace: face, baselineFace: blurredFace },
+    { mismatch: 'covered', checkFace: paintGlasses(face), baselineFace: face },
+    { mismatch: 'uncovered', checkFace: face, baselineFace: paintGlasses(face) },
+  ])('has the mismatch $mismatch against a different baseline', ({ mismatch, checkFace, baselineFace }) => {
+    expect(scoreFace(checkFace, scoreFace(baselineFace, null).measurements).mismatch).toBe(mismatch);
   });
 
-  it('names a change of sharpness in both directions', async () => {
-    const blurredFace = await readPortraitFace(models, {}, (photo) => photo.blur(1.5));
-
+  it('is blurred for a photo that is less sharp than the baseline', () => {
     expect(scoreFace(blurredFace, baseline.measurements).quality).toBe('blurred');
-    expect(scoreFace(face, scoreFace(blurredFace, null).measurements).mismatch).toBe('sharper');
-  });
-
-  it('names glasses in only one of the two photos', () => {
-    const faceWithGlasses = paintGlasses(face);
-
-    expect(scoreFace(faceWithGlasses, baseline.measurements).mismatch).toBe('covered');
-    expect(scoreFace(face, scoreFace(faceWithGlasses, null).measurements).mismatch).toBe('uncovered');
   });
 
   it('is not ok for a first photo with the nose and cheeks covered', () => {

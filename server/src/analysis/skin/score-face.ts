@@ -4,7 +4,13 @@ import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import type { BaselineMeasurements, ScoredCheck } from '../analyzer';
 import type { FacePhoto } from '../face-photo';
 import { getPoint } from '../landmarks/landmark';
-import { judgeConditions, measureConditions, photoConditionsSchema, type QualityResult } from './conditions';
+import {
+  classifyQuality,
+  getTone,
+  measureConditions,
+  photoConditionsSchema,
+  type QualityResult,
+} from './conditions';
 import { computeStandardChange, computeStandardScore, convertToScore, measureLogFeatures } from './scores';
 import { findVisibleSkin, mapRegions, type RegionPatches } from './visible-skin';
 
@@ -31,19 +37,19 @@ function describeGeometry({ image, landmarks }: FacePhoto, patches: RegionPatche
   };
 }
 
-/** Scores a daily check, and judges whether it compares with `baseline`. With null, it is its own baseline. */
+/** Scores a daily check, and classifies its quality against `baseline`. With null, it is its own baseline. */
 export function scoreFace(face: FacePhoto, baseline: BaselineMeasurements | null): ScoredCheck {
   const skin = findVisibleSkin(face);
   const conditions = measureConditions(face, skin);
   const baselineConditions = baseline ? photoConditionsSchema.parse(baseline) : conditions;
-  const result = judgeConditions(conditions, baselineConditions);
+  const result = classifyQuality(conditions, baselineConditions);
   const isCovered =
     result.mismatch === 'covered' || REQUIRED_REGIONS.some((region) => skin.patches[region].length === 0);
 
   // A covered check does not count, but is stored with the scores of whatever the photo shows.
   const features = measureLogFeatures(isCovered ? skin.allPatches : skin.patches);
   // The tone comes from the baseline, so that a day's exposure does not move the scores.
-  const tone = Math.exp(baselineConditions.cheekLuminance);
+  const tone = getTone(baselineConditions);
   const baselineFeatures = baseline ?? features;
   const computeScore = (metric: Metric): number =>
     convertToScore(

@@ -1,101 +1,64 @@
 import { SKIN_REGIONS, type SkinRegion } from '@tonelle/engine/schemas/skin-check';
 import { METRICS, type Metric } from '@tonelle/engine/schemas/vocabulary';
-import { mean } from 'simple-statistics';
-import { measureHorizontalLines, measurePores, measureRoughness, measureSheen } from './features';
+import { mean, median } from 'simple-statistics';
+import { METRIC_MODELS, transformTone } from './metric-models';
 import type { Patch } from './patch';
+import { removePigmentSpots } from './pigment-spots';
 import type { RegionPatches } from './visible-skin';
 
-/** The natural logarithm of each measured feature, keyed by `<metric>.<region>`. A covered region has none. */
+/**
+ * The natural logarithm of each feature: `<metric>.<region>` with freckles and moles removed, and
+ * `<metric>.<region>.raw` as photographed. A covered region has neither.
+ */
 type LogFeatures = Record<string, number>;
-
-interface MetricModel {
-  measureFeature: (patch: Patch) => number;
-  /** 1 when more of the feature is better, -1 when less is. */
-  direction: 1 | -1;
-  /** `typicalValue` is the mean log feature at `REFERENCE_TONE`. */
-  regions: Partial<Record<SkinRegion, { weight: number; typicalValue: number }>>;
-  /** The same relief and gloss have more contrast on deeper skin, by `toneSlope * tone ** toneExponent`. */
-  toneExponent: number;
-  toneSlope: number;
-  betweenPersonSd: number;
-}
-
-/** A tone is the linear luminance of the cheeks, 0-1. */
-export const REFERENCE_TONE = 0.33;
-const MAX_CALIBRATED_TONE = 0.52;
-
-/** Least-squares fits to 51 neutral photos of the Face Research Lab London Set. Weights and exponents are chosen. */
-const METRIC_MODELS: Record<Metric, MetricModel> = {
-  hydration: {
-    measureFeature: measureSheen,
-    direction: 1,
-    regions: {
-      cheeks: { weight: 0.2, typicalValue: -0.61 },
-      forehead: { weight: 0.35, typicalValue: -0.62 },
-      nose: { weight: 0.45, typicalValue: -0.33 },
-    },
-    toneExponent: 0.5,
-    toneSlope: -1.86,
-    betweenPersonSd: 0.119,
-  },
-  texture: {
-    measureFeature: measureRoughness,
-    direction: -1,
-    regions: { cheeks: { weight: 1, typicalValue: -4.58 } },
-    toneExponent: 1,
-    toneSlope: -2.07,
-    betweenPersonSd: 0.187,
-  },
-  pores: {
-    measureFeature: measurePores,
-    direction: -1,
-    regions: { nose: { weight: 0.65, typicalValue: -4.27 }, cheeks: { weight: 0.35, typicalValue: -4.57 } },
-    toneExponent: 1,
-    toneSlope: -1.49,
-    betweenPersonSd: 0.152,
-  },
-  aging: {
-    measureFeature: measureHorizontalLines,
-    direction: -1,
-    regions: {
-      underEyes: { weight: 0.75, typicalValue: -5.01 },
-      forehead: { weight: 0.25, typicalValue: -5.3 },
-    },
-    toneExponent: 1,
-    toneSlope: -2.42,
-    betweenPersonSd: 0.208,
-  },
-};
 
 /** Typical skin scores 61, and one standard deviation is about 13 points. */
 const SCALE_OFFSET = 0.36;
 const SCALE_GAIN = 0.52;
 
+function measureLogFeature(metric: Metric, patches: readonly Patch[]): number {
+  // Perfectly flat pixels, as in a clipped highlight, have an amplitude of 0.
+  return Math.log(mean(patches.map(METRIC_MODELS[metric].measureFeature)) + Number.EPSILON);
+}
+
 export function measureLogFeatures(patches: RegionPatches): LogFeatures {
   const features: LogFeatures = {};
-  for (const metric of METRICS) {
-    const { measureFeature, regions } = METRIC_MODELS[metric];
-    for (const region of SKIN_REGIONS) {
-      if (!regions[region] || patches[region].length === 0) continue;
-      // Perfectly flat pixels, as in a clipped highlight, have an amplitude of 0.
-      features[`${metric}.${region}`] = Math.log(mean(patches[region].map(measureFeature)) + Number.EPSILON);
+  for (const region of SKIN_REGIONS) {
+    if (patches[region].length === 0) continue;
+    const inpaintedPatches = patches[region].map(removePigmentSpots);
+    for (const metric of METRICS) {
+      if (!METRIC_MODELS[metric].regions[region]) continue;
+      features[`${metric}.${region}`] = measureLogFeature(metric, inpaintedPatches);
+      features[`${metric}.${region}.raw`] = measureLogFeature(metric, patches[region]);
     }
   }
   return features;
 }
 
+/** Returns the term of `region` in the standard score of `metric`. */
+function computeRegionTerm(metric: Metric, region: SkinRegion, logFeature: number, tone: number): number {
+  const { direction, regions, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
+  if (!regions[region]) return 0;
+  const { weight, typicalValue } = regions[region];
+  const toneOffset = toneSlope * transformTone(metric, tone);
+  return (direction * weight * (logFeature - typicalValue - toneOffset)) / betweenPersonSd;
+}
+
+/** Returns the term of `region` in the standard score of `metric`, if all of the region were like `patch`. */
+export function measureRegionTerm(metric: Metric, region: SkinRegion, patch: Patch, tone: number): number {
+  if (!METRIC_MODELS[metric].regions[region]) return 0;
+  return computeRegionTerm(metric, region, measureLogFeature(metric, [patch]), tone);
+}
+
 /** Returns the standard deviations by which `features` are better than typical skin of `tone`. */
 export function computeStandardScore(metric: Metric, features: LogFeatures, tone: number): number {
-  const { direction, regions, toneExponent, toneSlope, betweenPersonSd } = METRIC_MODELS[metric];
-  const toneOffset =
-    toneSlope * (Math.min(tone, MAX_CALIBRATED_TONE) ** toneExponent - REFERENCE_TONE ** toneExponent);
-  let deviation = 0;
-  for (const [region, { weight, typicalValue }] of Object.entries(regions)) {
-    const value = features[`${metric}.${region}`];
+  let standardScore = 0;
+  for (const region of SKIN_REGIONS) {
+    const logFeature = features[`${metric}.${region}`];
     // A covered region counts as typical.
-    if (value !== undefined) deviation += weight * (value - typicalValue - toneOffset);
+    if (logFeature !== undefined) standardScore += computeRegionTerm(metric, region, logFeature, tone);
   }
-  return (direction * deviation) / betweenPersonSd;
+  return standardScore;
 }
 
 /**
@@ -104,13 +67,17 @@ export function computeStandardScore(metric: Metric, features: LogFeatures, tone
  */
 export function computeStandardChange(metric: Metric, features: LogFeatures, baseline: LogFeatures): number {
   const { direction, regions, betweenPersonSd } = METRIC_MODELS[metric];
+  const getChange = (key: string): number | null =>
+    features[key] === undefined || baseline[key] === undefined ? null : features[key] - baseline[key];
   let change = 0;
   let totalWeight = 0;
   for (const [region, { weight }] of Object.entries(regions)) {
-    const value = features[`${metric}.${region}`];
-    const baselineValue = baseline[`${metric}.${region}`];
-    if (value === undefined || baselineValue === undefined) continue;
-    change += weight * (value - baselineValue);
+    const inpaintedChange = getChange(`${metric}.${region}`);
+    const rawChange = getChange(`${metric}.${region}.raw`);
+    if (inpaintedChange === null || rawChange === null) continue;
+    // New freckles move only the raw feature, and freckles that compression hides from the detector move only
+    // the inpainted one. A change of the skin moves both, so the smaller of the two counts.
+    change += weight * median([inpaintedChange, rawChange, 0]);
     totalWeight += weight;
   }
   if (totalWeight === 0) throw new RangeError(`features and baseline share no region for ${metric}`);

@@ -1,26 +1,41 @@
+import { quickselect } from 'simple-statistics';
+import type { Plane } from './plane';
+
 const MAX_QUANTILE_SAMPLE_COUNT = 1000;
 const AMPLITUDE_CLIP_MEDIANS = 4;
 
-/** Estimates a quantile, 0-1, from an evenly spaced sample of `values`. Returns 0 when there are none. */
-export function estimateQuantile(values: Float32Array, quantile: number): number {
-  const sample = new Float32Array(Math.min(values.length, MAX_QUANTILE_SAMPLE_COUNT));
-  const stride = values.length / sample.length;
-  for (let index = 0; index < sample.length; index += 1)
-    sample[index] = values[Math.floor(index * stride)] ?? 0;
-  return sample.sort()[Math.round(quantile * (sample.length - 1))] ?? 0;
+/** Returns an evenly spaced sample of the values at `pixelIndices`. */
+function sampleValues({ values }: Plane, pixelIndices: readonly number[]): number[] {
+  const sample = new Array<number>(Math.min(pixelIndices.length, MAX_QUANTILE_SAMPLE_COUNT));
+  const stride = pixelIndices.length / sample.length;
+  for (let index = 0; index < sample.length; index += 1) {
+    sample[index] = values[pixelIndices[Math.floor(index * stride)] ?? 0] ?? 0;
+  }
+  return sample;
 }
 
-/** Returns the mean magnitude of `values`, clipped so that a mole or a stray hair cannot dominate it. */
-export function measureAmplitude(values: Float32Array): number {
-  const magnitudes = values.map(Math.abs);
-  const limit = AMPLITUDE_CLIP_MEDIANS * estimateQuantile(magnitudes, 0.5);
-  let sum = 0;
-  for (const magnitude of magnitudes) sum += Math.min(magnitude, limit);
-  return sum / Math.max(values.length, 1);
+/** Reorders `sample`, and returns 0 when it is empty. */
+function selectQuantile(sample: number[], quantile: number): number {
+  const rank = Math.round(quantile * (sample.length - 1));
+  quickselect(sample, rank);
+  return sample[rank] ?? 0;
 }
 
-export function measureRootMeanSquare(values: Float32Array): number {
+/** Estimates a quantile, 0-1, of the values at `pixelIndices`. */
+export function estimateQuantile(plane: Plane, pixelIndices: readonly number[], quantile: number): number {
+  return selectQuantile(sampleValues(plane, pixelIndices), quantile);
+}
+
+/** Returns the mean magnitude at `pixelIndices`, clipped so that a stray hair cannot dominate it. */
+export function measureAmplitude(plane: Plane, pixelIndices: readonly number[]): number {
+  const limit = AMPLITUDE_CLIP_MEDIANS * selectQuantile(sampleValues(plane, pixelIndices).map(Math.abs), 0.5);
   let sum = 0;
-  for (const value of values) sum += value * value;
-  return Math.sqrt(sum / Math.max(values.length, 1));
+  for (const index of pixelIndices) sum += Math.min(Math.abs(plane.values[index] ?? 0), limit);
+  return sum / Math.max(pixelIndices.length, 1);
+}
+
+export function measureRootMeanSquare({ values }: Plane, pixelIndices: readonly number[]): number {
+  let sum = 0;
+  for (const index of pixelIndices) sum += (values[index] ?? 0) ** 2;
+  return Math.sqrt(sum / Math.max(pixelIndices.length, 1));
 }

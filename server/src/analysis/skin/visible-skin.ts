@@ -2,6 +2,7 @@ import type { SkinRegion } from '@tonelle/engine/schemas/skin-check';
 import { mean } from 'simple-statistics';
 import type { FacePhoto } from '../face-photo';
 import { measureVerticalLines } from './features';
+import { createMask } from './mask';
 import { excludePixels, extractPatch, getMeasuredFraction, measureLevel, type Patch } from './patch';
 import { REGION_OUTLINES } from './regions';
 
@@ -49,14 +50,12 @@ function estimateSkinLevels(patches: readonly Patch[]): SkinLevels {
 
 /** Excludes the pixels that are too dark, too sharp or too blue to be this face's skin. */
 function excludeOccluders(patch: Patch, levels: SkinLevels): Patch {
-  return excludePixels(
-    patch,
-    OCCLUDER_MARGIN_MM,
-    (index) =>
-      (patch.shading.values[index] ?? 0) < levels.logLuminance - MAX_DARKENING ||
-      Math.abs(patch.detail.values[index] ?? 0) > MAX_DETAIL ||
-      (patch.blueness.values[index] ?? 0) > levels.blueness + MAX_BLUENESS_DIFFERENCE,
-  );
+  const isOccluder = (index: number): boolean =>
+    (patch.shading.values[index] ?? 0) < levels.logLuminance - MAX_DARKENING ||
+    Math.abs(patch.detail.values[index] ?? 0) > MAX_DETAIL ||
+    (patch.blueness.values[index] ?? 0) > levels.blueness + MAX_BLUENESS_DIFFERENCE;
+  const mask = createMask(patch.detail, (index) => (isOccluder(index) ? OCCLUDER_MARGIN_MM : 0));
+  return excludePixels(patch, mask);
 }
 
 export function findVisibleSkin(face: FacePhoto): VisibleSkin {

@@ -7,7 +7,7 @@ import { getPoint, getPolygon } from '../../landmarks/landmark';
 import { measurePixelsPerMm } from '../patch';
 import type { Outline } from '../regions';
 
-const RANDOM_SEED = 0.42;
+const DEFAULT_SEED = 0.42;
 const MM_PER_CM = 10;
 const GRID_SIZE_MM = 220;
 const NOSE_TIP_INDEX = 4;
@@ -60,22 +60,24 @@ export function scatterPoints(
   { image, landmarks }: FacePhoto,
   outlines: readonly Outline[],
   countPerCm2: number,
+  seed = DEFAULT_SEED,
 ): Point[] {
-  const random = randomLcg(RANDOM_SEED);
+  const random = randomLcg(seed);
   const cellSizeMm = MM_PER_CM / Math.sqrt(countPerCm2);
   const cellSizePx = cellSizeMm * measurePixelsPerMm(landmarks);
   const sideCellCount = Math.ceil(GRID_SIZE_MM / cellSizeMm);
   const [centerX, centerY] = getPoint(landmarks, NOSE_TIP_INDEX);
   const drawOffset = (cellIndex: number): number => (cellIndex + random() - sideCellCount / 2) * cellSizePx;
 
-  const insidePixels = new Set(
-    outlines.flatMap((outline) => listPolygonPixels(getPolygon(landmarks, outline), image)),
-  );
+  const isInside = new Uint8Array(image.width * image.height);
+  for (const outline of outlines) {
+    for (const index of listPolygonPixels(getPolygon(landmarks, outline), image)) isInside[index] = 1;
+  }
   return Array.from({ length: sideCellCount ** 2 }, (_, index): Point => [
     centerX + drawOffset(index % sideCellCount),
     centerY + drawOffset(Math.floor(index / sideCellCount)),
   ]).filter(
-    ([x, y]) => x >= 0 && x < image.width && insidePixels.has(Math.floor(y) * image.width + Math.floor(x)),
+    ([x, y]) => x >= 0 && x < image.width && isInside[Math.floor(y) * image.width + Math.floor(x)] === 1,
   );
 }
 

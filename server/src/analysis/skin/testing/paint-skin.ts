@@ -43,7 +43,7 @@ function traceStrands(face: FacePhoto, roots: readonly Point[], lengthMm: number
   );
 }
 
-/** For every painter, a `strength` of 0 changes nothing and 1 is plain to see. */
+/** For every painter, a `strength` of 0 changes nothing and 1 is clearly visible. */
 export function paintLines(face: FacePhoto, strength: number): FacePhoto {
   const centers = [
     ...UNDER_EYE_CURVES.flatMap((curve) => [1, 3.5].flatMap((offsetMm) => traceCurve(face, curve, offsetMm))),
@@ -55,29 +55,32 @@ export function paintLines(face: FacePhoto, strength: number): FacePhoto {
   });
 }
 
-export function paintPores(face: FacePhoto, strength: number): FacePhoto {
-  const centers = scatterPoints(face, [NOSE, ...CHEEKS], 20);
+export function paintPores(face: FacePhoto, strength: number, seed?: number): FacePhoto {
+  const centers = scatterPoints(face, [NOSE, ...CHEEKS], 20, seed);
   return paintMarks(face, centers, {
     radiusMm: 0.35,
     absorption: scaleAbsorption([0.25, 0.25, 0.25], strength),
   });
 }
 
-export function paintRoughness(face: FacePhoto, strength: number): FacePhoto {
-  const centers = scatterPoints(face, CHEEKS, 15);
+export function paintRoughness(face: FacePhoto, strength: number, seed?: number): FacePhoto {
+  const centers = scatterPoints(face, CHEEKS, 15, seed);
   return paintMarks(face, centers, {
     radiusMm: 1,
     absorption: scaleAbsorption([0.06, 0.06, 0.06], strength),
   });
 }
 
-export function paintFreckles(face: FacePhoto): FacePhoto {
-  const centers = scatterPoints(face, [NOSE, ...CHEEKS], 5);
-  return paintMarks(face, centers, { radiusMm: 0.9, absorption: [0.11, 0.17, 0.24] });
+export function paintFreckles(face: FacePhoto, strength = 1, seed?: number): FacePhoto {
+  const centers = scatterPoints(face, [NOSE, ...CHEEKS], 5, seed);
+  return paintMarks(face, centers, {
+    radiusMm: 0.9,
+    absorption: scaleAbsorption([0.11, 0.17, 0.24], strength),
+  });
 }
 
-function paintMoles(face: FacePhoto): FacePhoto {
-  const centers = scatterPoints(face, [FOREHEAD, ...CHEEKS], 0.25);
+export function paintMoles(face: FacePhoto, seed?: number): FacePhoto {
+  const centers = scatterPoints(face, [FOREHEAD, ...CHEEKS], 0.25, seed);
   return paintMarks(face, centers, { radiusMm: 1.5, featherMm: 0.7, absorption: [0.5, 0.6, 0.65] });
 }
 
@@ -107,13 +110,13 @@ export function paintShine(face: FacePhoto): FacePhoto {
 }
 
 /** A `darkness` of 0.8 is dark hair, and 0.2 is hair close to the skin's own color. */
-export function paintFringe(face: FacePhoto, darkness = 0.8): FacePhoto {
-  const centers = traceStrands(face, scatterPoints(face, [FOREHEAD], 4), -35);
+export function paintFringe(face: FacePhoto, darkness = 0.8, seed?: number): FacePhoto {
+  const centers = traceStrands(face, scatterPoints(face, [FOREHEAD], 4, seed), -35);
   return paintMarks(face, centers, { radiusMm: 0.5, absorption: scaleAbsorption([0.9, 1, 1.1], darkness) });
 }
 
-export function paintBeard(face: FacePhoto): FacePhoto {
-  const centers = traceStrands(face, scatterPoints(face, [BEARD], 50), 5);
+export function paintBeard(face: FacePhoto, seed?: number): FacePhoto {
+  const centers = traceStrands(face, scatterPoints(face, [BEARD], 50, seed), 5);
   return paintMarks(face, centers, { radiusMm: 0.3, absorption: [0.75, 0.75, 0.75] });
 }
 
@@ -127,12 +130,13 @@ export function paintFaceCovering(face: FacePhoto): FacePhoto {
   return paintMarks(face, centers, { radiusMm: 3, featherMm: 0.4, absorption: [0.8, 0.7, 0.5] });
 }
 
-/** Things that are not a change in the skin's condition. */
-export const NON_SKIN_PAINTERS: Record<string, (face: FacePhoto) => FacePhoto> = {
-  freckles: paintFreckles,
+/** Marks and occluders that are no change in the skin's condition. */
+export const NON_SKIN_PAINTERS: Record<string, (face: FacePhoto, seed?: number) => FacePhoto> = {
+  freckles: (face, seed) => paintFreckles(face, 1, seed),
+  'faint freckles': (face, seed) => paintFreckles(face, 0.5, seed),
   moles: paintMoles,
   beard: paintBeard,
   glasses: paintGlasses,
-  'dark fringe': paintFringe,
-  'fair fringe': (face) => paintFringe(face, 0.2),
+  'dark fringe': (face, seed) => paintFringe(face, 0.8, seed),
+  'fair fringe': (face, seed) => paintFringe(face, 0.2, seed),
 };
