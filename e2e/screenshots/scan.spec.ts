@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { getPermissionKey } from '../../dev/mobile/preview-settings';
 import { renderPortrait } from '../../dev/portraits/render-portrait';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
@@ -64,4 +65,11 @@ test('capture in low light', async ({ page, phone, setCameraImage }) => {
   await phone.takePhoto();
   await expectHeading(page, 'It’s too dark');
   await inspectScreen(page, 'scan-low-light');
+});
+
+test('capture with the camera blocked', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/scan', { [getPermissionKey('camera')]: 'blocked' });
+  await pressButton(page, 'Begin');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await inspectScreen(page, 'scan-camera-blocked');
 });

@@ -2,6 +2,7 @@ import { createOwnProduct, createRoutineStep } from '@tonelle/engine/routine/tes
 import { revokeSession } from '@tonelle/server/auth/sessions';
 import { ClearSkyUvSource } from '@tonelle/server/uv/clear-sky-uv-source';
 import { createDemoHistory } from '../../dev/demo/demo-history';
+import { getPermissionKey } from '../../dev/mobile/preview-settings';
 import { expect, test } from '../support/fixtures';
 import { expectHeading } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
@@ -81,13 +82,10 @@ test('Today while the content and the UV index load', async ({ page, phone, serv
   await inspectScreen(page, 'today-loading');
 });
 
-test('Today with location denied', async ({ page, phone, context }) => {
-  // Granting an empty list denies every permission.
-  await context.clearPermissions();
-  await context.grantPermissions([]);
-  await phone.openAsMember({ scans: [{ ageDays: 0 }] });
-  await expectHeading(page, 'How strong is your sun?');
-  await inspectScreen(page, 'today-location-denied');
+test('Today with location blocked', async ({ page, phone }) => {
+  await phone.openAsMember({ scans: [{ ageDays: 0 }] }, '/', { [getPermissionKey('location')]: 'blocked' });
+  await expect(page.getByText('Location is off for Tonelle')).toBeVisible();
+  await inspectScreen(page, 'today-location-blocked');
 });
 
 test('a render error on Today', async ({ page, phone }) => {

@@ -65,3 +65,9 @@ test('city search when the list cannot be read', async ({ page, phone }) => {
   await expectHeading(page, 'The city list didn’t open');
   await inspectScreen(page, 'uv-city-error');
 });
+
+test('UV with location blocked', async ({ page, phone }) => {
+  await phone.openAsMember({}, '/uv', { [getPermissionKey('location')]: 'blocked' });
+  await expectHeading(page, 'How strong is your sun?');
+  await inspectScreen(page, 'uv-location-blocked');
+});

@@ -40,8 +40,8 @@ const LARGE_PHONE: PhoneVariant = {
 export const PHONE_VARIANTS: PhoneVariant[] = [
   LARGE_PHONE,
   SMALL_PHONE,
-  { ...DEFAULT_PHONE, name: '390-large-text', fontScale: 2, images: [] },
   { ...SMALL_PHONE, name: '320-large-text', fontScale: 2, images: ['light', 'full'] },
+  { ...DEFAULT_PHONE, name: '390-large-text', fontScale: 2, images: [] },
   DEFAULT_PHONE,
 ];
 

@@ -8,6 +8,7 @@ import { API_URL_KEY, getSecretKey } from '../preview-settings';
 import { loadBrowserFaceDetector } from './face-detector';
 import { createBrowserFileStore } from './file-store';
 import { createBrowserNotifications } from './notifications';
+import { createBlockablePermission } from './stored-permission';
 
 /** Gets identity tokens from the dev server's local issuer. */
 function createLocalSocialSignIn(apiUrl: string): SocialSignIn {
@@ -40,7 +41,7 @@ function downloadFile(uri: string, mimeType: string): Promise<void> {
 export function createBrowserAdapters(): Adapters {
   const apiUrl = localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev');
-  const { keyValueStore } = portableAdapters;
+  const { keyValueStore, cameraPermission, location } = portableAdapters;
 
   return {
     ...portableAdapters,
@@ -61,6 +62,8 @@ export function createBrowserAdapters(): Adapters {
     },
     loadFaceDetector: loadBrowserFaceDetector,
     readCityList: async () => (await fetch(Asset.fromModule(cityListAssetId).uri)).text(),
+    cameraPermission: createBlockablePermission('camera', cameraPermission),
+    location: { ...location, permission: createBlockablePermission('location', location.permission) },
     notifications: createBrowserNotifications(),
     socialSignIn: createLocalSocialSignIn(apiUrl),
     shareFile: downloadFile,

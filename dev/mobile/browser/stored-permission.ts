@@ -17,3 +17,9 @@ export function createStoredPermission(name: string): Permission {
     },
   };
 }
+
+/** Returns `permission` unless localStorage blocks it. A browser never reports a final denial itself. */
+export function createBlockablePermission(name: string, permission: Permission): Permission {
+  const isBlocked = localStorage.getItem(getPermissionKey(name)) === 'blocked';
+  return isBlocked ? createStoredPermission(name) : permission;
+}

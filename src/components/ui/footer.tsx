@@ -27,7 +27,7 @@ export function Footer({ hasFade, children }: FooterProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_INSET, paddingTop: SPACE.md },
   fade: {
     position: 'absolute',
     top: -FOOTER_FADE_HEIGHT,

@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { IconButton } from './icon-button';
 import { useHasLargeText } from './large-text';
+import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-/** Leaves the current screen. A screen opened by a deep link has nothing below it, so Today replaces it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface NavigationHeaderProps {
   title?: string;

@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/button';
+import { ButtonPair } from '../../components/ui/button-pair';
 import { NavigationHeader } from '../../components/ui/headers';
 import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
@@ -106,15 +107,10 @@ export function CaptureView({
   function renderControls(): ReactNode {
     if (cropping) {
       return (
-        <View style={styles.cropActions}>
-          <Button label="Cancel" variant="outline" onPress={intake.cancelCrop} />
-          <Button
-            label="Use this crop"
-            isLoading={isChecking}
-            onPress={intake.submitCrop}
-            style={styles.fill}
-          />
-        </View>
+        <ButtonPair
+          secondary={{ label: 'Cancel', onPress: intake.cancelCrop }}
+          primary={{ label: 'Use this crop', isLoading: isChecking, onPress: intake.submitCrop }}
+        />
       );
     }
     if (isCameraUnavailable)
@@ -183,6 +179,4 @@ const useStyles = createThemedStyles((palette) => ({
   },
   example: { position: 'absolute', top: '4%', right: '5%', width: '25%' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  cropActions: { flexDirection: 'row', gap: SPACE.sm },
-  fill: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import { listCountedChecks } from '@tonelle/engine/tracker/counted-checks';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/ui/chip';
-import { navigateBack } from '../../components/ui/headers';
+import { navigateBack } from '../../components/ui/navigate-back';
 import { Tag } from '../../components/ui/tag';
 import { AlwaysDark } from '../../components/ui/theme';
 import {

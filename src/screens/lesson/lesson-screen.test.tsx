@@ -228,6 +228,12 @@ describe('massage player', () => {
     expect(jest.mocked(impactAsync).mock.calls).toEqual([[ImpactFeedbackStyle.Heavy]]);
   });
 
+  it('names the step that comes next', async () => {
+    await startPlayer({ kind: 'massage' });
+
+    expect(screen.getByText('Up next: Apply')).toBeOnTheScreen();
+  });
+
   it('holds the timer and the video while paused', async () => {
     await startPlayer({ kind: 'massage' });
     await advanceTime(10_000);

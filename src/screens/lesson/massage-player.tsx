@@ -25,6 +25,7 @@ export function MassagePlayer({ lesson, onFinish }: PlayerProps): ReactNode {
   } = useMassageTimer(lesson.steps);
   const playback = useChapterPlayback({ steps: lesson.steps, stepIndex, isLooping: true, isPaused });
   const remainingTime = formatTimecode(stepRemainingSeconds);
+  const nextStep = lesson.steps[stepIndex + 1];
   const handleFinish = useEffectEvent(onFinish);
 
   // The member's eyes may be closed, so the haptic is the signal to move on.
@@ -52,30 +53,35 @@ export function MassagePlayer({ lesson, onFinish }: PlayerProps): ReactNode {
         </View>
       }
       footer={
-        <View style={styles.controls}>
-          <IconButton
-            icon="play-skip-back"
-            label="Previous step"
-            variant="plain"
-            size={48}
-            disabled={stepIndex === 0}
-            onPress={() => goToStep(stepIndex - 1)}
-          />
-          <IconButton
-            icon={isPaused ? 'play' : 'pause'}
-            label={isPaused ? 'Resume' : 'Pause'}
-            variant="brand"
-            size={64}
-            onPress={togglePause}
-          />
-          <IconButton
-            icon="play-skip-forward"
-            label={stepIndex === lesson.steps.length - 1 ? 'Finish massage' : 'Next step'}
-            variant="plain"
-            size={48}
-            onPress={() => goToStep(stepIndex + 1)}
-          />
-        </View>
+        <>
+          <Text variant="small" color="secondaryText" align="center">
+            {nextStep ? `Up next: ${nextStep.title}` : 'Last step'}
+          </Text>
+          <View style={styles.controls}>
+            <IconButton
+              icon="play-skip-back"
+              label="Previous step"
+              variant="plain"
+              size={48}
+              disabled={stepIndex === 0}
+              onPress={() => goToStep(stepIndex - 1)}
+            />
+            <IconButton
+              icon={isPaused ? 'play' : 'pause'}
+              label={isPaused ? 'Resume' : 'Pause'}
+              variant="brand"
+              size={64}
+              onPress={togglePause}
+            />
+            <IconButton
+              icon="play-skip-forward"
+              label={nextStep ? 'Next step' : 'Finish massage'}
+              variant="plain"
+              size={48}
+              onPress={() => goToStep(stepIndex + 1)}
+            />
+          </View>
+        </>
       }
     />
   );

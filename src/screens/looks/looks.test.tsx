@@ -145,6 +145,16 @@ describe('step view', () => {
     expect(screen.getByText(/Your photo isn’t on this phone yet/)).toBeOnTheScreen();
   });
 
+  it('offers no makeup toggle without a photo', async () => {
+    const device = createDevice();
+    await renderApp(device, '/look/daylight');
+    device.api.isOffline = true;
+
+    await pressControl('radio', 'My photo');
+
+    expect(screen.queryByRole('button', { name: 'Hide the makeup' })).toBeNull();
+  });
+
   it('returns to the list after the last page', async () => {
     const app = await renderApp(createDevice(), '/looks');
     await pressControl('button', /^Neon/);

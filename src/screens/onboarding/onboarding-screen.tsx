@@ -159,7 +159,7 @@ export function OnboardingScreen(): ReactNode {
         {step?.body}
         {hasRoomForArt && step?.art && (
           <Reveal index={2} style={styles.art}>
-            <ArtFan art={step.art} maxWidth={290} />
+            <ArtFan art={step.art} maxWidth={250} />
           </Reveal>
         )}
       </Screen>

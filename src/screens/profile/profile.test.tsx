@@ -28,13 +28,20 @@ describe('Profile', () => {
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });
 
-  it('shows the archetype with its runner-up, swatches and celebrity matches', async () => {
+  it('shows the archetype with its runner-up', async () => {
     await renderApp(createTestDevice({ scan: {} }), '/profile');
 
     expect(screen.getByRole('heading', { name: 'Soft Autumn' })).toBeOnTheScreen();
     expect(screen.getByText(/Close to Warm Autumn/)).toBeOnTheScreen();
-    expect(screen.getByRole('listitem', { name: 'Soft terracotta' })).toBeOnTheScreen();
-    expect(screen.getByRole('listitem', { name: 'Rihanna' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['swatches', 'Soft terracotta'],
+    ['celebrity matches', 'Rihanna'],
+  ])('lists the archetype’s %s', async (_listName, expectedItem) => {
+    await renderApp(createTestDevice({ scan: {} }), '/profile');
+
+    expect(screen.getByRole('listitem', { name: expectedItem })).toBeOnTheScreen();
   });
 
   it.each([

@@ -11,7 +11,8 @@ import { SPACE } from '../../constants/tokens';
 import { useScanDraft } from '../../state/scan';
 import { CaptureIllustration } from '../capture/capture-illustration';
 import { CAPTURE_INSTRUCTIONS } from '../capture/capture-text';
-import { COLOR_QUESTION_NAMES, ScanQuestion, SKIN_QUESTION_NAMES } from './scan-question';
+import { COLOR_QUESTION_NAMES, SKIN_QUESTION_NAMES } from './question-text';
+import { ScanQuestion } from './scan-question';
 import type { ScanStep } from './scan-steps';
 import { StageProgress } from './stage-progress';
 

@@ -1,6 +1,6 @@
 import type { ScanCaptureKind } from '@tonelle/engine/schemas/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { navigateBack } from '../../components/ui/headers';
+import { navigateBack } from '../../components/ui/navigate-back';
 import { useScanActions, useScanDraft } from '../../state/scan';
 import { useSyncOutcome } from '../../state/sync';
 import { CaptureView } from '../capture/capture-view';

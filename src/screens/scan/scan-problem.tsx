@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/empty-state';
-import { navigateBack, NavigationHeader } from '../../components/ui/headers';
+import { NavigationHeader } from '../../components/ui/headers';
+import { navigateBack } from '../../components/ui/navigate-back';
 import { Screen } from '../../components/ui/screen';
 import { useScanActions, useScanDraft } from '../../state/scan';
 import { getErrorGuidance } from '../capture/capture-text';

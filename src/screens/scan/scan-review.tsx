@@ -16,7 +16,7 @@ import { useCaptureUri } from '../../state/captures';
 import { useScanActions, useScanDraft } from '../../state/scan';
 import { CAPTURE_INSTRUCTIONS } from '../capture/capture-text';
 import { FRAME_ASPECT_RATIO } from '../capture/frame-geometry';
-import { COLOR_QUESTION_NAMES, formatAnswers, SKIN_QUESTION_NAMES } from './scan-question';
+import { COLOR_QUESTION_NAMES, formatAnswers, SKIN_QUESTION_NAMES } from './question-text';
 import type { ScanStep } from './scan-steps';
 
 export function ScanReview({ onEditStep }: { onEditStep: (step: ScanStep) => void }): ReactNode {

@@ -154,6 +154,12 @@ describe('the checklist', () => {
 });
 
 describe('the streak', () => {
+  it('reads "Day one" before any day is completed', async () => {
+    await renderApp(createDeviceAt('2027-06-11T07:30'));
+
+    expect(screen.getByRole('button', { name: 'Streak, Day one' })).toBeOnTheScreen();
+  });
+
   it('is not broken by an unfinished today', async () => {
     const device = createDeviceAt('2027-06-11T21:30');
     addStreak(device, '2027-06-11', 3);

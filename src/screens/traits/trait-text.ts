@@ -19,7 +19,7 @@ export const TRAIT_TITLES: Record<TraitName, string> = {
 export const TRAIT_EFFECTS: Record<TraitName, string> = {
   archetypeId: 'Your palette, picks, looks and lessons follow your choice.',
   undertone: 'Your foundation and color picks follow your choice.',
-  contrast: 'It tells you how far apart the colors in one outfit can be.',
+  contrast: 'Contrast tells you how far apart the colors of an outfit can be.',
   faceShape: 'Blush, contour, brows and hairstyles follow your choice.',
   eyeShape: 'Liner and shadow placement follow your choice.',
   skinType: 'Skincare suggestions and makeup prep follow your choice.',
