@@ -13,7 +13,7 @@ function readFontScale(): number {
 }
 
 /**
- * Scales as Android does, which needs more room than iOS: `maxFontSizeMultiplier` limits `fontSize` only,
+ * Scales as Android does, which gives larger text boxes than iOS: `maxFontSizeMultiplier` limits `fontSize` only,
  * and `letterSpacing` scales too.
  */
 function useScaledStyle({

@@ -4,13 +4,13 @@ import { useWindowDimensions } from 'react-native';
 const MIN_SIDE_BY_SIDE_WIDTH = 280;
 const MIN_DECORATED_WIDTH = 220;
 
-/** Returns the window width divided by the font scale: the room that text has, in points at its default size. */
+/** Returns the window width divided by the font scale: the available width in units of unscaled text. */
 export function useScaledWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }
 
-/** True when the system's text size leaves no room for two texts side by side. */
+/** True when the scaled width is too small for two texts side by side. */
 export function useHasLargeText(): boolean {
   return useScaledWidth() < MIN_SIDE_BY_SIDE_WIDTH;
 }

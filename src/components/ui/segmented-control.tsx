@@ -17,7 +17,7 @@ interface SegmentedControlProps<Value extends string> extends SingleChoiceProps<
   isStretched?: boolean;
 }
 
-/** A single choice in one row. Where large text leaves no room for that, it shows wrapping chips. */
+/** A single choice in one row. When the scaled width is too small for its options, it renders wrapping chips. */
 export function SegmentedControl<Value extends string>({
   isStretched = false,
   ...choice

@@ -17,7 +17,7 @@ interface SheetProps {
   /** Called by the close button, the backdrop and Android's back button. */
   onDismiss: () => void;
   footer?: ReactNode;
-  /** Rendered in a portal: the screen's navigation hooks and its own contexts are not available inside. */
+  /** Rendered in a portal: navigation hooks inside it read the root route, and the screen's contexts are absent. */
   children: ReactNode;
 }
 

@@ -6,7 +6,7 @@ import { Card } from './card';
 import { createThemedStyles } from './theme';
 
 const PULSE_DURATION_MS = 900;
-/** A lower block stands for a control, and has no text lines. */
+/** A shorter block represents a control, and has no text lines. */
 const MIN_CARD_HEIGHT = 80;
 const MIN_PICTURE_CARD_HEIGHT = 160;
 

@@ -11,14 +11,12 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode'
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string | null;
-  hint?: string;
 }
 
 export function TextField({
   label,
   isLabelHidden = false,
   error,
-  hint,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -41,11 +39,6 @@ export function TextField({
         {...inputProps}
       />
       {error ? <ErrorText message={error} /> : null}
-      {hint && !error ? (
-        <Text variant="small" color="secondaryText">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type RefObject } from 'react';
 import { Keyboard, TextInput, type HostInstance, type ScrollView } from 'react-native';
 
-/** Leaves room for the error or hint below the input. */
+/** Keeps the error text below the input visible. */
 const INPUT_MARGIN = 32;
 
 function scrollToFocusedInput(scrollView: ScrollView): void {

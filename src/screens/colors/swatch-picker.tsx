@@ -2,7 +2,7 @@ import { sortSwatchesForDisplay } from '@tonelle/engine/profile/palette-order';
 import type { Swatch } from '@tonelle/engine/schemas/archetype';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { getInkColor } from '../../components/palette/ink-color';
+import { getContrastTextColor } from '../../components/palette/contrast-text-color';
 import { Icon } from '../../components/ui/icon';
 import { createThemedStyles } from '../../components/ui/theme';
 import { Touchable } from '../../components/ui/touchable';
@@ -31,7 +31,7 @@ export function SwatchPicker({ palette, selectedSwatch, onSelect }: SwatchPicker
           onPress={() => onSelect(index)}
           style={[styles.swatch, { backgroundColor: swatch.hex }]}
         >
-          {swatch === selectedSwatch && <Icon name="checkmark" tint={getInkColor(swatch.hex)} />}
+          {swatch === selectedSwatch && <Icon name="checkmark" tint={getContrastTextColor(swatch.hex)} />}
         </Touchable>
       ))}
     </View>

@@ -52,7 +52,7 @@ export function OnboardingScreen(): ReactNode {
   const [goals, setGoals] = useState<Goal[]>([]);
   const [hasConsented, setHasConsented] = useState(false);
   const { height, fontScale } = useWindowDimensions();
-  const hasRoomForArt = height / fontScale >= MIN_ART_WINDOW_HEIGHT;
+  const isArtVisible = height / fontScale >= MIN_ART_WINDOW_HEIGHT;
 
   const showPreviousStep = (): void => (stepIndex === 0 ? setIsLeaving(true) : setStepIndex(stepIndex - 1));
   useHardwareBack(stepIndex === 0 ? null : showPreviousStep);
@@ -157,7 +157,7 @@ export function OnboardingScreen(): ReactNode {
         <StepProgress stepIndex={stepIndex} stepCount={steps.length} />
         <StepHeading title={step?.title} message={step?.message} />
         {step?.body}
-        {hasRoomForArt && step?.art && (
+        {isArtVisible && step?.art && (
           <Reveal index={2} style={styles.art}>
             <ArtFan art={step.art} maxWidth={250} />
           </Reveal>

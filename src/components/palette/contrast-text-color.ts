@@ -5,6 +5,6 @@ const BLACK = '#000000';
 const MIN_TEXT_CONTRAST = 4.5;
 
 /** Returns white or black, whichever passes WCAG AA on `backgroundHex`. One of them always does. */
-export function getInkColor(backgroundHex: string): string {
+export function getContrastTextColor(backgroundHex: string): string {
   return computeContrastRatio(backgroundHex, WHITE) >= MIN_TEXT_CONTRAST ? WHITE : BLACK;
 }
