@@ -85,6 +85,15 @@ describe('the chart', () => {
     expect(screen.getByLabelText(/New product on March 15$/)).toBeOnTheScreen();
   });
 
+  it('summarizes the change since the latest baseline only', async () => {
+    await openTracker([
+      ...beforeChecks,
+      ...createChecks({ startDate: '2027-04-03', count: 2, hydration: 80, baselineId: SECOND_BASELINE_ID }),
+    ]);
+
+    expect(screen.getByLabelText(/The 7-day average went from 80 to 80/)).toBeOnTheScreen();
+  });
+
   it('marks a new baseline', async () => {
     await openTracker([...keepChecks, createCheck({ date: '2027-04-04', baselineId: SECOND_BASELINE_ID })]);
 

@@ -34,8 +34,10 @@ function useChartMarkers(range: DateRange, points: readonly TrendPoint[]): Chart
   return [...switchMarkers, ...baselineMarkers].sort((first, second) => second.dayIndex - first.dayIndex);
 }
 
+/** The change covers only the latest series, since scores of two baselines are not comparable. */
 function summarizePoints(points: readonly TrendPoint[]): string {
-  const [first, last] = [points[0], points.at(-1)];
+  const first = points.filter(({ startsNewSeries }) => startsNewSeries).at(-1) ?? points[0];
+  const last = points.at(-1);
   if (!first || !last) return 'No checks in this period';
   const latest = `${formatCount(points.length, 'check')}, latest ${last.score} on ${formatLocalDate(last.date)}`;
   if (first === last) return latest;
