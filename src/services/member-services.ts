@@ -32,7 +32,7 @@ export async function startMemberServices(context: MemberContext): Promise<Membe
   ]);
   const reminders = await ReminderScheduler.load(core, uv);
   startRoutineGeneration(core);
-  startMediaPrefetch(core);
+  startMediaPrefetch(core, picks);
   void core.sync.run();
   return { ...core, checkQueue, downloads, picks, reminders, scan, stepDeletions, uv };
 }

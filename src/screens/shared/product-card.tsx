@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaCard } from '../../components/ui/media-card';
 import { useOpenLink } from '../../state/links';
+import { useMediaUri } from '../../state/media';
 import { MediaImage } from './media-image';
 
-/** Fills its parent with the product's image, or with its shade when it has none. */
+/** Fills its parent with the product's image, or with its shade when there is none to show. */
 export function ProductThumbnail({ product }: { product: Product }): ReactNode {
-  if (product.imageKey === null && product.shadeHex !== null) {
+  const { hasFailed } = useMediaUri(product.imageKey);
+  if ((product.imageKey === null || hasFailed) && product.shadeHex !== null) {
     return <View style={[StyleSheet.absoluteFill, { backgroundColor: product.shadeHex }]} />;
   }
   return <MediaImage mediaKey={product.imageKey} fallbackIcon="flask-outline" />;

@@ -93,17 +93,19 @@ export function UvCard(): ReactNode {
           ? 'Location is off for Tonelle. Choose a city to see which SPF you need.'
           : FAILURE_MESSAGES[failure]}
       </Text>
-      <View style={styles.buttons}>
-        {!needsLocation && failure !== 'no_session' && (
-          <Button {...buttonProps} label="Try again" isLoading={isRefreshing} onPress={onRefresh} />
-        )}
-        {needsLocation && !isLocationBlocked && (
-          <Button {...buttonProps} label="Use my location" onPress={() => void selectDevicePosition()} />
-        )}
-        {(needsLocation || failure === 'no_position') && (
-          <Button {...buttonProps} label="Choose a city" onPress={() => router.push('/uv/city')} />
-        )}
-      </View>
+      {failure !== 'no_session' && (
+        <View style={styles.buttons}>
+          {!needsLocation && (
+            <Button {...buttonProps} label="Try again" isLoading={isRefreshing} onPress={onRefresh} />
+          )}
+          {needsLocation && !isLocationBlocked && (
+            <Button {...buttonProps} label="Use my location" onPress={() => void selectDevicePosition()} />
+          )}
+          {failure !== 'no_response' && (
+            <Button {...buttonProps} label="Choose a city" onPress={() => router.push('/uv/city')} />
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,24 +1,32 @@
 import { enableMediaSigning } from '../../testing/media-signing';
-import { createTestDevice, startTestMember } from '../../testing/test-device';
+import { createPicksDevice } from '../../testing/picks-device';
+import { startTestMember } from '../../testing/test-device';
+import { TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
+
+/** Not among the member's picks. */
+const STEP_PRODUCT = { productId: 'lipstick-cinnamon', name: 'Cinnamon', linkUrl: null, isAntiAging: false };
 
 afterEach(() => {
   jest.clearAllTimers();
 });
 
 describe('startMediaPrefetch', () => {
-  it.each(['photos/scan.jpg', 'moodboards/soft-autumn-1.webp'])(
-    'makes %s available offline before any screen has shown it',
-    async (key) => {
-      const device = createTestDevice({ scan: {} });
-      enableMediaSigning(device.api);
-      const { member } = await startTestMember(device);
-      await jest.advanceTimersByTimeAsync(100);
+  it.each([
+    'photos/scan.jpg',
+    'moodboards/soft-autumn-1.webp',
+    'products/lipstick-clay-rose.webp',
+    'products/lipstick-cinnamon.webp',
+  ])('makes %s available offline before any screen has shown it', async (key) => {
+    const device = createPicksDevice();
+    device.api.putRecord('routineSteps', TEST_STEP_ID, { ...TEST_STEP, product: STEP_PRODUCT });
+    enableMediaSigning(device.api);
+    const { member } = await startTestMember(device);
+    await jest.advanceTimersByTimeAsync(100);
 
-      device.api.isOffline = true;
-      const uri = member.media.loadUri(key);
-      await jest.advanceTimersByTimeAsync(100);
+    device.api.isOffline = true;
+    const uri = member.media.loadUri(key);
+    await jest.advanceTimersByTimeAsync(100);
 
-      expect(await uri).toContain(key);
-    },
-  );
+    expect(await uri).toContain(key);
+  });
 });

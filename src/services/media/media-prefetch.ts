@@ -1,5 +1,7 @@
 import type { MemberCore } from '../member-core';
+import type { PicksCache } from '../picks/picks-cache';
 import { selectRecords, selectTraits } from '../sync/record-selectors';
+import { unsubscribeOnAbort } from '../unsubscribe-on-abort';
 
 const RECENT_CHECK_COUNT = 7;
 
@@ -20,14 +22,33 @@ function listRecentCheckPhotoKeys({ records }: MemberCore): string[] {
     .map(({ photoKey }) => photoKey);
 }
 
-/** Downloads the scan photo, moodboard and recent check photos, so that a second phone shows them offline. */
-export function startMediaPrefetch(core: MemberCore): void {
+function listProductImageKeys({ records, content }: MemberCore, picks: PicksCache): string[] {
+  const steps = selectRecords(records.store.getState(), 'routineSteps');
+  const stepProductIds = new Set(steps.map(({ product }) => product?.productId));
+  const catalog = content.store.getState().bundle?.products ?? [];
+  const pickLists = Object.values(picks.get()?.picks ?? {});
+  return [
+    ...catalog.filter(({ id }) => stepProductIds.has(id)),
+    ...pickLists.flat().map(({ product }) => product),
+  ].flatMap(({ imageKey }) => imageKey ?? []);
+}
+
+/** Downloads the images of the profile, recent checks, routine and picks, so that they show offline. */
+export function startMediaPrefetch(core: MemberCore, picks: PicksCache): void {
   function downloadMissingMedia(): void {
-    if (core.stopSignal.aborted || core.sync.store.getState().outcome !== 'synced') return;
-    for (const key of [...listProfileMediaKeys(core), ...listRecentCheckPhotoKeys(core)]) {
+    if (core.sync.store.getState().outcome !== 'synced') return;
+    const keys = [
+      ...listProfileMediaKeys(core),
+      ...listRecentCheckPhotoKeys(core),
+      ...listProductImageKeys(core, picks),
+    ];
+    for (const key of keys) {
       if (core.media.peekUri(key) === null) void core.media.loadUri(key);
     }
   }
-  core.sync.successes.subscribe(downloadMissingMedia);
-  core.content.store.subscribe(downloadMissingMedia);
+  unsubscribeOnAbort(core.stopSignal, [
+    core.sync.successes.subscribe(downloadMissingMedia),
+    core.content.store.subscribe(downloadMissingMedia),
+    picks.store.subscribe(downloadMissingMedia),
+  ]);
 }
