@@ -13,7 +13,7 @@ const TEAM_ID = 'LOCALTEAM1';
 const KEY_ID = 'LOCALKEY01';
 const CODE_LIFETIME_MINUTES = 5;
 
-export interface LocalAppleGrant {
+interface LocalAppleGrant {
   code: string;
   codeExpiresAt: Date;
   refreshToken: string;

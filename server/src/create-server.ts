@@ -18,7 +18,7 @@ import { OPENAPI_OPTIONS } from './http/openapi';
 import { SECURITY_HEADER_OPTIONS } from './http/security-headers';
 import { systemRoutes } from './http/system-routes';
 import { downloadRoutes } from './media/download-routes';
-import { uploadRoutes } from './media/upload-routes';
+import { photoUploadRoutes } from './media/upload-routes';
 import { PendingWork } from './pending-work';
 import { picksRoutes } from './picks/picks-routes';
 import { scanRoutes } from './scans/scan-routes';
@@ -33,7 +33,7 @@ const ROUTE_PLUGINS = [
   accountRoutes,
   syncRoutes,
   contentRoutes,
-  uploadRoutes,
+  photoUploadRoutes,
   downloadRoutes,
   scanRoutes,
   checkRoutes,
@@ -72,6 +72,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const routeDependencies: RouteDependencies = {
     ...dependencies,
     contentCache: new ContentCache(dependencies.database),
+    pendingWork,
   };
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, routeDependencies);
   return app;

@@ -9,6 +9,7 @@ import type { RateLimits } from './http/rate-limits';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/media-store';
+import type { PendingWork } from './pending-work';
 import type { DeletionLog } from './restore/deletion-log';
 import type { UvSource } from './uv/uv-source';
 
@@ -37,6 +38,8 @@ export interface ServerDependencies extends StorageDependencies {
 
 export interface RouteDependencies extends ServerDependencies {
   contentCache: ContentCache;
+  /** Track here whatever continues after the reply, so that shutdown waits for it. */
+  pendingWork: PendingWork;
 }
 
 /** A feature's routes. Each route declares `config.access`; a route without it answers 403. */

@@ -3,7 +3,8 @@ import { request as createRequest } from 'node:http';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { users } from './database/schema';
 import { createLogger } from './logger';
-import { countMediaFiles, createTestMember, type TestMember } from './testing/test-members';
+import { countMediaFiles } from './testing/media-files';
+import { createTestMember, type TestMember } from './testing/test-members';
 import { createTestServer, type TestServer } from './testing/test-server';
 import { createTestEditor } from './testing/test-users';
 

@@ -1,2 +1,2 @@
-/** The media store or the deletion log refused a write; the API answers 503. */
+/** The media store or the deletion log failed a read or a write; the API answers 503. */
 export class StorageError extends Error {}

@@ -9,12 +9,9 @@ import { ApiClient, readBody, readError } from '../testing/api-client';
 import { readAllRows } from '../testing/database-rows';
 import { it } from '../testing/server-test';
 import { requestCode } from '../testing/sign-in-requests';
-import {
-  countMediaFiles,
-  createMutation,
-  createStepMutation,
-  createTestMember,
-} from '../testing/test-members';
+import { countMediaFiles } from '../testing/media-files';
+import { createTestMember } from '../testing/test-members';
+import { createMutation, createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 import { createTestUser } from '../testing/test-users';
 

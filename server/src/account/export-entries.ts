@@ -78,15 +78,15 @@ export async function* iterateExportEntries(
   const { database, mediaStore, clock } = dependencies;
   const { userId, email } = caller;
   const account = JSON.stringify({ userId, email, exportedAt: clock.now() }, null, 2);
-  yield { name: 'account.json', source: Readable.from(account), isCompressed: false };
+  yield { name: 'account.json', source: Readable.from(account), isPrecompressed: false };
   for (const collection of COLLECTION_NAMES) {
     const source = Readable.from(serializeJsonArray(iterateRecords(dependencies, caller, collection)));
-    yield { name: `records/${collection}.json`, source, isCompressed: false };
+    yield { name: `records/${collection}.json`, source, isPrecompressed: false };
   }
   yield {
     name: 'skin-checks.csv',
     source: Readable.from(serializeChecksCsv(dependencies, caller)),
-    isCompressed: false,
+    isPrecompressed: false,
   };
 
   const photoPages = iteratePages((lastKey, pageSize) =>
@@ -100,7 +100,7 @@ export async function* iterateExportEntries(
   for await (const page of photoPages) {
     for (const { key } of page) {
       const file = await mediaStore.findFile(key);
-      if (file !== null) yield { name: key, source: file.createStream(), isCompressed: true };
+      if (file !== null) yield { name: key, source: file.createStream(), isPrecompressed: true };
     }
   }
 }

@@ -6,7 +6,7 @@ import { createZipStream } from './zip-stream';
 it('stops opening entries when the stream is destroyed', async () => {
   function* iterateInfiniteEntries() {
     for (let index = 0; ; index += 1) {
-      yield { name: `${index}.jpg`, source: Readable.from(Buffer.alloc(100_000)), isCompressed: true };
+      yield { name: `${index}.jpg`, source: Readable.from(Buffer.alloc(100_000)), isPrecompressed: true };
     }
   }
   const entries = Readable.from(iterateInfiniteEntries());

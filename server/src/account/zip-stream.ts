@@ -6,17 +6,17 @@ export interface ZipEntry {
   name: string;
   source: Readable;
   /** Already compressed data, such as a JPEG, is stored without deflating it. */
-  isCompressed: boolean;
+  isPrecompressed: boolean;
 }
 
 async function appendEntries(archive: ZipArchive, entries: AsyncIterable<ZipEntry>): Promise<void> {
   const closeController = new AbortController();
   archive.once('close', () => closeController.abort());
 
-  for await (const { name, source, isCompressed } of entries) {
+  for await (const { name, source, isPrecompressed } of entries) {
     source.once('error', (error) => archive.destroy(error));
     try {
-      archive.append(source, { name, store: isCompressed });
+      archive.append(source, { name, store: isPrecompressed });
       await once(archive, 'entry', { signal: closeController.signal });
     } finally {
       source.destroy();

@@ -2,8 +2,8 @@ import type { ContentFilter, ContentRecord, ListQuery } from '@tonelle/engine/ad
 import { createContentMatcher, getSearchText } from '@tonelle/engine/admin/content-filter';
 import { getContentTitle } from '@tonelle/engine/admin/content-items';
 import type { ContentKind } from '@tonelle/engine/schemas/content';
+import { readContentRevision } from '../content/content-table';
 import type { Database } from '../database/database';
-import { contentRevision } from '../database/schema';
 import { mapInBatches } from '../map-in-batches';
 import { readRecords } from './content-store';
 
@@ -55,12 +55,12 @@ export class ContentIndex {
   }
 
   private async getIndex(kind: ContentKind): Promise<KindIndex> {
-    const [row] = await this.database.select().from(contentRevision);
+    const revision = await readContentRevision(this.database);
     const cachedIndex = this.indexes.get(kind);
-    if (cachedIndex !== undefined && cachedIndex.revision === row?.revision) return cachedIndex;
+    if (cachedIndex !== undefined && cachedIndex.revision === revision) return cachedIndex;
 
     const entries = await mapInBatches(await readRecords(this.database, kind), createEntry);
-    const index = { revision: row?.revision, entries: sortEntries(entries) };
+    const index = { revision, entries: sortEntries(entries) };
     this.indexes.set(kind, index);
     return index;
   }

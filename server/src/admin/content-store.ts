@@ -2,10 +2,12 @@ import type { ContentRecord } from '@tonelle/engine/admin/api';
 import { CONTENT_SCHEMAS } from '@tonelle/engine/admin/content-items';
 import type { ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { lockContent } from '../content/content-table';
 import { splitIntoBatches } from '../database/batches';
 import type { Queryable } from '../database/database';
 import { contentItems, users } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
+import { ApiError } from '../http/api-error';
 import { mapInBatches } from '../map-in-batches';
 
 /** One editor's transaction, during which nobody else changes content. */
@@ -15,14 +17,13 @@ export interface ContentEdit {
   updatedAt: Date;
 }
 
-/** Runs `operation` under a lock that excludes other writers of content, but not readers. */
 export function runContentEdit<Result>(
   { database, clock }: ServerDependencies,
   editorId: string,
   operation: (edit: ContentEdit) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async (transaction) => {
-    await transaction.execute(sql`lock table ${contentItems} in exclusive mode`);
+    await lockContent(transaction);
     return operation({ transaction, updatedBy: editorId, updatedAt: clock.now() });
   });
 }
@@ -50,6 +51,12 @@ export async function readRecords<Kind extends ContentKind>(
     updatedAt: row.updatedAt.toISOString(),
     updatedBy: row.updatedBy,
   }));
+}
+
+export async function readRecord(database: Queryable, kind: ContentKind, id: string): Promise<ContentRecord> {
+  const [record] = await readRecords(database, kind, [id]);
+  if (record === undefined) throw new ApiError(404, 'not_found', `No item of kind ${kind} has the id ${id}`);
+  return record;
 }
 
 export async function readItems<Kind extends ContentKind>(

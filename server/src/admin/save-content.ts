@@ -3,17 +3,10 @@ import type { BulkResult, BulkUpdate, ContentRecord } from '@tonelle/engine/admi
 import { CONTENT_SCHEMAS, listMediaKeys } from '@tonelle/engine/admin/content-items';
 import type { ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
 import { isPhotoKey } from '@tonelle/engine/schemas/primitives';
-import type { Queryable } from '../database/database';
 import { ApiError } from '../http/api-error';
 import { mapInBatches } from '../map-in-batches';
 import type { MediaStore } from '../media/media-store';
-import { readItems, readRecords, writeItems, type ContentEdit } from './content-store';
-
-export async function getRecord(database: Queryable, kind: ContentKind, id: string): Promise<ContentRecord> {
-  const [record] = await readRecords(database, kind, [id]);
-  if (record === undefined) throw new ApiError(404, 'not_found', `No item of kind ${kind} has the id ${id}`);
-  return record;
-}
+import { readItems, readRecord, readRecords, writeItems, type ContentEdit } from './content-store';
 
 async function assertMediaExists(mediaStore: MediaStore, keys: string[]): Promise<void> {
   for (const key of keys) {
@@ -52,7 +45,7 @@ export async function saveItem(
   await assertMediaExists(mediaStore, addedKeys);
 
   await writeItems(edit, kind, [item]);
-  return getRecord(edit.transaction, kind, item.id);
+  return readRecord(edit.transaction, kind, item.id);
 }
 
 /** Applies `changes` to each selected item that stays valid with them, and reports the others. */

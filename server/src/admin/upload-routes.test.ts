@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { getVideoFixturePath } from '@tonelle/engine/admin/testing/video-fixtures';
 import sharp from 'sharp';
 import { assert, describe, expect } from 'vitest';
-import { countMediaFiles } from '../testing/test-members';
+import { countMediaFiles } from '../testing/media-files';
 import type { TestServer } from '../testing/test-server';
 import { it } from './testing/admin-test';
 

@@ -44,7 +44,7 @@ async function convertImage(bytes: Buffer): Promise<Buffer> {
 }
 
 /** Each route takes the file itself as the request body. */
-export const uploadRoutes: RoutePlugin = (app, dependencies, done) => {
+export const editorUploadRoutes: RoutePlugin = (app, dependencies, done) => {
   const { mediaStore } = dependencies;
   const config = { access: 'editor' } as const;
   const response = { 201: uploadResponseSchema };

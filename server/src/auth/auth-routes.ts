@@ -16,7 +16,7 @@ import { signInWithIdentityToken } from './social-sign-in';
 import { findOrCreateUser } from './users';
 
 export const authRoutes: RoutePlugin = (app, dependencies, done) => {
-  const { database, clock } = dependencies;
+  const { database, clock, pendingWork } = dependencies;
 
   app.post(
     '/auth/code',
@@ -58,13 +58,14 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
         response: { 200: sessionSchema },
       },
     },
-    async (request, reply) => {
+    async (request) => {
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
       const { session, appleAuthorization } = await signInWithIdentityToken(dependencies, request.body);
-      // The reply goes first, so that a slow answer from Apple does not delay the member.
-      reply.send(session);
-      if (appleAuthorization !== null) await exchangeAppleCode(dependencies, appleAuthorization);
-      return reply;
+      // Not awaited, so that a slow answer from Apple does not delay the member.
+      if (appleAuthorization !== null) {
+        void pendingWork.trackOperation(exchangeAppleCode(dependencies, appleAuthorization));
+      }
+      return session;
     },
   );
 

@@ -8,7 +8,8 @@ import type { ScoredCheck } from '../analysis/analyzer';
 import type { User } from '../auth/users';
 import type { Queryable } from '../database/database';
 import { memberRecords } from '../database/schema';
-import { releasePhoto, retainPhoto } from '../media/photos';
+import type { StorageDependencies } from '../dependencies';
+import { releasePhoto, retainPhoto } from '../media/photo-references';
 import { createServerVersion, findVersions, listRecords, writeVersions } from '../sync/member-records';
 import { enforceRecordLimit } from '../sync/record-limits';
 
@@ -45,11 +46,12 @@ export function listChecksOfDay(
  */
 export async function addCheck(
   transaction: Queryable,
+  { deletionLog, clock }: StorageDependencies,
   user: User,
   id: string,
   data: SkinCheck,
-  now: Date,
 ): Promise<void> {
+  const now = clock.now();
   enforceRecordLimit(user, 'skinChecks');
   await retainPhoto(transaction, data.photoKey);
 
@@ -64,4 +66,7 @@ export async function addCheck(
   const isReplaced = replacedChecks.some((check) => check.id === id);
   if (!isReplaced) versions.push(createServerVersion('skinChecks', id, data, now));
   await writeVersions(transaction, user, versions);
+  for (const check of replacedChecks) {
+    await deletionLog.addRecord(user.id, { collection: 'skinChecks', id: check.id });
+  }
 }

@@ -2,7 +2,7 @@ import { describe, expect, vi } from 'vitest';
 import { purgeDeletedMedia } from '../media/media-deletions';
 import { readError, type ApiClient } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { createMutation } from '../testing/test-members';
+import { createMutation } from '../testing/test-mutations';
 
 const MORNING = '2025-03-01T08:00:00Z';
 const EVENING = '2025-03-01T20:00:00Z';
@@ -40,11 +40,19 @@ describe('scoring', () => {
     expect(await readError(await member.post('/checks', await member.prepareCheck()))).toBe('422 no_face');
   });
 
-  it('answers 503 when the worker crashes, and succeeds on a retry', async ({ server, member }) => {
+  it('answers 503 when the worker crashes', async ({ server, member }) => {
+    vi.spyOn(server.analyzer, 'scoreCheck').mockRejectedValue(new Error('worker exited with code: 1'));
+
+    const response = await member.post('/checks', await member.prepareCheck());
+
+    expect(await readError(response)).toBe('503 analysis_error');
+  });
+
+  it('succeeds on a retry after a worker crash', async ({ server, member }) => {
     vi.spyOn(server.analyzer, 'scoreCheck').mockRejectedValueOnce(new Error('worker exited with code: 1'));
     const request = await member.prepareCheck();
+    await member.post('/checks', request);
 
-    expect(await readError(await member.post('/checks', request))).toBe('503 analysis_error');
     expect(await member.submitCheck(request)).toMatchObject({ countedCheckId: request.id });
   });
 });
@@ -81,6 +89,16 @@ describe('re-takes', () => {
     await member.takeCheck(SECOND_DAY);
 
     expect(await listCaptureTimes(member)).toEqual([MORNING, SECOND_DAY]);
+  });
+
+  it('writes the replaced check to the deletion log', async ({ server, member }) => {
+    const { id } = await member.takeCheck(MORNING);
+
+    await member.takeCheck(EVENING);
+
+    expect(await server.deletionLog.listRecordAddresses(member.userId)).toEqual([
+      { collection: 'skinChecks', id },
+    ]);
   });
 
   it('removes the photo of the replaced check', async ({ server, member }) => {

@@ -2,7 +2,8 @@ import { expect, vi } from 'vitest';
 import { AnalyzerBusyError } from '../analysis/analyzer';
 import { users } from '../database/schema';
 import { it } from '../testing/server-test';
-import { createMutation, type TestMember } from '../testing/test-members';
+import type { TestMember } from '../testing/test-members';
+import { createMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 import { rescoreOutdatedChecks } from './rescore-checks';
 

@@ -44,11 +44,12 @@ async function scoreRequest(
 
 /** Returns false, and stores nothing, if a concurrent check changed the baseline during scoring. */
 function storeScoredRequest(
-  { database, analyzer, clock }: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string,
   request: CheckRequest,
   { baseline, analysis, definesBaseline }: ScoredRequest,
 ): Promise<boolean> {
+  const { database, analyzer, clock } = dependencies;
   const { id, capturedAt, photoKey } = request;
   const analyzerVersion = analyzer.version;
 
@@ -71,7 +72,7 @@ function storeScoredRequest(
     }
 
     const fields = { date: parseDatedId(id).date, capturedAt, photoKey, baselineId, analyzerVersion };
-    await addCheck(transaction, user, id, createCheckData(fields, analysis), clock.now());
+    await addCheck(transaction, dependencies, user, id, createCheckData(fields, analysis));
     return true;
   });
 }

@@ -3,8 +3,9 @@ import { filterContentForAge, isMinor } from '@tonelle/engine/members/age-rules'
 import type { ContentBundle, ContentItem, ContentKind } from '@tonelle/engine/schemas/content';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
 import type { Database } from '../database/database';
-import { contentItems, contentRevision } from '../database/schema';
+import { contentItems } from '../database/schema';
 import { mapInBatches } from '../map-in-batches';
+import { readContentRevision } from './content-table';
 
 interface ContentSnapshot {
   all: ContentBundle;
@@ -60,9 +61,9 @@ export class ContentCache {
   }
 
   private async getSnapshot(): Promise<ContentSnapshot> {
-    const [row] = await this.database.select().from(contentRevision);
-    if (this.entry === null || this.entry.revision !== row?.revision) {
-      this.entry = { revision: row?.revision, snapshot: readSnapshot(this.database) };
+    const revision = await readContentRevision(this.database);
+    if (this.entry === null || this.entry.revision !== revision) {
+      this.entry = { revision, snapshot: readSnapshot(this.database) };
     }
     try {
       return await this.entry.snapshot;

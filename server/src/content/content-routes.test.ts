@@ -5,7 +5,8 @@ import { expect } from 'vitest';
 import { contentItems } from '../database/schema';
 import { readBody, type ApiClient } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { createProfileMutation, createTestMember } from '../testing/test-members';
+import { createTestMember } from '../testing/test-members';
+import { createProfileMutation } from '../testing/test-mutations';
 import { EMPTY_CONTENT } from '../testing/test-server';
 import { loadStarterContent } from './load-starter-content';
 

@@ -9,6 +9,7 @@ import { sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../database/batches';
 import type { Database } from '../database/database';
 import { contentItems, loadedStarterItems } from '../database/schema';
+import { lockContent } from './content-table';
 
 type ItemRow = typeof loadedStarterItems.$inferSelect;
 
@@ -28,8 +29,7 @@ export async function loadStarterContent(database: Database, starterContent: Con
   );
 
   await database.transaction(async (transaction) => {
-    // Excludes editors' saves and other starting processes, but not readers.
-    await transaction.execute(sql`lock table ${contentItems} in exclusive mode`);
+    await lockContent(transaction);
     const loadedItems = indexItems(await transaction.select().from(loadedStarterItems));
     const currentItems = indexItems(await transaction.select().from(contentItems));
 

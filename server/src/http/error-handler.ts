@@ -34,7 +34,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   const outageOptions = { retryAfterSeconds: OUTAGE_RETRY_SECONDS };
   if (error instanceof StorageError) {
-    return new ApiError(503, 'storage_unavailable', 'File storage refused the write', outageOptions);
+    return new ApiError(503, 'storage_unavailable', 'File storage is unavailable', outageOptions);
   }
   if (isConnectionError(error)) {
     return new ApiError(503, 'database_unavailable', 'The database is unreachable', outageOptions);

@@ -5,10 +5,12 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { expect, vi } from 'vitest';
 import { createServer } from '../create-server';
+import { storeEditorUpload } from '../media/editor-uploads';
+import { createSignedUrl } from '../media/signed-urls';
 import { ApiClient } from '../testing/api-client';
 import { countBlockedConnections } from '../testing/database-rows';
 import { it as serverTest } from '../testing/server-test';
-import { createStepMutation } from '../testing/test-members';
+import { createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 
 const it = serverTest.extend<{ app: FastifyInstance; client: ApiClient }>({
@@ -77,10 +79,23 @@ it('waits for a handler whose client has disconnected', async ({ server, app, cl
   expect(await member.pullData('routineSteps')).toHaveLength(1);
 });
 
-it('ends an upload whose client disconnected before the body was read', async ({ server, app, client }) => {
-  const outcome = await closeDuringRequest(server, app, () => client.postPhoto(), { isDisconnected: true });
+it.for<[string, (client: ApiClient) => Promise<Response>]>([
+  ['an upload', (client) => client.postPhoto()],
+  ['a download', (client) => client.get('/me/export')],
+  ['a request with an empty reply', (client) => client.post('/auth/code', { email: 'maya@example.com' })],
+])('closes after the client of %s has disconnected', async ([, sendRequest], { server, app, client }) => {
+  const outcome = await closeDuringRequest(server, app, () => sendRequest(client), { isDisconnected: true });
 
   expect(outcome.status).toBe('rejected');
+});
+
+it('closes after a download was canceled midway', async ({ server, app, client }) => {
+  const key = await storeEditorUpload(server, 'mp4', Buffer.alloc(32 * 1024 * 1024));
+  const response = await client.get(createSignedUrl(server.secret, key, server.clock.now()));
+
+  await response.body?.cancel();
+
+  await expect(app.close()).resolves.toBeUndefined();
 });
 
 it('ends a connection that is still open after 15 seconds', async ({ app, client }) => {

@@ -5,7 +5,8 @@ import { rateLimitCounters } from '../database/schema';
 import { readError, type ApiClient } from '../testing/api-client';
 import { it } from '../testing/server-test';
 import { requestCode } from '../testing/sign-in-requests';
-import { createStepMutation, createTestEmail, createTestMember } from '../testing/test-members';
+import { createTestEmail, createTestMember } from '../testing/test-members';
+import { createStepMutation } from '../testing/test-mutations';
 import type { RateLimits } from './rate-limits';
 
 it.beforeEach(async ({ server }) => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { unzipSync } from 'fflate';
 import { describe, expect } from 'vitest';
+import { finishRestore } from '../restore/finish-restore';
 import { ApiClient, readError } from '../testing/api-client';
 import { listRoutes } from '../testing/route-list';
 import { it } from '../testing/server-test';
-import { createMutation, createStepMutation } from '../testing/test-members';
+import { createMutation, createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 import { createTestUser } from '../testing/test-users';
 
@@ -56,6 +58,29 @@ describe.each([
     );
 
     expect(await member.pullPage()).toMatchObject({ records });
+  });
+
+  it("changes none of a member's records by resending their ids", async ({ server, member }) => {
+    const stepId = randomUUID();
+    await member.pushMutations(createStepMutation(stepId, { title: 'Original' }, 1000));
+    const otherClient = await createOtherClient(server);
+    await finishRestore(server);
+
+    await otherClient.post('/sync/recover', {
+      records: [createStepMutation(stepId, { title: 'Other' }, 2000)],
+    });
+
+    expect(await otherClient.pullData('routineSteps')).toMatchObject([{ title: 'Other' }]);
+    expect(await member.pullData('routineSteps')).toMatchObject([{ title: 'Original' }]);
+  });
+
+  it("exports none of a member's records", async ({ server, member }) => {
+    await member.takeCheck();
+    const otherClient = await createOtherClient(server);
+
+    const files = unzipSync(new Uint8Array(await (await otherClient.get('/me/export')).arrayBuffer()));
+
+    expect(JSON.parse(new TextDecoder().decode(files['records/skinChecks.json']))).toEqual([]);
   });
 
   it("gets no URL for a member's photo", async ({ server, member }) => {

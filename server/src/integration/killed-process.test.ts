@@ -8,7 +8,9 @@ import { ApiClient } from '../testing/api-client';
 import { startApiProcess } from '../testing/api-process';
 import { countBlockedConnections } from '../testing/database-rows';
 import { it } from '../testing/server-test';
-import { countMediaFiles, createStepMutation, type TestMember } from '../testing/test-members';
+import { countMediaFiles } from '../testing/media-files';
+import type { TestMember } from '../testing/test-members';
+import { createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 
 const SCAN_ID = '2025-03-01_11111111-1111-4111-8111-111111111111';
@@ -53,10 +55,7 @@ it('completes an interrupted upload at another process, as one file', async ({ s
   expect(await countMediaFiles(server)).toBe(fileCount + 1);
 });
 
-it('fails an interrupted scan after five minutes, and completes it on a retry', async ({
-  server,
-  member,
-}) => {
+it('fails an interrupted scan after five minutes', async ({ server, member }) => {
   const request = await member.prepareScan();
   await killDuringRequest(server, member, (client) => client.analyzeScan(SCAN_ID, request));
   const scans = [];
@@ -66,9 +65,15 @@ it('fails an interrupted scan after five minutes, and completes it on a retry', 
     await failStuckScans(server);
     scans.push(...(await member.pullData('scans')));
   }
-  scans.push(await member.analyzeScan(SCAN_ID, request));
 
-  expect(scans).toMatchObject([{ status: 'analyzing' }, { errorCode: 'analysis_error' }, { status: 'done' }]);
+  expect(scans).toMatchObject([{ status: 'analyzing' }, { errorCode: 'analysis_error' }]);
+});
+
+it('completes an interrupted scan at another process', async ({ server, member }) => {
+  const request = await member.prepareScan();
+  await killDuringRequest(server, member, (client) => client.analyzeScan(SCAN_ID, request));
+
+  expect(await member.analyzeScan(SCAN_ID, request)).toMatchObject({ status: 'done' });
 });
 
 it.for([

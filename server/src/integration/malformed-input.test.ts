@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { importOptionsSchema } from '@tonelle/engine/admin/csv/import-api';
+import {
+  createDraftArchetype,
+  createDraftLesson,
+  createDraftLook,
+  createDraftProduct,
+  createDraftTip,
+} from '@tonelle/engine/admin/testing/content-fixtures';
 import { errorResponseSchema } from '@tonelle/engine/schemas/api';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { contentItems } from '../database/schema';
 import { finishRestore } from '../restore/finish-restore';
 import { createLostRecords } from '../restore/testing/lost-records';
-import { readError, type ApiClient } from '../testing/api-client';
+import { ApiClient, readError } from '../testing/api-client';
 import { listRoutes } from '../testing/route-list';
 import { it } from '../testing/server-test';
 import { createSocialRequest } from '../testing/sign-in-requests';
-import { createProfileMutation, createStepMutation } from '../testing/test-members';
+import { createProfileMutation, createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
 import { createTestEditor } from '../testing/test-users';
 
@@ -29,6 +38,9 @@ const EDGE_VALUES: unknown[] = [
   [],
   {},
 ];
+const EDGE_TEXTS = EDGE_VALUES.map(String);
+
+const IMPORT_REQUEST = { csv: 'name,category\nGel,cleanser', options: importOptionsSchema.parse({}) };
 
 /** Returns a copy of `value` for each of its nodes, in which that node is `replacement`. */
 function replaceEachNode(value: unknown, replacement: unknown): unknown[] {
@@ -42,9 +54,8 @@ function replaceEachNode(value: unknown, replacement: unknown): unknown[] {
   return [replacement, ...copies];
 }
 
-async function prepareRecovery(server: TestServer) {
-  await finishRestore(server);
-  return { records: Object.values(await createLostRecords(server)) };
+async function createEditorClient(server: TestServer) {
+  return new ApiClient(server.url, (await createTestEditor(server)).token);
 }
 
 async function expectNoServerError(response: Response, description: string) {
@@ -99,7 +110,6 @@ it.for<[string, (member: ApiClient, server: TestServer) => unknown]>([
     }),
   ],
   ['/sync/push', () => ({ mutations: [createStepMutation(randomUUID()), createProfileMutation({})] })],
-  ['/sync/recover', (_member, server) => prepareRecovery(server)],
   ['/media/urls', () => ({ keys: ['videos/example.mp4'] })],
   ['/scans/2025-03-01_11111111-1111-4111-8111-111111111111/analyze', (member) => member.prepareScan()],
   ['/checks', (member) => member.prepareCheck()],
@@ -113,6 +123,86 @@ it.for<[string, (member: ApiClient, server: TestServer) => unknown]>([
     }
   },
 );
+
+it('answers an edge value in each field of a resent scan or check without a server error', async ({
+  server,
+  member,
+}) => {
+  await finishRestore(server);
+
+  for (const record of Object.values(await createLostRecords(server))) {
+    for (const edgeValue of EDGE_VALUES) {
+      const dataVariants = replaceEachNode(record.data, edgeValue).map((data) => ({
+        ...record,
+        id: `2025-03-01_${randomUUID()}`,
+        data,
+      }));
+      // The first variant replaces all of `data`, which can refuse the whole request.
+      const requests = [dataVariants.slice(0, 1), dataVariants.slice(1), [{ ...record, id: edgeValue }]];
+      for (const records of requests) {
+        const response = await member.post('/sync/recover', { records });
+        await expectNoServerError(response, `${record.collection} with ${JSON.stringify(edgeValue)}`);
+      }
+    }
+  }
+});
+
+it.for<[string, object]>([
+  ['archetypes/save', { item: createDraftArchetype(), baseVersion: null }],
+  ['products/save', { item: createDraftProduct(), baseVersion: null }],
+  ['looks/save', { item: createDraftLook(), baseVersion: null }],
+  ['lessons/save', { item: createDraftLesson(), baseVersion: null }],
+  ['tips/save', { item: createDraftTip(), baseVersion: null }],
+  ['products/update', { ids: ['gel'], changes: { published: true } }],
+  ['products/usages', { ids: ['gel'] }],
+  ['products/delete', { ids: ['gel'], shouldRemoveReferences: true }],
+  ['products/import-preview', IMPORT_REQUEST],
+  ['products/import', IMPORT_REQUEST],
+])(
+  'answers an edge value in each field of the admin route %s without a server error',
+  async ([path, validBody], { server }) => {
+    const editor = await createEditorClient(server);
+
+    for (const body of EDGE_VALUES.flatMap((edgeValue) => replaceEachNode(validBody, edgeValue))) {
+      const response = await editor.post(`/admin/api/${path}`, body);
+      await expectNoServerError(response, JSON.stringify(body));
+      // A stored item would end the next request early, with a version conflict.
+      if (response.ok) await server.database.delete(contentItems);
+    }
+  },
+);
+
+it('answers an edge value in each cell of an imported row without a server error', async ({ server }) => {
+  const editor = await createEditorClient(server);
+  const validCells = ['Gel', 'Brand', 'cleanser', '9.50', 'https://example.com'];
+
+  for (const edgeText of EDGE_TEXTS) {
+    const rows = validCells.map((replacedCell) =>
+      validCells.map((cell) => (cell === replacedCell ? edgeText : cell)).join(),
+    );
+    const csv = ['name,brand,category,price,link', ...rows].join('\n');
+    await expectNoServerError(await editor.post('/admin/api/products/import', { csv }), csv);
+  }
+});
+
+it.for([
+  '/sync/pull?cursor=0',
+  '/uv?lat=48.1&lon=11.6',
+  '/picks?archetypeId=soft-autumn&undertone=warm&skinLightness=60',
+  '/media/videos/example.mp4?expires=1&signature=a',
+  '/admin/api/products?search=gel&status=draft&page=1&pageSize=20&sort=title',
+  '/admin/api/products/export?search=gel',
+])('answers an edge value in each parameter of %s without a server error', async (validUrl, { server }) => {
+  const editor = await createEditorClient(server);
+  const { pathname, searchParams } = new URL(validUrl, server.url);
+
+  for (const name of searchParams.keys()) {
+    for (const edgeText of EDGE_TEXTS) {
+      const query = new URLSearchParams({ ...Object.fromEntries(searchParams), [name]: edgeText }).toString();
+      await expectNoServerError(await editor.get(`${pathname}?${query}`), query);
+    }
+  }
+});
 
 it.for([
   ['truncated JSON', '{"email":', '400 invalid_request'],

@@ -7,9 +7,12 @@ import { startSmtpInbox } from '../../../dev/server/smtp-inbox';
 import { createSmtpMailer } from '../mail/mailer';
 import { findPhotoBytes } from '../media/photos';
 import { readError } from '../testing/api-client';
+import { startApiProcess } from '../testing/api-process';
 import { it } from '../testing/server-test';
-import { createMutation, createStepMutation, type TestMember } from '../testing/test-members';
+import type { TestMember } from '../testing/test-members';
+import { createMutation, createStepMutation } from '../testing/test-mutations';
 import type { TestServer } from '../testing/test-server';
+import { createTestEditor } from '../testing/test-users';
 
 async function runDuringDatabaseOutage(server: TestServer, sendRequest: () => Promise<Response>) {
   const { databaseUrl } = server;
@@ -61,6 +64,22 @@ describe('the database', () => {
     await expect.poll(() => member.pullData('routineSteps')).toHaveLength(1);
   });
 
+  it('is used again by a production process that ran through the outage', async ({
+    server,
+    onTestFinished,
+  }) => {
+    const apiProcess = await startApiProcess(server);
+    onTestFinished(async () => {
+      await apiProcess.stop();
+    });
+    const getHealth = () => fetch(`${apiProcess.url}/health`);
+
+    const response = await runDuringDatabaseOutage(server, getHealth);
+
+    expect(response.status).toBe(503);
+    await expect.poll(async () => (await getHealth()).status).toBe(200);
+  });
+
   it('rolls back a push whose connection drops before the commit', async ({ server, member }) => {
     // A future edit time makes the push write to clamped_mutations last, where it waits for this lock.
     const mutations = [createStepMutation(randomUUID(), {}, Number.MAX_SAFE_INTEGER)];
@@ -86,6 +105,24 @@ describe('the database', () => {
 describe('media storage', () => {
   it('makes an upload answer 503 while it refuses writes', async ({ server, member }) => {
     const response = await runDuringStorageOutage(server, () => member.postPhoto());
+
+    expect(await readError(response)).toBe('503 storage_unavailable');
+  });
+
+  it('makes a check answer 503 while it cannot be read', async ({ server, member }) => {
+    const request = await member.prepareCheck();
+
+    const response = await runDuringStorageOutage(server, () => member.post('/checks', request));
+
+    expect(await readError(response)).toBe('503 storage_unavailable');
+  });
+
+  it("makes an editor's upload answer 503 while it refuses writes", async ({ server }) => {
+    const { headers } = await createTestEditor(server);
+
+    const response = await runDuringStorageOutage(server, () =>
+      fetch(`${server.url}/admin/api/videos`, { method: 'POST', headers, body: 'video' }),
+    );
 
     expect(await readError(response)).toBe('503 storage_unavailable');
   });

@@ -5,7 +5,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { STARTER_CONTENT } from '@tonelle/content/starter-content';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { countMediaFiles } from '../testing/test-members';
+import { countMediaFiles } from '../testing/media-files';
 import { DirectoryMediaStore } from './directory-media-store';
 
 const KEY = 'videos/example.mp4';

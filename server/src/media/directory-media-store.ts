@@ -16,7 +16,7 @@ async function findFileAtPath(filePath: string): Promise<MediaFile | null> {
     return { sizeBytes: size, modifiedAt: mtime, createStream: (range) => createReadStream(filePath, range) };
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
-    throw error;
+    throw new StorageError('Failed to read the status of a media file', { cause: error });
   }
 }
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { isPhotoKey, PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
+import { and, eq, inArray } from 'drizzle-orm';
 import { createAccountDeletedError, lockUser } from '../auth/users';
 import type { Queryable } from '../database/database';
 import { photos } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
-import { deletePhotos } from './media-deletions';
 
 type Photo = typeof photos.$inferSelect;
 
@@ -57,25 +56,6 @@ export async function storePhoto(
   return key;
 }
 
-/**
- * Adds a row without a file for each of `keys` that a restore lost, so that a record can reference it.
- * Returns whether every key now belongs to the member.
- */
-export async function registerLostPhotos(
-  database: Queryable,
-  userId: string,
-  keys: string[],
-  now: Date,
-): Promise<boolean> {
-  if (!keys.every(isPhotoKey)) return false;
-  await database
-    .insert(photos)
-    .values(keys.map((key) => ({ key, userId, uploadId: randomUUID(), uploadedAt: now })))
-    .onConflictDoNothing();
-  const ownedCount = await database.$count(photos, and(inArray(photos.key, keys), eq(photos.userId, userId)));
-  return ownedCount === new Set(keys).size;
-}
-
 /** Returns those of `keys` that name the member's stored photos. */
 export async function filterOwnedPhotoKeys(
   database: Queryable,
@@ -108,22 +88,4 @@ export async function readPhotoBytes(
   const bytes = await findPhotoBytes(dependencies, userId, key);
   if (bytes === null) throw createMediaNotFoundError(key);
   return bytes;
-}
-
-/** Counts a record's reference to the photo, which exempts it from the cleanup of abandoned uploads. */
-export async function retainPhoto(transaction: Queryable, key: string): Promise<void> {
-  const { rowCount } = await transaction
-    .update(photos)
-    .set({ referenceCount: sql`${photos.referenceCount} + 1` })
-    .where(eq(photos.key, key));
-  if (rowCount === 0) throw createMediaNotFoundError(key);
-}
-
-/** Drops a record's reference to the photo, and deletes the photo if that was the last one. */
-export async function releasePhoto(transaction: Queryable, key: string): Promise<void> {
-  await transaction
-    .update(photos)
-    .set({ referenceCount: sql`${photos.referenceCount} - 1` })
-    .where(eq(photos.key, key));
-  await deletePhotos(transaction, sql`${photos.key} = ${key} and ${photos.referenceCount} = 0`);
 }

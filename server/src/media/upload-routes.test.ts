@@ -6,7 +6,7 @@ import { expect, vi } from 'vitest';
 import { AnalyzerBusyError } from '../analysis/analyzer';
 import { readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { countMediaFiles } from '../testing/test-members';
+import { countMediaFiles } from '../testing/media-files';
 import { readPhotoBytes } from './photos';
 
 const PART_HEADER = '--x\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
@@ -114,4 +114,10 @@ it('answers 429 with Retry-After while the analyzer is busy', async ({ server, m
 
   expect(await readError(response)).toBe('429 analyzer_busy');
   expect(response.headers.get('retry-after')).toBe('2');
+});
+
+it('answers 503 when the worker crashes', async ({ server, member }) => {
+  vi.spyOn(server.analyzer, 'prepareCapture').mockRejectedValue(new Error('worker exited with code: 1'));
+
+  expect(await readError(await member.postPhoto())).toBe('503 analysis_error');
 });

@@ -35,7 +35,7 @@ async function readPhotoPart(request: Pick<FastifyRequest, 'headers' | 'raw' | '
   return bytes ?? throwMalformedBody();
 }
 
-export const uploadRoutes: RoutePlugin = (app, dependencies, done) => {
+export const photoUploadRoutes: RoutePlugin = (app, dependencies, done) => {
   const { database, analyzer, mediaStore } = dependencies;
   app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },

@@ -8,7 +8,7 @@ import { users } from '../database/schema';
 import { createPhotoKey } from '../media/photos';
 import { createProcessEnvironment } from '../testing/api-process';
 import { it } from '../testing/server-test';
-import { createMutation, createStepMutation } from '../testing/test-members';
+import { createMutation, createStepMutation } from '../testing/test-mutations';
 import { finishRestore } from './finish-restore';
 
 const COMMAND_PATH = fileURLToPath(new URL('finish-restore-command.ts', import.meta.url));

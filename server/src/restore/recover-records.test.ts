@@ -3,7 +3,8 @@ import { recoverResponseSchema, type RecordVersion } from '@tonelle/engine/schem
 import { describe, expect } from 'vitest';
 import { readBody, readError, type ApiClient } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import { createMutation, createStepMutation, createTestMember } from '../testing/test-members';
+import { createTestMember } from '../testing/test-members';
+import { createMutation, createStepMutation } from '../testing/test-mutations';
 import { finishRestore } from './finish-restore';
 import { createLostRecords } from './testing/lost-records';
 

@@ -6,7 +6,7 @@ import type { RecordVersion } from '@tonelle/engine/schemas/sync';
 import { lockUser } from '../auth/users';
 import { addCheck, hasCheckRecord } from '../checks/check-records';
 import type { ServerDependencies } from '../dependencies';
-import { registerLostPhotos } from '../media/photos';
+import { registerLostPhotos } from '../media/photo-references';
 import { saveScan } from '../scans/scan-records';
 import { findVersions, getRecordKey, type StoredVersion } from '../sync/member-records';
 import { pushMutations } from '../sync/push-mutations';
@@ -20,10 +20,11 @@ function isLostVersion(version: StoredVersion, storedVersion: StoredVersion | un
 
 /** Returns false when the check is refused. */
 async function recoverCheck(
-  { database, analyzer, clock }: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string,
   { id, data }: StoredVersion,
 ): Promise<boolean> {
+  const { database, analyzer, clock } = dependencies;
   const check = skinCheckSchema.parse(data);
   if (check.date !== parseDatedId(id).date || check.analyzerVersion > analyzer.version) return false;
   if (!(await registerLostPhotos(database, userId, [check.photoKey], clock.now()))) return false;
@@ -31,7 +32,7 @@ async function recoverCheck(
   await database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (await hasCheckRecord(transaction, userId, id)) return;
-    await addCheck(transaction, user, id, check, clock.now());
+    await addCheck(transaction, dependencies, user, id, check);
   });
   return true;
 }

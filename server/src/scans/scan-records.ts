@@ -5,7 +5,7 @@ import { lockUser } from '../auth/users';
 import type { Queryable } from '../database/database';
 import { memberRecords } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
-import { retainPhoto } from '../media/photos';
+import { retainPhoto } from '../media/photo-references';
 import { createServerVersion, listRecords, writeVersions } from '../sync/member-records';
 import { enforceRecordLimit } from '../sync/record-limits';
 

@@ -5,6 +5,7 @@ import { readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
 
 const SCAN_ID = '2025-03-01_11111111-1111-4111-8111-111111111111';
+const WORKER_CRASH_ERROR = new Error('worker exited with code: 1');
 
 it.for([
   { confidence: 0.6, expected: { status: 'done', archetypeId: 'soft-autumn' } },
@@ -54,16 +55,12 @@ it('analyzes a failed scan again with new photos', async ({ server, member }) =>
   expect(await member.analyzeScan(SCAN_ID, await member.prepareScan())).toMatchObject({ status: 'done' });
 });
 
-it('fails with analysis_error when the worker crashes, and succeeds on a retry', async ({
-  server,
-  member,
-}) => {
-  vi.spyOn(server.analyzer, 'analyzeScan').mockRejectedValueOnce(new Error('worker exited with code: 1'));
-  const request = await member.prepareScan();
+it('fails with analysis_error when the worker crashes', async ({ server, member }) => {
+  vi.spyOn(server.analyzer, 'analyzeScan').mockRejectedValue(WORKER_CRASH_ERROR);
 
-  const scans = [await member.analyzeScan(SCAN_ID, request), await member.analyzeScan(SCAN_ID, request)];
+  const scan = await member.analyzeScan(SCAN_ID, await member.prepareScan());
 
-  expect(scans).toMatchObject([{ errorCode: 'analysis_error' }, { status: 'done' }]);
+  expect(scan).toMatchObject({ status: 'failed', errorCode: 'analysis_error' });
 });
 
 it('answers 429 and leaves no scan while the analyzer is busy', async ({ server, member }) => {
@@ -75,8 +72,11 @@ it('answers 429 and leaves no scan while the analyzer is busy', async ({ server,
   expect(await member.pullData('scans')).toEqual([null]);
 });
 
-it('succeeds on a retry after the analyzer was busy', async ({ server, member }) => {
-  vi.spyOn(server.analyzer, 'analyzeScan').mockRejectedValueOnce(new AnalyzerBusyError());
+it.for([
+  ['a worker crash', WORKER_CRASH_ERROR],
+  ['a full queue', new AnalyzerBusyError()],
+])('succeeds on a retry after %s', async ([, error], { server, member }) => {
+  vi.spyOn(server.analyzer, 'analyzeScan').mockRejectedValueOnce(error);
   const request = await member.prepareScan();
   await member.post(`/scans/${SCAN_ID}/analyze`, request);
 

@@ -4,7 +4,8 @@ import type { DemoMemberOptions } from '../../../dev/demo/demo-member';
 import { contentItems } from '../database/schema';
 import { AGING_DATA, AGING_PATTERN } from '../testing/aging-data';
 import { it } from '../testing/server-test';
-import { createMutation, createProfileMutation, createTestMember } from '../testing/test-members';
+import { createTestMember } from '../testing/test-members';
+import { createMutation, createProfileMutation } from '../testing/test-mutations';
 
 const SCAN_ID = '2025-01-01_11111111-1111-4111-8111-111111111111';
 const TEENAGER: DemoMemberOptions = { ...AGING_DATA, ageBand: '13-17' };

@@ -19,8 +19,8 @@ interface MergeResult {
   refusals: PushResponse['refusals'];
 }
 
-/** A tombstone beats every edit. Between edits the later one wins, then the greater mutation id. */
-function supersedes(pushed: StoredVersion, current: StoredVersion): boolean {
+/** A tombstone takes precedence over every edit. Between edits the later one wins, then the greater mutation id. */
+function shouldReplaceVersion(pushed: StoredVersion, current: StoredVersion): boolean {
   if (current.data === null) return false;
   if (pushed.data === null) return true;
   if (pushed.editedAt !== current.editedAt) return pushed.editedAt > current.editedAt;
@@ -53,7 +53,7 @@ export function mergeVersions(input: MergeInput): MergeResult {
     const maxEditedAt = Math.max(input.nowMs, (current?.editedAt ?? 0) + 1);
     if (pushed.editedAt > maxEditedAt) clampedMutationIds.add(pushed.mutationId);
     const candidate = { ...pushed, editedAt: Math.min(pushed.editedAt, maxEditedAt) };
-    if (current === undefined || supersedes(candidate, current)) winners.set(key, candidate);
+    if (current === undefined || shouldReplaceVersion(candidate, current)) winners.set(key, candidate);
   }
   return { winners: [...winners.values()], clampedMutationIds: [...clampedMutationIds], refusals };
 }

@@ -8,7 +8,7 @@ import { getEffectiveAgeBand, lockUser, type User } from '../auth/users';
 import type { Queryable } from '../database/database';
 import { clampedMutations, users } from '../database/schema';
 import type { StorageDependencies } from '../dependencies';
-import { releasePhoto } from '../media/photos';
+import { releasePhoto } from '../media/photo-references';
 import type { DeletionLog } from '../restore/deletion-log';
 import { AGE_FILTERED_COLLECTIONS, filterVersionForAge } from './age-filter';
 import {

@@ -16,7 +16,7 @@ function restoreHiddenConcern(pushed: TraitOverrides, stored: TraitOverrides): T
   return { ...pushed, concerns: { ...pushed.concerns, items: [...itemsByType.values()] } };
 }
 
-/** Puts back what the age filter removed from `stored` before a minor's device edited it. */
+/** Restores what the age filter removed from `stored` before a minor's device edited it. */
 export function restoreHiddenData(pushed: StoredVersion, stored: StoredVersion | undefined): StoredVersion {
   if (stored === undefined) return pushed;
   if (pushed.collection === 'profile') {

@@ -4,12 +4,8 @@ import { describe, expect, vi } from 'vitest';
 import { users } from '../database/schema';
 import { readError } from '../testing/api-client';
 import { it } from '../testing/server-test';
-import {
-  createMutation,
-  createProfileMutation,
-  createStepMutation,
-  createTestMember,
-} from '../testing/test-members';
+import { createTestMember } from '../testing/test-members';
+import { createMutation, createProfileMutation, createStepMutation } from '../testing/test-mutations';
 
 const STEP_ID = '11111111-1111-4111-8111-111111111111';
 const HOUR_MS = 3_600_000;

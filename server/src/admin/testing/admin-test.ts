@@ -1,18 +1,12 @@
-import { test } from 'vitest';
 import { contentItems } from '../../database/schema';
-import { createTestServer } from '../../testing/test-server';
+import { it as serverTest } from '../../testing/server-test';
 import { createTestEditor } from '../../testing/test-users';
 import { EditorClient } from './editor-client';
 
-/** `it` with one server per file and, for each test, no content and a new signed-in editor. */
-export const it = test
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
-  .extend('server', { scope: 'file' }, async ({}, { onCleanup }) => {
-    const server = await createTestServer();
-    onCleanup(() => server.stop());
-    return server;
-  })
-  .extend('editor', async ({ server }) => {
+/** Adds `editor`, a new signed-in editor on a server without content. */
+export const it = serverTest.extend<{ editor: EditorClient }>({
+  editor: async ({ server }, use) => {
     await server.database.delete(contentItems);
-    return new EditorClient(server, await createTestEditor(server));
-  });
+    await use(new EditorClient(server, await createTestEditor(server)));
+  },
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordVersion } from '@tonelle/engine/schemas/sync';
-import { createMutation, createTestMember } from '../../testing/test-members';
+import { createTestMember } from '../../testing/test-members';
+import { createMutation } from '../../testing/test-mutations';
 import type { TestServer } from '../../testing/test-server';
 
 /** Returns a scan and a check of 2025-03-01T08:00Z, of which the database holds no record and no photo. */

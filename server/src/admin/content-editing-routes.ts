@@ -18,9 +18,9 @@ import { z } from 'zod';
 import { getCaller } from '../auth/access';
 import type { ServerDependencies } from '../dependencies';
 import type { ContentIndex } from './content-index';
-import { runContentEdit } from './content-store';
+import { readRecord, runContentEdit } from './content-store';
 import { deleteContent, findUsages } from './delete-content';
-import { getRecord, saveItem, updateItems } from './save-content';
+import { saveItem, updateItems } from './save-content';
 
 const EDITOR_ROUTE = { config: { access: 'editor' } } as const;
 /** Fits MAX_SELECTION_COUNT ids of the greatest length. */
@@ -33,7 +33,7 @@ interface ContentRouteOptions {
 }
 
 /** The routes of one content kind. */
-export const contentRoutes: FastifyPluginCallbackZod<ContentRouteOptions> = (app, options, done) => {
+export const contentEditingRoutes: FastifyPluginCallbackZod<ContentRouteOptions> = (app, options, done) => {
   const { kind, dependencies, contentIndex } = options;
   const { database, mediaStore } = dependencies;
   const itemSchema: z.ZodType<ContentItem> = CONTENT_SCHEMAS[kind];
@@ -82,7 +82,7 @@ export const contentRoutes: FastifyPluginCallbackZod<ContentRouteOptions> = (app
         response: { 200: recordSchema },
       },
     },
-    (request) => getRecord(database, kind, request.params.id),
+    (request) => readRecord(database, kind, request.params.id),
   );
 
   app.post(
