@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { expectHeading, pressButton } from './support/page-steps';
+import { pressButton } from './support/page-steps';
 
 const SOFT_TEAL_RGB = Buffer.from([0x5c, 0x80, 0x7b]);
 const SCANNED_MEMBER = { scans: [{ ageDays: 1 }] };
