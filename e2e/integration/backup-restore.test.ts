@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { sessionSchema } from '@tonelle/engine/schemas/api';
 import { purgeDeletedMedia } from '@tonelle/server/media/media-deletions';
 import { ApiClient, readBody, readError } from '@tonelle/server/testing/api-client';
@@ -54,6 +55,14 @@ describe('a deletion made after the backup', () => {
   });
 });
 
+it('stops a restore whose deletion log was lost with the media volume', async ({ deployment }) => {
+  await createTestMember(deployment.server);
+  await deployment.createBackup();
+  await rm(deployment.server.deletionLog.directory, { recursive: true });
+
+  await expect(deployment.restoreBackup()).rejects.toThrow(/The deletion log .* does not exist/);
+});
+
 describe('a phone that synced after the backup', () => {
   it('returns its edits and checks to the server', async ({ deployment }) => {
     const member = await createTestMember(deployment.server);
@@ -96,9 +105,9 @@ describe('a phone that synced after the backup', () => {
     const code = await deployment.server.inbox.waitForCode(email);
     const response = await member.post('/auth/verify', { email, code, previousAccount: { userId, email } });
     const session = await readBody(response, sessionSchema);
-    await device.renewSession(session);
+    await device.continueInAccount(session);
 
-    expect(session.userId).toBe(userId);
+    expect(session.previousAccountStatus).toBe('lost');
     expect(await new ApiClient(member.url, session.token).pullData('routineSteps')).toMatchObject([
       { title: 'First step' },
     ]);

@@ -9,6 +9,8 @@ const OTHER_SESSION = {
   email: 'other@example.com',
 };
 
+const SUCCESSOR_SESSION = { ...OTHER_SESSION, email: TEST_SESSION.email };
+
 /** Returns a signed-in device with one unsent edit, whose token the API then answers with 401 and `code`. */
 async function startRejectedDevice(code = 'unauthorized') {
   const device = createTestDevice();
@@ -77,17 +79,51 @@ describe('a sign-in that opens a different account', () => {
   it('says that the earlier account is gone when the address is the same', async () => {
     const { session, problems } = await startRejectedDevice();
 
-    await session.signIn({ ...OTHER_SESSION, email: TEST_SESSION.email });
+    await session.signIn(SUCCESSOR_SESSION);
 
     expect(problems).toEqual(['Your earlier account no longer exists, so this is a fresh start.']);
   });
 
-  it('erases the data of an account whose address now has another user id', async () => {
+  it.each(['deleted', 'lost'] as const)(
+    'erases what is stored under the id of a %s account',
+    async (previousAccountStatus) => {
+      const device = await startRejectedDevice();
+
+      await device.session.signIn({ ...SUCCESSOR_SESSION, previousAccountStatus });
+
+      expect(listMemberData(device)).toEqual([]);
+    },
+  );
+
+  it('keeps the data of an account that the server knows nothing about', async () => {
     const device = await startRejectedDevice();
+    const expectedNames = listMemberData(device);
 
-    await device.session.signIn({ ...OTHER_SESSION, email: TEST_SESSION.email });
+    await device.session.signIn(SUCCESSOR_SESSION);
 
-    expect(listMemberData(device)).toEqual([]);
+    expect(listMemberData(device)).toEqual(expectedNames);
+  });
+
+  it('sends the queue of a lost account', async () => {
+    const { api, session } = await startRejectedDevice();
+
+    await session.signIn({ ...SUCCESSOR_SESSION, previousAccountStatus: 'lost' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(api.findRecord('routineSteps', TEST_STEP_ID)).toEqual(TEST_STEP);
+  });
+
+  it('keeps the photo of a lost account’s unscored check', async () => {
+    const { api, session, member } = await startRejectedDevice();
+    const path = `captures/${TEST_STEP_ID}.jpg`;
+    const check = { id: `2027-06-11_${TEST_STEP_ID}`, capturedAt: '2027-06-11T08:00:00Z', errorCode: null };
+    await member.storage.documents.writeText(path, 'photo');
+    await member.checkQueue.state.set({ pendingChecks: [check], newBaselineRequestedAt: null });
+    api.isOffline = true;
+
+    await session.signIn({ ...SUCCESSOR_SESSION, previousAccountStatus: 'lost' });
+
+    expect(await session.store.getState().member?.storage.documents.find(path)).toHaveProperty('uri');
   });
 
   it('says nothing when the address differs', async () => {

@@ -1,6 +1,7 @@
 import { accountSchema, type Account, type Session } from '@tonelle/engine/schemas/api';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../platform/adapters';
+import { transferAccountData } from './account-transfer';
 import { ApiClient, type ApiFailure } from './api/api-client';
 import { startMemberServices, type MemberServices } from './member-services';
 import { ACCOUNT_KEY, getTokenKey } from './storage/device-keys';
@@ -43,21 +44,26 @@ export class SessionManager {
   }
 
   /** Another account's data stays on the phone, with its queue, until that member signs in again. */
-  async signIn({ token, ...account }: Session): Promise<void> {
-    const previousAccount = this.account.get();
+  async signIn({ token, previousAccountStatus, ...account }: Session): Promise<void> {
+    const { member: previousMember } = this.store.getState();
+    const hasSameEmail = account.email !== null && account.email === this.account.get()?.email;
+    if (previousMember !== null && previousAccountStatus === 'lost') {
+      await transferAccountData(previousMember, account.userId);
+    }
     await this.adapters.secretStore.set(getTokenKey(account.userId), token);
     await this.account.set(account);
-    const { member } = this.store.getState();
-    if (member?.userId === account.userId) {
+    if (previousMember?.userId === account.userId) {
       this.store.setState({ isExpired: false });
-      void member.sync.run();
-    } else {
-      await this.startMember(account.userId);
-      // The address has a new user id: its account was deleted, or was lost in a restore.
-      if (member !== null && account.email !== null && account.email === previousAccount?.email) {
-        await this.eraseStoredData(member);
-        this.reportProblem('Your earlier account no longer exists, so this is a fresh start.');
-      }
+      void previousMember.sync.run();
+      return;
+    }
+
+    await this.startMember(account.userId);
+    if (previousMember !== null && previousAccountStatus !== undefined) {
+      await this.eraseStoredData(previousMember);
+    }
+    if (hasSameEmail && previousAccountStatus !== 'lost') {
+      this.reportProblem('Your earlier account no longer exists, so this is a fresh start.');
     }
   }
 

@@ -12,7 +12,7 @@ export function useUnsentCount(): number {
   const services = useMemberServices();
   const subscribe = useCallback(
     (listener: () => void) => {
-      const sources = [services.records, services.checkQueue.state, services.scan.draft];
+      const sources = [services.records, services.checkpoint, services.checkQueue.state, services.scan.draft];
       const subscriptions = sources.map(({ store }) => store.subscribe(listener));
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },

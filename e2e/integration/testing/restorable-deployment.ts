@@ -51,8 +51,11 @@ export class RestorableDeployment {
     await rm(path.join(mediaDirectory, 'photos'), { recursive: true, force: true });
 
     await createDatabaseIfMissing(databaseUrl);
-    await this.runDocumentedScript('pg_restore');
-    this.server = await createTestServer({ databaseUrl, mediaDirectory, port: Number(new URL(url).port) });
+    try {
+      await this.runDocumentedScript('pg_restore');
+    } finally {
+      this.server = await createTestServer({ databaseUrl, mediaDirectory, port: Number(new URL(url).port) });
+    }
   }
 
   async stop(): Promise<void> {

@@ -66,8 +66,10 @@ export class SimulatedDevice {
     this.dependencies = await loadDependencies(this.adapters, this.dependencies.api);
   }
 
-  /** Signs the same member in again, which includes one synchronization. */
-  async renewSession(session: Session): Promise<void> {
+  /** Keeps the records of a lost account under the session of its successor, and synchronizes. */
+  async continueInAccount(session: Session): Promise<void> {
+    const { checkpoint } = this.dependencies;
+    await checkpoint.set({ ...checkpoint.get(), cursor: 0 });
     this.dependencies.api = createApiClient(this.adapters, session);
     await this.synchronize();
   }

@@ -19,15 +19,16 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    const { email } = await lockUser(transaction, userId);
-    await transaction
+    const { email, lostUserId } = await lockUser(transaction, userId);
+    const tokens = await transaction
       .insert(deletedAccountTokens)
       .select(
         transaction
           .select({ tokenHash: sessions.tokenHash })
           .from(sessions)
           .where(eq(sessions.userId, userId)),
-      );
+      )
+      .returning();
     await deletePhotos(transaction, eq(photos.userId, userId));
 
     const subjectHashes = [userId, email]
@@ -40,7 +41,12 @@ export async function deleteAccount(
 
     // Every other table of the member cascades from this row.
     await transaction.delete(users).where(eq(users.id, userId));
-    // Last before the commit, so that no committed deletion lacks its entry.
-    await deletionLog.addAccount(userId);
+    // Last before the commit, so that no committed deletion lacks its entry. If the commit fails, a
+    // job completes the deletion.
+    await deletionLog.addAccount(
+      userId,
+      tokens.map((token) => token.tokenHash),
+    );
+    if (lostUserId !== null) await deletionLog.addAccount(lostUserId, []);
   });
 }

@@ -10,7 +10,7 @@ import { it } from '../testing/server-test';
 import { createSocialRequest } from '../testing/sign-in-requests';
 import type { TestServer } from '../testing/test-server';
 import { retryAppleCodes, revokeAppleTokens } from './apple-authorizations';
-import { createAppleClient } from './apple-client';
+import { createAppleClient, InvalidGrantError } from './apple-client';
 
 it.afterEach(async ({ server }) => {
   await server.database.delete(appleAuthorizations);
@@ -96,6 +96,12 @@ describe('a code whose exchange failed', () => {
     expect(grant.status).toBe('revoked');
   });
 
+  it('is deleted at once when Apple refuses it', async ({ server }) => {
+    await signIn(server, 'unknown-code');
+
+    await expect.poll(() => server.database.$count(appleAuthorizations)).toBe(0);
+  });
+
   it('is deleted once it has expired', async ({ server }) => {
     await signInDuringOutage(server);
     server.clock.advanceTime({ minutes: 6 });
@@ -153,6 +159,18 @@ describe('the revocation job', () => {
     await revokeAppleTokens({ ...server, appleClient });
 
     expect(await server.database.$count(appleAuthorizations)).toBe(1);
+  });
+
+  it('deletes a token that Apple refuses as an invalid grant', async ({ server }) => {
+    await (await signInWithGrant(server)).member.delete('/me');
+    const refuseGrant = () => Promise.reject(new InvalidGrantError());
+
+    await revokeAppleTokens({
+      ...server,
+      appleClient: { exchangeCode: refuseGrant, revokeToken: refuseGrant },
+    });
+
+    expect(await server.database.$count(appleAuthorizations)).toBe(0);
   });
 
   it('deletes a token that a changed secret cannot decrypt', async ({ server }) => {

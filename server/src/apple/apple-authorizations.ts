@@ -33,7 +33,11 @@ export async function storeAppleCode(
   return authorization;
 }
 
-/** Replaces the stored code with its refresh token. Logs a failure, and leaves the code for a retry. */
+function isPermanentFailure(error: unknown): boolean {
+  return error instanceof InvalidGrantError || error instanceof errors.JWEDecryptionFailed;
+}
+
+/** Replaces the stored code with its refresh token. A temporary failure leaves the code for a retry. */
 export async function exchangeAppleCode(
   { database, appleClient, secret, logger }: ServerDependencies,
   { id, clientId, encryptedCredential }: AppleAuthorization,
@@ -48,6 +52,8 @@ export async function exchangeAppleCode(
       .where(eq(appleAuthorizations.id, id));
   } catch (error) {
     logger.error({ err: error }, 'Failed to exchange an Apple authorization code');
+    if (isPermanentFailure(error))
+      await database.delete(appleAuthorizations).where(eq(appleAuthorizations.id, id));
   }
 }
 
@@ -89,7 +95,7 @@ export async function revokeAppleTokens(
     try {
       await appleClient.revokeToken(clientId, await decryptCredential(secret, encryptedCredential));
     } catch (error) {
-      const isPermanent = error instanceof InvalidGrantError || error instanceof errors.JWEDecryptionFailed;
+      const isPermanent = isPermanentFailure(error);
       logger.error({ err: error, isPermanent }, 'Failed to revoke an Apple refresh token');
       if (!isPermanent) continue;
     }

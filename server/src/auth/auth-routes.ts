@@ -4,11 +4,13 @@ import {
   sessionSchema,
   socialRequestSchema,
   verifyRequestSchema,
+  type Account,
+  type Session,
 } from '@tonelle/engine/schemas/api';
 import { exchangeAppleCode } from '../apple/apple-authorizations';
 import type { RoutePlugin } from '../dependencies';
 import { enforceRateLimit } from '../http/rate-limits';
-import { recreateLostAccount } from '../restore/recreate-lost-account';
+import { resolvePreviousAccount } from '../restore/previous-account';
 import { getBearerToken } from './access';
 import { createSession, revokeSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
@@ -17,6 +19,11 @@ import { findOrCreateUser } from './users';
 
 export const authRoutes: RoutePlugin = (app, dependencies, done) => {
   const { database, clock, pendingWork } = dependencies;
+
+  async function addPreviousAccountStatus(session: Session, previousAccount?: Account): Promise<Session> {
+    const previousAccountStatus = await resolvePreviousAccount(dependencies, session, previousAccount);
+    return { ...session, previousAccountStatus };
+  }
 
   app.post(
     '/auth/code',
@@ -43,8 +50,8 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
       const { email, code, previousAccount } = request.body;
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
       await redeemSignInCode(dependencies, email, code);
-      await recreateLostAccount(dependencies, email, previousAccount);
-      return createSession(database, await findOrCreateUser(database, email), clock.now());
+      const session = await createSession(database, await findOrCreateUser(database, email), clock.now());
+      return addPreviousAccountStatus(session, previousAccount);
     },
   );
 
@@ -63,9 +70,13 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
       const { session, appleAuthorization } = await signInWithIdentityToken(dependencies, request.body);
       // Not awaited, so that a slow answer from Apple does not delay the member.
       if (appleAuthorization !== null) {
-        void pendingWork.trackOperation(exchangeAppleCode(dependencies, appleAuthorization));
+        pendingWork
+          .trackOperation(exchangeAppleCode(dependencies, appleAuthorization))
+          .catch((error: unknown) =>
+            request.log.error({ err: error }, 'Failed to delete a refused Apple code'),
+          );
       }
-      return session;
+      return addPreviousAccountStatus(session, request.body.previousAccount);
     },
   );
 

@@ -1,7 +1,6 @@
 import type { Session, SocialRequest } from '@tonelle/engine/schemas/api';
 import { storeAppleCode, type AppleAuthorization } from '../apple/apple-authorizations';
 import type { ServerDependencies } from '../dependencies';
-import { recreateLostAccount } from '../restore/recreate-lost-account';
 import { createSession } from './sessions';
 import { findOrCreateSocialUser } from './social-accounts';
 import { consumeIdentityToken } from './used-identity-tokens';
@@ -18,9 +17,8 @@ export async function signInWithIdentityToken(
   request: SocialRequest,
 ): Promise<SocialSignInResult> {
   const { database, identityVerifier, appleClient, clock } = dependencies;
-  const { provider, identityToken, authorizationCode: code, previousAccount } = request;
+  const { provider, identityToken, authorizationCode: code } = request;
   const identity = await identityVerifier.verifyIdentity(request);
-  await recreateLostAccount(dependencies, identity.email, previousAccount);
 
   return database.transaction(async (transaction) => {
     await consumeIdentityToken(transaction, identityToken, identity.expiresAt);

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import type { AgeBand } from '@tonelle/engine/schemas/vocabulary';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { splitIntoBatches } from '../database/batches';
 import type { Queryable } from '../database/database';
 import { users } from '../database/schema';
 import { ApiError } from '../http/api-error';
@@ -32,4 +33,13 @@ export async function lockUser(transaction: Queryable, userId: string): Promise<
   const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
   if (user === undefined) throw createAccountDeletedError();
   return user;
+}
+
+export async function filterExistingUserIds(database: Queryable, userIds: string[]): Promise<string[]> {
+  const existingIds: string[] = [];
+  for (const batch of splitIntoBatches(userIds)) {
+    const rows = await database.select({ id: users.id }).from(users).where(inArray(users.id, batch));
+    existingIds.push(...rows.map((row) => row.id));
+  }
+  return existingIds;
 }

@@ -36,6 +36,8 @@ export const users = pgTable('users', {
   createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
   /** When the account was last restored from a backup. A change makes phones resend their records. */
   restoredAt: timestamp(WITH_TIME_ZONE),
+  /** The id that the member had before a restore lost their account. Other phones may still hold it. */
+  lostUserId: uuid(),
 });
 
 export const identities = pgTable(

@@ -28,3 +28,12 @@ it('ends a running job at its next step when it stops', async ({ server, member 
 
   expect(scoreSpy).toHaveResolvedTimes(startedCallCount);
 });
+
+it('completes a logged account deletion when it starts', async ({ server, member, onTestFinished }) => {
+  await server.deletionLog.addAccount(member.userId, []);
+
+  const scheduler = await startJobScheduler(server);
+  onTestFinished(scheduler.stop);
+
+  await expect.poll(async () => (await member.get('/sync/pull')).status).toBe(401);
+});

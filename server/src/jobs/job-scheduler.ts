@@ -7,6 +7,7 @@ import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploads } from '../media/abandoned-uploads';
 import { purgeDeletedMedia } from '../media/media-deletions';
 import { PendingWork } from '../pending-work';
+import { repeatAccountDeletions } from '../restore/logged-deletions';
 import { failStuckScans } from '../scans/scan-records';
 
 const EVERY_MINUTE = '* * * * *';
@@ -18,7 +19,7 @@ interface Job {
   name: string;
   cron: string;
   /** A job that can run for long returns early once `stopSignal` aborts. */
-  run: (dependencies: ServerDependencies, stopSignal: AbortSignal) => Promise<void>;
+  run: (dependencies: ServerDependencies, stopSignal: AbortSignal) => Promise<unknown>;
 }
 
 /** Each job finds its work in the database, so the next run completes a failed or interrupted one. */
@@ -28,6 +29,7 @@ const JOBS: Job[] = [
   { name: 'rescore-outdated-checks', cron: EVERY_MINUTE, run: rescoreOutdatedChecks },
   { name: 'retry-apple-codes', cron: EVERY_MINUTE, run: retryAppleCodes },
   { name: 'revoke-apple-tokens', cron: EVERY_MINUTE, run: revokeAppleTokens },
+  { name: 'complete-account-deletions', cron: EVERY_HOUR, run: repeatAccountDeletions },
   { name: 'delete-expired-credentials', cron: EVERY_HOUR, run: deleteExpiredCredentials },
   { name: 'delete-abandoned-uploads', cron: EVERY_HOUR, run: deleteAbandonedUploads },
 ];

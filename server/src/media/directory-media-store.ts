@@ -4,7 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promi
 import path from 'node:path';
 import { STARTER_MEDIA_DIRECTORY } from '@tonelle/content/starter-content';
 import { mediaKeySchema, PHOTO_KEY_PREFIX } from '@tonelle/engine/schemas/primitives';
-import { StorageError } from '../storage-error';
+import { isMissingFileError, StorageError } from '../storage-error';
 import type { MediaFile, MediaSource, MediaStore } from './media-store';
 
 /** Three hexadecimal digits of a UUID spread the files over 4,096 directories. */
@@ -15,7 +15,7 @@ async function findFileAtPath(filePath: string): Promise<MediaFile | null> {
     const { size, mtime } = await stat(filePath);
     return { sizeBytes: size, modifiedAt: mtime, createStream: (range) => createReadStream(filePath, range) };
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
+    if (isMissingFileError(error)) return null;
     throw new StorageError('Failed to read the status of a media file', { cause: error });
   }
 }

@@ -1,8 +1,8 @@
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { isCollectionName } from '@tonelle/engine/schemas/collections';
 import { z } from 'zod';
-import { StorageError } from '../storage-error';
+import { isMissingFileError, StorageError } from '../storage-error';
 import type { RecordAddress } from '../sync/member-records';
 
 const ACCOUNTS_DIRECTORY_NAME = 'accounts';
@@ -18,18 +18,23 @@ async function readUserIds(directory: string): Promise<string[]> {
   return (await readdir(directory)).filter((name) => userIdSchema.safeParse(name).success);
 }
 
-async function writeEntry(directory: string, fileName: string): Promise<void> {
-  try {
-    await mkdir(directory, { recursive: true });
-    await writeFile(path.join(directory, fileName), '', { flush: true });
-  } catch (error) {
-    throw new StorageError('Failed to write to the deletion log', { cause: error });
-  }
+function throwStorageError(cause: unknown): never {
+  throw new StorageError('Failed to access the deletion log', { cause });
+}
+
+/** Resolves with null when the path that `operation` reads does not exist. */
+function readIfPresent<Result>(operation: Promise<Result>): Promise<Result | null> {
+  return operation.catch((error: unknown) => (isMissingFileError(error) ? null : throwStorageError(error)));
+}
+
+async function appendEntry(directory: string, fileName: string, text = ''): Promise<void> {
+  await mkdir(directory, { recursive: true }).catch(throwStorageError);
+  await appendFile(path.join(directory, fileName), text, { flush: true }).catch(throwStorageError);
 }
 
 /**
  * The ids of what members deleted, kept outside the database so that a restore cannot undo a deletion.
- * Each entry is an empty file, `accounts/<userId>` or `records/<userId>/<collection>.<id>`, so processes
+ * Each entry is a file, `accounts/<userId>` or `records/<userId>/<collection>.<id>`, so processes
  * need no lock and two copies of the log merge by copying one over the other.
  */
 export class DeletionLog {
@@ -47,14 +52,25 @@ export class DeletionLog {
     await mkdir(this.recordsDirectory, { recursive: true });
   }
 
-  /** Replaces the entries of the member's records. */
-  async addAccount(userId: string): Promise<void> {
-    await writeEntry(this.accountsDirectory, userId);
-    await rm(path.join(this.recordsDirectory, userId), { recursive: true, force: true });
+  /** The entry lists the hashes of the account's session tokens, and replaces the entries of its records. */
+  async addAccount(userId: string, tokenHashes: string[]): Promise<void> {
+    await appendEntry(this.accountsDirectory, userId, tokenHashes.map((hash) => `${hash}\n`).join(''));
+    await rm(path.join(this.recordsDirectory, userId), { recursive: true, force: true }).catch(
+      throwStorageError,
+    );
   }
 
   addRecord(userId: string, { collection, id }: RecordAddress): Promise<void> {
-    return writeEntry(path.join(this.recordsDirectory, userId), `${collection}.${id}`);
+    return appendEntry(path.join(this.recordsDirectory, userId), `${collection}.${id}`);
+  }
+
+  async hasAccount(userId: string): Promise<boolean> {
+    return (await readIfPresent(stat(path.join(this.accountsDirectory, userId)))) !== null;
+  }
+
+  async readTokenHashes(userId: string): Promise<string[]> {
+    const text = await readFile(path.join(this.accountsDirectory, userId), 'utf8');
+    return text.split('\n').filter((line) => line !== '');
   }
 
   listAccountIds(): Promise<string[]> {
@@ -67,7 +83,7 @@ export class DeletionLog {
   }
 
   async listRecordAddresses(userId: string): Promise<RecordAddress[]> {
-    const fileNames = await readdir(path.join(this.recordsDirectory, userId));
+    const fileNames = (await readIfPresent(readdir(path.join(this.recordsDirectory, userId)))) ?? [];
     return fileNames.flatMap((fileName) => {
       const [collection = '', id = ''] = fileName.split('.');
       return isCollectionName(collection) ? { collection, id } : [];

@@ -11,7 +11,7 @@ async function runCommand(config: Config): Promise<void> {
   const { database, deletionLog } = dependencies;
   if (!existsSync(deletionLog.directory)) {
     throw new ConfigError(
-      `The deletion log ${deletionLog.directory} does not exist. Restore its newest copy, or set DELETION_LOG_DIRECTORY`,
+      `The deletion log ${deletionLog.directory} does not exist. Restore its newest copy or set DELETION_LOG_DIRECTORY. If no copy exists, create the directory: what was deleted after the backup then returns`,
     );
   }
   // Migrating an empty database would make pg_restore fail, and every photo would count as orphaned.

@@ -1,24 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { inArray, sql } from 'drizzle-orm';
-import { deleteAccount } from '../account/delete-account';
+import { filterExistingUserIds } from '../auth/users';
 import { splitIntoBatches } from '../database/batches';
-import type { Database } from '../database/database';
-import { photos, users } from '../database/schema';
+import { deletedAccountTokens, photos, users } from '../database/schema';
 import type { StorageDependencies } from '../dependencies';
-import { pushMutations } from '../sync/push-mutations';
+import { repeatAccountDeletions, repeatRecordDeletions } from './logged-deletions';
 
 interface RestoreSummary {
   deletedAccountCount: number;
   removedFileCount: number;
-}
-
-async function filterExistingUserIds(database: Database, userIds: string[]): Promise<string[]> {
-  const existingIds: string[] = [];
-  for (const batch of splitIntoBatches(userIds)) {
-    const rows = await database.select({ id: users.id }).from(users).where(inArray(users.id, batch));
-    existingIds.push(...rows.map((row) => row.id));
-  }
-  return existingIds;
 }
 
 /**
@@ -32,25 +21,14 @@ async function markUsersRestored({ database, clock }: StorageDependencies): Prom
     .set({ restoredAt: now, revision: sql`greatest(${users.revision}, ${now.getTime()})` });
 }
 
-async function repeatAccountDeletions(dependencies: StorageDependencies): Promise<number> {
-  const { database, deletionLog } = dependencies;
-  const userIds = await filterExistingUserIds(database, await deletionLog.listAccountIds());
-  for (const userId of userIds) await deleteAccount(dependencies, userId);
-  return userIds.length;
-}
-
-async function repeatRecordDeletions(dependencies: StorageDependencies): Promise<void> {
-  const { database, deletionLog, clock } = dependencies;
-  const editedAt = clock.now().getTime();
-  for (const userId of await filterExistingUserIds(database, await deletionLog.listRecordOwnerIds())) {
-    const addresses = await deletionLog.listRecordAddresses(userId);
-    const deletions = addresses.map((address) => ({
-      ...address,
-      editedAt,
-      data: null,
-      mutationId: randomUUID(),
-    }));
-    for (const batch of splitIntoBatches(deletions)) await pushMutations(dependencies, userId, batch);
+/** Covers the sessions that were opened after the backup, so that their devices erase their data too. */
+async function markDeletedAccountTokens({ database, deletionLog }: StorageDependencies): Promise<void> {
+  const rows: { tokenHash: string }[] = [];
+  for (const userId of await deletionLog.listAccountIds()) {
+    for (const tokenHash of await deletionLog.readTokenHashes(userId)) rows.push({ tokenHash });
+  }
+  for (const batch of splitIntoBatches(rows)) {
+    await database.insert(deletedAccountTokens).values(batch).onConflictDoNothing();
   }
 }
 
@@ -71,8 +49,12 @@ async function removeOrphanedPhotos({ database, mediaStore }: StorageDependencie
 
 /** Prepares a restored database for serving. Safe to repeat. */
 export async function finishRestore(dependencies: StorageDependencies): Promise<RestoreSummary> {
+  const { database, deletionLog } = dependencies;
   await markUsersRestored(dependencies);
   const deletedAccountCount = await repeatAccountDeletions(dependencies);
-  await repeatRecordDeletions(dependencies);
+  await markDeletedAccountTokens(dependencies);
+  for (const userId of await filterExistingUserIds(database, await deletionLog.listRecordOwnerIds())) {
+    await repeatRecordDeletions(dependencies, userId);
+  }
   return { deletedAccountCount, removedFileCount: await removeOrphanedPhotos(dependencies) };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { skinCheckSchema } from '@tonelle/engine/schemas/skin-check';
 import { recoverResponseSchema, type RecordVersion } from '@tonelle/engine/schemas/sync';
 import { describe, expect } from 'vitest';
+import { users } from '../database/schema';
 import { readBody, readError, type ApiClient } from '../testing/api-client';
 import { it } from '../testing/server-test';
 import { createTestMember } from '../testing/test-members';
@@ -50,6 +52,43 @@ describe('a restored account', () => {
     await sendRecords(member, record);
 
     expect(await member.pullData(collection)).toEqual([record.data]);
+  });
+
+  it('replaces a later failure of a scan with its lost result', async ({ server, member }) => {
+    const { scans: doneScan } = await createLostRecords(server);
+    server.analyzer.confidence = 0.1;
+    await member.analyzeScan(doneScan.id, await member.prepareScan());
+
+    await sendRecords(member, doneScan);
+
+    expect(await member.pullData('scans')).toEqual([doneScan.data]);
+  });
+
+  it('refuses a check with an oversized polygon', async ({ server, member }) => {
+    const { skinChecks: record } = await createLostRecords(server);
+    const data = skinCheckSchema.parse(record.data);
+    data.geometry.regions.nose = [Array.from({ length: 2000 }, () => [100, 100])];
+
+    expect(await sendRecords(member, { ...record, data })).toEqual({ refusedCount: 1 });
+  });
+
+  it('stores the records after one that exceeds its limit', async ({ server, member }) => {
+    const { skinChecks: check, scans: scan } = await createLostRecords(server);
+    await server.database.update(users).set({ recordCounts: { skinChecks: 30_000 } });
+
+    await sendRecords(member, check, scan);
+
+    expect(await member.pullData('scans')).toEqual([scan.data]);
+  });
+
+  it('refuses records after 90 days', async ({ server, member }) => {
+    server.clock.advanceTime({ days: 80 });
+    await member.pullPage();
+    server.clock.advanceTime({ days: 11 });
+
+    const response = await member.post('/sync/recover', { records: [createStepMutation(STEP_ID)] });
+
+    expect(await readError(response)).toBe('409 not_restored');
   });
 
   it('signs no URL for the photo of a recovered check', async ({ server, member }) => {

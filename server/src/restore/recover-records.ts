@@ -6,11 +6,20 @@ import type { RecordVersion } from '@tonelle/engine/schemas/sync';
 import { lockUser } from '../auth/users';
 import { addCheck, hasCheckRecord } from '../checks/check-records';
 import type { ServerDependencies } from '../dependencies';
+import { ApiError } from '../http/api-error';
 import { registerLostPhotos } from '../media/photo-references';
 import { saveScan } from '../scans/scan-records';
 import { findVersions, getRecordKey, type StoredVersion } from '../sync/member-records';
 import { pushMutations } from '../sync/push-mutations';
 import { validateVersion } from '../sync/validate-mutation';
+
+/** The schema does not bound a check's polygons. The analyzer's checks take about 1,200 characters. */
+const MAX_CHECK_JSON_LENGTH = 8000;
+
+function refuseAtRecordLimit(error: unknown): false {
+  if (error instanceof ApiError && error.code === 'record_limit_reached') return false;
+  throw error;
+}
 
 /** A tombstone is final, and the phone's copy of the stored version has the same `editedAt`. */
 function isLostVersion(version: StoredVersion, storedVersion: StoredVersion | undefined): boolean {
@@ -26,6 +35,7 @@ async function recoverCheck(
 ): Promise<boolean> {
   const { database, analyzer, clock } = dependencies;
   const check = skinCheckSchema.parse(data);
+  if (JSON.stringify(check).length > MAX_CHECK_JSON_LENGTH) return false;
   if (check.date !== parseDatedId(id).date || check.analyzerVersion > analyzer.version) return false;
   if (!(await registerLostPhotos(database, userId, [check.photoKey], clock.now()))) return false;
 
@@ -37,7 +47,10 @@ async function recoverCheck(
   return true;
 }
 
-/** Returns false when the scan is refused. Only a `done` scan has a result to recover. */
+/**
+ * Returns false when the scan is refused. A `done` scan replaces any other version, even a later one: the
+ * backup can hold the scan as `analyzing`, which a job then fails.
+ */
 async function recoverScan(
   dependencies: ServerDependencies,
   userId: string,
@@ -70,12 +83,12 @@ export async function recoverRecords(
   let refusedCount = records.length - versions.length;
   const lostEdits: StoredVersion[] = [];
   for (const version of versions) {
-    if (!isLostVersion(version, storedVersions.get(getRecordKey(version)))) continue;
-    if (version.collection === 'skinChecks') {
-      if (!(await recoverCheck(dependencies, userId, version))) refusedCount += 1;
-    } else if (version.collection === 'scans') {
-      if (!(await recoverScan(dependencies, userId, version))) refusedCount += 1;
-    } else {
+    const isLost = isLostVersion(version, storedVersions.get(getRecordKey(version)));
+    if (version.collection === 'scans') {
+      if (!(await recoverScan(dependencies, userId, version).catch(refuseAtRecordLimit))) refusedCount += 1;
+    } else if (isLost && version.collection === 'skinChecks') {
+      if (!(await recoverCheck(dependencies, userId, version).catch(refuseAtRecordLimit))) refusedCount += 1;
+    } else if (isLost) {
       lostEdits.push(version);
     }
   }

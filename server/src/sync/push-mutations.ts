@@ -19,7 +19,7 @@ import {
   type StoredVersion,
 } from './member-records';
 import { mergeVersions } from './merge-versions';
-import { restoreHiddenData } from './restore-hidden-data';
+import { mergeHiddenData } from './merge-hidden-data';
 import { validateMutation } from './validate-mutation';
 
 async function findClampedMutationIds(
@@ -40,19 +40,6 @@ async function changeAgeBand(transaction: Queryable, user: User, ageBand: AgeBan
   if (isMinor(ageBand) !== isMinor(getEffectiveAgeBand(user))) {
     await resendCollections(transaction, user.id, AGE_FILTERED_COLLECTIONS);
   }
-}
-
-/** Releases the photos of `deletedVersions` and logs their ids. Runs last before the commit. */
-async function completeDeletions(
-  transaction: Queryable,
-  deletionLog: DeletionLog,
-  userId: string,
-  deletedVersions: StoredVersion[],
-): Promise<void> {
-  for (const { collection, data } of deletedVersions) {
-    if (collection === 'skinChecks') await releasePhoto(transaction, skinCheckSchema.parse(data).photoKey);
-  }
-  for (const version of deletedVersions) await deletionLog.addRecord(userId, version);
 }
 
 async function applyVersions(
@@ -77,7 +64,7 @@ async function applyVersions(
   const ageBand = profile === undefined ? previousAgeBand : profileSchema.parse(profile.data).ageBand;
   const newVersions =
     isMinor(previousAgeBand) || isMinor(ageBand)
-      ? winners.map((winner) => restoreHiddenData(winner, storedVersions.get(getRecordKey(winner))))
+      ? winners.map((winner) => mergeHiddenData(winner, storedVersions.get(getRecordKey(winner))))
       : winners;
 
   await writeVersions(transaction, user, newVersions);
@@ -88,10 +75,14 @@ async function applyVersions(
       .values(clampedMutationIds.map((mutationId) => ({ userId, mutationId })));
   }
 
-  const deletedVersions = newVersions
-    .filter((version) => version.data === null)
-    .flatMap((tombstone) => storedVersions.get(getRecordKey(tombstone)) ?? []);
-  await completeDeletions(transaction, deletionLog, userId, deletedVersions);
+  const tombstones = newVersions.filter((version) => version.data === null);
+  for (const tombstone of tombstones) {
+    const deletedVersion = storedVersions.get(getRecordKey(tombstone));
+    if (deletedVersion?.collection === 'skinChecks') {
+      await releasePhoto(transaction, skinCheckSchema.parse(deletedVersion.data).photoKey);
+    }
+    await deletionLog.addRecord(userId, tombstone);
+  }
 
   const currentVersions = new Map(storedVersions);
   for (const version of newVersions) currentVersions.set(getRecordKey(version), version);

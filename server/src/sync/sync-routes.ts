@@ -11,6 +11,7 @@ import type { RoutePlugin } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { enforceRateLimit } from '../http/rate-limits';
 import { recoverRecords } from '../restore/recover-records';
+import { isRecoveryOpen } from '../restore/recovery-period';
 import { pullRecords } from './pull-records';
 import { pushMutations } from './push-mutations';
 
@@ -53,7 +54,12 @@ export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
     async (request) => {
       const { userId, restoredAt } = getCaller(request);
       const page = await pullRecords(dependencies, userId, request.query.cursor);
-      return { ...page, serverTime: clock.now().getTime(), restoredAt: restoredAt?.getTime() };
+      const now = clock.now();
+      return {
+        ...page,
+        serverTime: now.getTime(),
+        restoredAt: isRecoveryOpen(restoredAt, now) ? restoredAt.getTime() : undefined,
+      };
     },
   );
 
@@ -70,7 +76,9 @@ export const syncRoutes: RoutePlugin = (app, dependencies, done) => {
     },
     async (request) => {
       const { userId, restoredAt } = getCaller(request);
-      if (restoredAt === null) throw new ApiError(409, 'not_restored', 'The account was never restored');
+      if (!isRecoveryOpen(restoredAt, clock.now())) {
+        throw new ApiError(409, 'not_restored', 'The account was not restored recently');
+      }
       await enforceRateLimit(dependencies, 'pushesPerMember', userId);
       return { refusedCount: await recoverRecords(dependencies, userId, request.body.records) };
     },

@@ -11,6 +11,14 @@ const SIGN_OUT_TEXT = {
   confirmLabel: 'Sign out',
 };
 
+/** Without a session, the phone cannot learn whether a server restore made it the only copy. */
+const EXPIRED_SESSION_TEXT: typeof SIGN_OUT_TEXT = {
+  title: 'Sign in again first?',
+  message:
+    'Until you do, we can’t check that everything on this phone is in your account. Whatever isn’t will be lost.',
+  confirmLabel: 'Sign out anyway',
+};
+
 function getUnsentText(unsentCount: number): typeof SIGN_OUT_TEXT {
   return {
     title: formatCount(unsentCount, 'unsent change'),
@@ -20,12 +28,13 @@ function getUnsentText(unsentCount: number): typeof SIGN_OUT_TEXT {
 }
 
 export function SignOutRow(): ReactNode {
-  const { email } = useSession();
+  const { email, isExpired } = useSession();
   const signOut = useSignOut();
   const flushChanges = useFlushChanges();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const [unsentCount, setUnsentCount] = useState(0);
+  const initialText = isExpired ? EXPIRED_SESSION_TEXT : SIGN_OUT_TEXT;
 
   function openDialog(): void {
     setUnsentCount(0);
@@ -45,11 +54,11 @@ export function SignOutRow(): ReactNode {
     <>
       <ListRow icon="log-out-outline" title="Sign out" detail={email ?? undefined} onPress={openDialog} />
       <ConfirmDialog
-        {...(unsentCount > 0 ? getUnsentText(unsentCount) : SIGN_OUT_TEXT)}
+        {...(unsentCount > 0 ? getUnsentText(unsentCount) : initialText)}
         isVisible={isConfirming}
-        isDestructive={unsentCount > 0}
+        isDestructive={unsentCount > 0 || isExpired}
         isLoading={isSigningOut}
-        cancelLabel="Stay signed in"
+        cancelLabel={isExpired ? 'Cancel' : 'Stay signed in'}
         onConfirm={() => void handleConfirm()}
         onCancel={() => setIsConfirming(false)}
       />

@@ -54,6 +54,12 @@ export class CaptureStore {
     return this.detector;
   }
 
+  /** Copies the photo, if it is stored, to another account's `documents`. */
+  async copyToStore(captureId: string, documents: FileStore): Promise<void> {
+    const file = await this.dependencies.documents.find(getPath(captureId));
+    if (file) await documents.copyFrom(file.uri, getPath(captureId));
+  }
+
   /** Rejects when the file is not a complete image. A decoder may accept a truncated JPEG and leave rows blank. */
   async openPhoto(uri: string): Promise<Photo> {
     const { photoTools } = this.dependencies.adapters;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { MemberCore } from '../member-core';
 import { loadPersistedValue, type PersistedValue } from '../storage/persisted-value';
 
+export const DOWNLOADS_KEY = 'downloads';
 const FAILURE_MESSAGE = 'The download didn’t finish. Check your connection and free space, then try again.';
 
 const downloadEntrySchema = z.object({
@@ -125,7 +126,7 @@ export class DownloadManager {
 export async function loadDownloadManager(core: MemberCore): Promise<DownloadManager> {
   const entries = await loadPersistedValue(
     core.storage.values,
-    'downloads',
+    DOWNLOADS_KEY,
     z.array(downloadEntrySchema),
     [],
   );

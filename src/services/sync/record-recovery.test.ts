@@ -4,6 +4,7 @@ import { recoverRequestSchema } from '@tonelle/engine/schemas/sync';
 import { createErrorResponse, createJsonResponse, type MemoryApi } from '../../../dev/memory/memory-api';
 import { createTestDevice, startTestMember } from '../../testing/test-device';
 import { TEST_STEP_ID } from '../../testing/test-records';
+import { countUnsentChanges } from '../unsent-changes';
 
 const RECOVER_ROUTE = 'POST /sync/recover';
 /** Several batches, in months that a start does not load. */
@@ -68,4 +69,17 @@ it.each([
   expect(problems).toEqual([
     'Some recent changes couldn’t be restored to your account. They’re still on this phone.',
   ]);
+});
+
+it.each([
+  [0, 'accepted', () => createJsonResponse({ refusedCount: 0 })],
+  [1, 'refused', () => createJsonResponse({ refusedCount: 1 })],
+  [1, 'interrupted', () => createErrorResponse(503, 'database_unavailable')],
+])('counts %i unsent changes after a resend that was %s', async (expectedCount, _outcome, createResponse) => {
+  const { api, member } = await startDeviceBeforeRestore();
+  api.setHandler(RECOVER_ROUTE, createResponse);
+
+  await member.sync.run();
+
+  expect(countUnsentChanges(member)).toBe(expectedCount);
 });

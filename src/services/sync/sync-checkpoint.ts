@@ -13,6 +13,8 @@ const checkpointSchema = z.object({
   needsFullPull: z.boolean(),
   /** The time of the latest server restore after which this phone has resent its records. */
   restoredAt: z.int().optional(),
+  /** True from a server restore until the server has accepted every resent record. */
+  hasUnrecoveredRecords: z.boolean().optional(),
 });
 
 export type SyncCheckpoint = PersistedValue<z.infer<typeof checkpointSchema>>;

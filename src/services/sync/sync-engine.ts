@@ -75,9 +75,8 @@ async function pullChanges(dependencies: SyncDependencies): Promise<ApiFailure |
     const { cursor, hasMore, serverTime, restoredAt } = result.data;
     if (restoredAt !== undefined && restoredAt !== checkpoint.get().restoredAt) {
       // The page is discarded and pulled again, because it may hold older versions than this phone does.
-      const failure = await resendConfirmedRecords(dependencies);
+      const failure = await resendConfirmedRecords(dependencies, restoredAt);
       if (failure) return failure;
-      await checkpoint.set({ ...checkpoint.get(), restoredAt });
       continue;
     }
 
@@ -87,10 +86,9 @@ async function pullChanges(dependencies: SyncDependencies): Promise<ApiFailure |
     const { hasPulled, needsFullPull } = checkpoint.get();
     const isComplete = !hasMore && !needsFullPull;
     await checkpoint.set({
+      ...checkpoint.get(),
       cursor,
       clockOffsetMs,
-      needsFullPull,
-      restoredAt,
       hasPulled: hasPulled || isComplete,
     });
     if (isComplete) return null;

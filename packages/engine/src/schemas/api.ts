@@ -42,7 +42,11 @@ export const socialRequestSchema = z.object({
 });
 export type SocialRequest = z.infer<typeof socialRequestSchema>;
 
-export const sessionSchema = accountSchema.extend({ token: z.string() });
+export const sessionSchema = accountSchema.extend({
+  token: z.string(),
+  /** Why the request's `previousAccount` no longer exists: its member deleted it, or a restore lost it. */
+  previousAccountStatus: z.enum(['deleted', 'lost']).optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 export const uploadResponseSchema = z.object({ key: mediaKeySchema });

@@ -2,12 +2,12 @@ import { profileSchema, type Profile } from '@tonelle/engine/schemas/profile';
 import { traitOverridesSchema, type Concern, type TraitOverrides } from '@tonelle/engine/schemas/scan';
 import type { StoredVersion } from './member-records';
 
-function restoreHiddenGoal(pushed: Profile, stored: Profile): Profile {
+function mergeHiddenGoal(pushed: Profile, stored: Profile): Profile {
   const isDropped = stored.goals.includes('fine_lines') && !pushed.goals.includes('fine_lines');
   return isDropped ? { ...pushed, goals: [...new Set(pushed.goals), 'fine_lines'] } : pushed;
 }
 
-function restoreHiddenConcern(pushed: TraitOverrides, stored: TraitOverrides): TraitOverrides {
+function mergeHiddenConcern(pushed: TraitOverrides, stored: TraitOverrides): TraitOverrides {
   if (pushed.concerns === undefined || pushed.concerns.scanId !== stored.concerns?.scanId) return pushed;
   const hiddenItems = stored.concerns.items.filter((concern) => concern.type === 'fine_lines');
   const itemsByType = new Map<string, Concern>(
@@ -16,15 +16,15 @@ function restoreHiddenConcern(pushed: TraitOverrides, stored: TraitOverrides): T
   return { ...pushed, concerns: { ...pushed.concerns, items: [...itemsByType.values()] } };
 }
 
-/** Restores what the age filter removed from `stored` before a minor's device edited it. */
-export function restoreHiddenData(pushed: StoredVersion, stored: StoredVersion | undefined): StoredVersion {
+/** Adds to `pushed` what the age filter removed from `stored` before a minor's device edited it. */
+export function mergeHiddenData(pushed: StoredVersion, stored: StoredVersion | undefined): StoredVersion {
   if (stored === undefined) return pushed;
   if (pushed.collection === 'profile') {
-    const data = restoreHiddenGoal(profileSchema.parse(pushed.data), profileSchema.parse(stored.data));
+    const data = mergeHiddenGoal(profileSchema.parse(pushed.data), profileSchema.parse(stored.data));
     return { ...pushed, data };
   }
   if (pushed.collection === 'traitOverrides') {
-    const data = restoreHiddenConcern(
+    const data = mergeHiddenConcern(
       traitOverridesSchema.parse(pushed.data),
       traitOverridesSchema.parse(stored.data),
     );
