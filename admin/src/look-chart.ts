@@ -1,20 +1,10 @@
+import { REFERENCE_ARCHETYPE_IDS } from '@tonelle/engine/face-chart/reference-archetypes';
 import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
 import { generateLook, type GeneratedLook } from '@tonelle/engine/looks/generate-look';
 import type { Archetype } from '@tonelle/engine/schemas/archetype';
 import type { LookTemplate } from '@tonelle/engine/schemas/look-template';
-import { SKIN_DEPTHS, type SeasonalArchetypeId, type SkinDepth } from '@tonelle/engine/schemas/vocabulary';
+import { SKIN_DEPTHS, type SkinDepth } from '@tonelle/engine/schemas/vocabulary';
 import { computeChecksum } from '@tonelle/engine/text/checksum';
-
-/** The archetype that suits each reference face's coloring. */
-const REFERENCE_ARCHETYPE_IDS: Record<SkinDepth, SeasonalArchetypeId> = {
-  very_fair: 'light-summer',
-  fair: 'warm-spring',
-  light: 'cool-winter',
-  medium: 'soft-autumn',
-  tan: 'warm-autumn',
-  deep: 'deep-autumn',
-  very_deep: 'deep-winter',
-};
 
 /** Spreads items over the reference faces; an item always gets the same one. */
 export function getSampleSkinDepth(itemId: string): SkinDepth {

@@ -1,4 +1,5 @@
 import { getPoint, interpolatePoint } from '@tonelle/engine/face-chart/curves';
+import { REFERENCE_ARCHETYPE_IDS } from '@tonelle/engine/face-chart/reference-archetypes';
 import { REFERENCE_FACES } from '@tonelle/engine/face-chart/reference-faces';
 import type { Point } from '@tonelle/engine/schemas/primitives';
 import type { ScanResult } from '@tonelle/engine/schemas/scan';
@@ -9,51 +10,16 @@ import type { Portrait } from '../portraits/render-portrait';
 export const CANNED_CONFIDENCE = 0.92;
 export const CANNED_SCORES: Required<Scores> = { hydration: 72, texture: 68, pores: 61, aging: 84 };
 
-type ColorTraits = Pick<ScanResult, 'undertone' | 'contrast' | 'archetypeId' | 'secondaryArchetypeId'>;
+type ColorTraits = Pick<ScanResult, 'undertone' | 'contrast' | 'secondaryArchetypeId'>;
 
 const COLOR_TRAITS: Record<SkinDepth, ColorTraits> = {
-  very_fair: {
-    undertone: 'cool',
-    contrast: 'low',
-    archetypeId: 'light-summer',
-    secondaryArchetypeId: 'light-spring',
-  },
-  fair: {
-    undertone: 'warm',
-    contrast: 'medium',
-    archetypeId: 'warm-spring',
-    secondaryArchetypeId: 'light-spring',
-  },
-  light: {
-    undertone: 'neutral',
-    contrast: 'high',
-    archetypeId: 'bright-winter',
-    secondaryArchetypeId: 'bright-spring',
-  },
-  medium: {
-    undertone: 'warm',
-    contrast: 'medium',
-    archetypeId: 'soft-autumn',
-    secondaryArchetypeId: 'warm-autumn',
-  },
-  tan: {
-    undertone: 'olive',
-    contrast: 'medium',
-    archetypeId: 'warm-autumn',
-    secondaryArchetypeId: 'deep-autumn',
-  },
-  deep: {
-    undertone: 'warm',
-    contrast: 'medium',
-    archetypeId: 'deep-autumn',
-    secondaryArchetypeId: 'deep-winter',
-  },
-  very_deep: {
-    undertone: 'cool',
-    contrast: 'high',
-    archetypeId: 'deep-winter',
-    secondaryArchetypeId: 'cool-winter',
-  },
+  very_fair: { undertone: 'cool', contrast: 'low', secondaryArchetypeId: 'light-spring' },
+  fair: { undertone: 'warm', contrast: 'medium', secondaryArchetypeId: 'light-spring' },
+  light: { undertone: 'neutral', contrast: 'high', secondaryArchetypeId: 'bright-spring' },
+  medium: { undertone: 'warm', contrast: 'medium', secondaryArchetypeId: 'warm-autumn' },
+  tan: { undertone: 'olive', contrast: 'medium', secondaryArchetypeId: 'deep-autumn' },
+  deep: { undertone: 'warm', contrast: 'medium', secondaryArchetypeId: 'deep-winter' },
+  very_deep: { undertone: 'cool', contrast: 'high', secondaryArchetypeId: 'cool-winter' },
 };
 
 /** Returns fixed traits, with the landmarks and coloring that `portrait` was drawn from. */
@@ -65,6 +31,7 @@ export function createCannedScanResult(
   const faceShape = traits.faceShape ?? REFERENCE_FACES[skinDepth].faceShape;
   return {
     ...COLOR_TRAITS[skinDepth],
+    archetypeId: REFERENCE_ARCHETYPE_IDS[skinDepth],
     faceShape,
     secondaryFaceShape: faceShape === 'oval' ? 'heart' : 'oval',
     faceRatios: { length: 1.2, forehead: 0.85, jaw: 0.8 },
