@@ -25,6 +25,7 @@ function ParsedField({
   ...inputProps
 }: ParsedFieldProps): ReactNode {
   const [typedText, setTypedText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
   const parseText = (text: string): number | null => (text.trim() === '' ? null : parse(text.trim()));
   const formattedText = value === null ? '' : format(value);
   const isUnreadable = Number.isNaN(value);
@@ -33,12 +34,14 @@ function ParsedField({
     <TextInput
       {...inputProps}
       value={isUnreadable || parseText(typedText) === value ? typedText : formattedText}
-      error={error && isUnreadable ? unreadableMessage : error}
+      error={isUnreadable && (error || !isFocused) ? unreadableMessage : error}
       onChange={({ target }) => {
         setTypedText(target.value);
         onChange(parseText(target.value));
       }}
+      onFocus={() => setIsFocused(true)}
       onBlur={() => {
+        setIsFocused(false);
         if (!isUnreadable) setTypedText(formattedText);
       }}
     />

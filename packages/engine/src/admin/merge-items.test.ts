@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { mergeItems } from './merge-items';
-import { createDraftTip } from './testing/content-fixtures';
+import { listChangedProperties, mergeItems } from './merge-items';
+import { createDraftProduct, createDraftTip } from './testing/content-fixtures';
 
 const base = createDraftTip();
 
@@ -23,5 +23,13 @@ describe('mergeItems', () => {
     const changed = createDraftTip({ goals: ['hydration'] });
 
     expect(mergeItems(base, changed, structuredClone(changed)).conflictingProperties).toEqual([]);
+  });
+});
+
+describe('listChangedProperties', () => {
+  it('tells an unreadable number from an empty one', () => {
+    const product = createDraftProduct({ price: null });
+
+    expect(listChangedProperties(product, { ...product, price: NaN })).toEqual(['price']);
   });
 });

@@ -1,10 +1,15 @@
 import type { ContentItem } from '../schemas/content';
 
+/** A form holds NaN for an unreadable number, which plain JSON would write as null. */
+function serializeValue(value: unknown): string {
+  return JSON.stringify(value, (_key, entry: unknown) => (Number.isNaN(entry) ? 'NaN' : entry));
+}
+
 /** Returns the top-level properties of `item` whose values differ from those of `base`. */
 function getChangedEntries(base: ContentItem, item: ContentItem): [string, unknown][] {
   const baseValues = new Map<string, unknown>(Object.entries(base));
   return Object.entries(item).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues.get(name)),
+    ([name, value]) => serializeValue(value) !== serializeValue(baseValues.get(name)),
   );
 }
 
