@@ -2,7 +2,7 @@ import { DragDropContext, Draggable, Droppable, type DraggableProvided } from '@
 import { ActionIcon, Box, Button, Group, Input, Stack } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { randomId, useListState } from '@mantine/hooks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   IoAdd,
   IoArrowDown,
@@ -29,6 +29,11 @@ interface SortableListProps<Entry> {
   renderEntry: (entry: Entry, index: number) => ReactNode;
 }
 
+interface Removal<Entry> {
+  entry: Entry;
+  index: number;
+}
+
 /** A form's list whose entries can be added, removed, restored, and reordered by pointer or keyboard. */
 export function SortableList<Entry>({
   form,
@@ -41,19 +46,24 @@ export function SortableList<Entry>({
 }: SortableListProps<Entry>): ReactNode {
   // Entries have no ids, so a parallel list of keys keeps each one's state with it when it moves.
   const [keys, keyList] = useListState(entries.map(() => randomId()));
-  const [removed, setRemoved] = useState<{ entry: Entry; index: number } | null>(null);
+  const [removals, removalStack] = useListState<Removal<Entry>>();
+  const lastRemoval = removals.at(-1);
 
   function insertEntry(entry: Entry, index: number): void {
     keyList.insert(index, randomId());
     form.insertListItem(path, entry, index);
     form.clearFieldError(path);
-    setRemoved(null);
   }
 
   function removeEntry(entry: Entry, index: number): void {
     keyList.remove(index);
     form.removeListItem(path, index);
-    setRemoved({ entry, index });
+    removalStack.append({ entry, index });
+  }
+
+  function restoreEntry({ entry, index }: Removal<Entry>): void {
+    insertEntry(entry, index);
+    removalStack.pop();
   }
 
   function moveEntry(from: number, to: number): void {
@@ -148,13 +158,13 @@ export function SortableList<Entry>({
         >
           Add {noun}
         </Button>
-        {removed && (
+        {lastRemoval && (
           <Button
             variant="subtle"
             leftSection={<IoArrowUndoOutline size={18} aria-hidden />}
-            onClick={() => insertEntry(removed.entry, removed.index)}
+            onClick={() => restoreEntry(lastRemoval)}
           >
-            Restore {noun} {removed.index + 1}
+            Restore {noun} {lastRemoval.index + 1}
           </Button>
         )}
       </Group>
