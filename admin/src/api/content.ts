@@ -81,6 +81,19 @@ export function useContentPage<Kind extends ContentKind>(
   });
 }
 
+export function useMatchingIds(
+  kind: ContentKind,
+  filter: ContentFilter,
+  isEnabled: boolean,
+): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: [CONTENT_KEY, kind, 'ids', filter],
+    queryFn: () => fetchMatchingIds(kind, filter),
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+}
+
 export function useRecord<Kind extends ContentKind>(
   kind: Kind,
   id: string,

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { MAX_SELECTION_COUNT, type ContentFilter, type ContentPage } from '@tonelle/engine/admin/api';
 import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import { useState, type ReactNode } from 'react';
-import { fetchMatchingIds } from '../../api/content';
+import { fetchMatchingIds, useMatchingIds } from '../../api/content';
 import { showError } from '../../components/toasts';
 import type { Section } from '../../sections';
 import { BulkBar } from './bulk-bar';
@@ -24,19 +24,23 @@ export function ListResults({
   totalCount,
   sortControl,
 }: ListResultsProps): ReactNode {
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const matchingIds = useMatchingIds(section.kind, filter, checkedIds.length > 0).data ?? [];
+  const pageIds = records.map((record) => record.item.id);
+  // An edit can take a checked item out of the filter, and a bulk action must not reach it then.
+  const listedIds = new Set([...pageIds, ...matchingIds]);
+  const selectedIds = checkedIds.filter((id) => listedIds.has(id));
   const selectAll = useMutation({
     mutationFn: () => fetchMatchingIds(section.kind, filter),
-    onSuccess: setSelectedIds,
+    onSuccess: setCheckedIds,
     onError: showError,
   });
 
   function setSelected(ids: string[], isSelected: boolean): void {
     const otherIds = selectedIds.filter((id) => !ids.includes(id));
-    setSelectedIds(isSelected ? [...otherIds, ...ids] : otherIds);
+    setCheckedIds(isSelected ? [...otherIds, ...ids] : otherIds);
   }
 
-  const pageIds = records.map((record) => record.item.id);
   const isPageSelected = pageIds.every((id) => selectedIds.includes(id));
   const selectableCount = Math.min(totalCount, MAX_SELECTION_COUNT);
   const hasTiles = section.kind === 'looks' || section.kind === 'archetypes';
@@ -78,7 +82,7 @@ export function ListResults({
         </Paper>
       )}
       {selectedIds.length > 0 && (
-        <BulkBar section={section} ids={selectedIds} onClear={() => setSelectedIds([])} />
+        <BulkBar section={section} ids={selectedIds} onClear={() => setCheckedIds([])} />
       )}
     </>
   );
