@@ -66,7 +66,7 @@ describe('saving an item', () => {
     );
 
     expect(response.json()).toMatchObject({
-      error: { message: expect.stringContaining('http:// or https://') },
+      error: { message: expect.stringContaining('Enter a web address') },
     });
   });
 
@@ -94,7 +94,7 @@ describe('updating many items', () => {
 
     expect(response.json()).toEqual({
       changedCount: 1,
-      refusals: [{ reason: 'Say whether this is an anti-aging product before publishing', count: 1 }],
+      refusals: [{ reason: 'Say whether it’s anti-aging before publishing', count: 1 }],
     });
   });
 

@@ -1,4 +1,9 @@
-import { filterConcernsForAge, filterGoalsForAge, isMinor } from '@tonelle/engine/members/age-rules';
+import {
+  filterConcernsForAge,
+  filterGoalsForAge,
+  isForAdultsOnly,
+  isMinor,
+} from '@tonelle/engine/members/age-rules';
 import {
   COLLECTIONS,
   isCollectionName,
@@ -72,5 +77,5 @@ export function isHiddenLessonProgress(
   lessons: Lesson[],
 ): boolean {
   if (collection !== 'lessonProgress' || !isMinor(ageBand)) return false;
-  return lessons.some((lesson) => lesson.id === id && lesson.isAntiAging);
+  return lessons.some((lesson) => lesson.id === id && isForAdultsOnly(lesson));
 }

@@ -1,6 +1,7 @@
 import { ActionIcon, Button, Group, Menu, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { BulkResult, BulkUpdate } from '@tonelle/engine/admin/api';
+import { BLANK_ITEMS } from '@tonelle/engine/admin/blank-items';
 import { formatCount, formatNumber } from '@tonelle/engine/text/format-number';
 import type { ReactNode } from 'react';
 import { IoChevronUp, IoClose } from 'react-icons/io5';
@@ -47,7 +48,7 @@ export function BulkBar({ section, ids, onClear }: BulkBarProps): ReactNode {
       <Text fw={600} mr="sm">
         {formatNumber(ids.length)} selected
       </Text>
-      {section.kind === 'products' && (
+      {'isAntiAging' in BLANK_ITEMS[section.kind] && (
         <Menu position="top">
           <Menu.Target>
             <Button

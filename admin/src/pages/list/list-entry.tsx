@@ -75,7 +75,7 @@ export function ListRow(props: EntryProps): ReactNode {
       <Thumbnail item={item} />
       <EntryText {...props} />
       <Group visibleFrom="lg" wrap="nowrap">
-        {'brand' in item && item.isAntiAging === null && <Tag tone="warning">Anti-aging?</Tag>}
+        {'isAntiAging' in item && item.isAntiAging === null && <Tag tone="warning">Anti-aging?</Tag>}
         {'videoKey' in item && item.kind !== 'article' && item.videoKey === null && (
           <Tag tone="warning">No video</Tag>
         )}

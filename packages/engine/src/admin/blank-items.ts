@@ -80,7 +80,7 @@ export const BLANK_ITEMS: { [Kind in ContentKind]: ContentItem<Kind> } = {
     productIds: [],
     authorName: '',
     authorRole: '',
-    isAntiAging: false,
+    isAntiAging: null,
     published: false,
   },
   tips: {
@@ -92,7 +92,7 @@ export const BLANK_ITEMS: { [Kind in ContentKind]: ContentItem<Kind> } = {
     skinTypes: [],
     concerns: [],
     goals: [],
-    isAntiAging: false,
+    isAntiAging: null,
     published: false,
   },
 };

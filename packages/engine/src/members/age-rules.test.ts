@@ -14,7 +14,12 @@ const CONTENT: ContentBundle = {
   ],
   lessons: [
     createTestLesson({ id: 'flagged', isAntiAging: true }),
-    createTestLesson({ id: 'unflagged', goals: ['fine_lines'], productIds: ['flagged', 'unflagged'] }),
+    createTestLesson({ id: 'unanswered', isAntiAging: null }),
+    createTestLesson({
+      id: 'unflagged',
+      goals: ['hydration', 'fine_lines'],
+      productIds: ['flagged', 'unflagged'],
+    }),
   ],
   tips: [
     createTestTip({ id: 'flagged', isAntiAging: true }),
@@ -48,6 +53,12 @@ describe('filterContentForAge', () => {
 
   it('removes the fine lines tag from the remaining items', () => {
     expect(JSON.stringify(minorContent)).not.toContain('fine_lines');
+  });
+
+  it('omits an unflagged lesson that targets only fine lines', () => {
+    const lessons = [createTestLesson({ goals: ['fine_lines'] })];
+
+    expect(filterContentForAge({ ...CONTENT, lessons }, '13-17').lessons).toEqual([]);
   });
 
   it('omits an unflagged tip that targets only fine lines', () => {

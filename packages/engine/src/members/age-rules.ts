@@ -1,5 +1,5 @@
 import type { ContentBundle } from '../schemas/content';
-import type { Tip } from '../schemas/lesson';
+import type { Lesson, Tip } from '../schemas/lesson';
 import type { Concern } from '../schemas/scan';
 import { METRICS, type AgeBand, type Goal, type Metric } from '../schemas/vocabulary';
 
@@ -23,10 +23,10 @@ function omitFineLines<Tag extends string>(tags: Tag[]): Tag[] {
   return tags.filter((tag) => tag !== 'fine_lines');
 }
 
-/** Without its tags, such a tip would be untargeted and would match every member. */
-function targetsOnlyFineLines({ goals, concerns }: Tip): boolean {
-  const tags = [...goals, ...concerns];
-  return tags.length > 0 && omitFineLines(tags).length === 0;
+/** An item that targets nothing but fine lines is anti-aging whatever its `isAntiAging` says. */
+export function isForAdultsOnly(item: Lesson | Tip): boolean {
+  const tags = 'concerns' in item ? [...item.goals, ...item.concerns] : item.goals;
+  return item.isAntiAging !== false || (tags.length > 0 && omitFineLines(tags).length === 0);
 }
 
 /** Removes anti-aging content for a minor, with every reference and tag that points to it. */
@@ -38,7 +38,7 @@ export function filterContentForAge(content: ContentBundle, ageBand: AgeBand): C
     .map((product) => ({ ...product, targetConcerns: omitFineLines(product.targetConcerns) }));
   const productIds = new Set(products.map((product) => product.id));
   const lessons = content.lessons
-    .filter((lesson) => !lesson.isAntiAging)
+    .filter((lesson) => !isForAdultsOnly(lesson))
     .map((lesson) => ({
       ...lesson,
       goals: omitFineLines(lesson.goals),
@@ -46,7 +46,7 @@ export function filterContentForAge(content: ContentBundle, ageBand: AgeBand): C
     }));
   const lessonIds = new Set(lessons.map((lesson) => lesson.id));
   const tips = content.tips
-    .filter((tip) => !tip.isAntiAging && !targetsOnlyFineLines(tip))
+    .filter((tip) => !isForAdultsOnly(tip))
     .map((tip) => ({
       ...tip,
       goals: omitFineLines(tip.goals),

@@ -3,20 +3,15 @@ import { createTextSchema, webUrlSchema } from '../schemas/primitives';
 import { MAX_PRODUCT_NAME_LENGTH } from '../schemas/product';
 import { productReferenceSchema, routineStepSchema, type ProductReference } from '../schemas/routine';
 
-const LINK_ERROR = 'Enter a web address, such as shop.com/my-serum';
-/** An http(s) link whose host has a dot and no user name, which rules out an email address. */
-const WEB_LINK_PATTERN = /^https?:\/\/[^\s/?#@.]+\.[^\s/?#@]+([/?#]\S*)?$/;
-
-/** Takes the link out of pasted text, and adds `https://` to a bare address. */
-function normalizeLink(text: string): string {
-  const link = /(?:^|\s)(https?:\/\/\S+)/i.exec(text)?.[1] ?? `https://${text.trim()}`;
-  return link.replace(/^https?:\/\/[^/?#]*/i, (origin) => origin.toLowerCase());
+/** Takes the link out of the text that a shop's app shares. */
+function extractLink(text: string): string {
+  return /(?:^|\s)(https?:\/\/\S+)/i.exec(text)?.[1] ?? text;
 }
 
 const ownLinkSchema = z
   .string()
-  .transform((text) => (text.trim() === '' ? null : normalizeLink(text)))
-  .pipe(z.string().regex(WEB_LINK_PATTERN, LINK_ERROR).pipe(webUrlSchema).nullable());
+  .transform((text) => (text.trim() === '' ? null : extractLink(text)))
+  .pipe(webUrlSchema.nullable());
 
 /** The product fields of a form. Both sources keep their input while the other is selected. */
 export interface ProductDraft {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  antiAgingAnswerCheck,
   contentIdSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -55,9 +56,10 @@ export const lessonSchema = z
     productIds: z.array(contentIdSchema).max(MAX_LESSON_PRODUCT_COUNT),
     authorName: createTextSchema(80),
     authorRole: createRequiredTextSchema(80),
-    isAntiAging: z.boolean(),
+    isAntiAging: z.boolean().nullable(),
     published: z.boolean(),
   })
+  .check(antiAgingAnswerCheck)
   .refine(
     (lesson) => lesson.kind !== 'massage' || lesson.steps.every((step) => step.durationSeconds !== null),
     {
@@ -76,16 +78,18 @@ export const lessonProgressSchema = z.object({
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
 /** Empty targeting lists and a null `period` match everyone at any time. */
-export const tipSchema = z.object({
-  id: contentIdSchema,
-  title: createRequiredTextSchema(60),
-  text: createRequiredTextSchema(240),
-  lessonId: contentIdSchema.nullable(),
-  period: z.enum(PERIODS).nullable(),
-  skinTypes: z.array(z.enum(SKIN_TYPES)).max(SKIN_TYPES.length),
-  concerns: z.array(z.enum(CONCERN_TYPES)).max(CONCERN_TYPES.length),
-  goals: z.array(z.enum(GOALS)).max(GOALS.length),
-  isAntiAging: z.boolean(),
-  published: z.boolean(),
-});
+export const tipSchema = z
+  .object({
+    id: contentIdSchema,
+    title: createRequiredTextSchema(60),
+    text: createRequiredTextSchema(240),
+    lessonId: contentIdSchema.nullable(),
+    period: z.enum(PERIODS).nullable(),
+    skinTypes: z.array(z.enum(SKIN_TYPES)).max(SKIN_TYPES.length),
+    concerns: z.array(z.enum(CONCERN_TYPES)).max(CONCERN_TYPES.length),
+    goals: z.array(z.enum(GOALS)).max(GOALS.length),
+    isAntiAging: z.boolean().nullable(),
+    published: z.boolean(),
+  })
+  .check(antiAgingAnswerCheck);
 export type Tip = z.infer<typeof tipSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { localDateSchema, type LocalDate } from '../dates/local-date';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const MAX_URL_LENGTH = 2000;
 
 /** PostgreSQL's text and jsonb types reject NUL and unpaired surrogates. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
@@ -39,8 +40,28 @@ export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const timestampSchema = z.iso.datetime().max('YYYY-MM-DDTHH:mm:ss.nnnnnnnnnZ'.length);
 
-export const webUrlSchema = createTextSchema(2000).pipe(
-  z.url({ protocol: /^https?$/, error: 'Use a link that starts with http:// or https://' }),
+/** A host name and an optional path. It has no user name, which rules out an email address. */
+const BARE_ADDRESS_PATTERN = /^[^\s/?#@:.][^\s/?#@:]*\.[^\s/?#@:.\d]{2,}(:\d+)?([/?#].*)?$/;
+
+/** Adds `https://` to a bare address, and lowercases the scheme and host. */
+function completeLink(text: string): string {
+  const link = BARE_ADDRESS_PATTERN.test(text) ? `https://${text}` : text;
+  return link.replace(/^https?:\/\/[^/?#@]*(?=[/?#]|$)/i, (origin) => origin.toLowerCase());
+}
+
+/** The link rule of the app's forms, the admin's forms, the product import and the API. */
+export const webUrlSchema = createTextSchema(MAX_URL_LENGTH)
+  .overwrite(completeLink)
+  .pipe(
+    z
+      .url({ protocol: /^https?$/, error: 'Enter a web address, such as shop.com/my-serum' })
+      .max(MAX_URL_LENGTH),
+  );
+
+/** `isAntiAging` is null until an editor decides, and only a draft may leave it so. */
+export const antiAgingAnswerCheck = z.refine<{ published: boolean; isAntiAging: boolean | null }>(
+  (item) => !item.published || item.isAntiAging !== null,
+  { path: ['isAntiAging'], error: 'Say whether it’s anti-aging before publishing' },
 );
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());

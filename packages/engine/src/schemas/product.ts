@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  antiAgingAnswerCheck,
   contentIdSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -10,6 +11,8 @@ import {
 import { CONCERN_TYPES, PRODUCT_CATEGORIES, SKIN_TYPES, UNDERTONES } from './vocabulary';
 
 export const MAX_PRODUCT_NAME_LENGTH = 300;
+export const MAX_INGREDIENT_LENGTH = 120;
+const MAX_KEY_INGREDIENT_COUNT = 20;
 
 export const productSchema = z
   .object({
@@ -18,7 +21,9 @@ export const productSchema = z
     brand: createTextSchema(120),
     category: z.enum(PRODUCT_CATEGORIES),
     description: createTextSchema(1000),
-    keyIngredients: z.array(createRequiredTextSchema(120)).max(20),
+    keyIngredients: z
+      .array(createRequiredTextSchema(MAX_INGREDIENT_LENGTH))
+      .max(MAX_KEY_INGREDIENT_COUNT, `Keep this to ${MAX_KEY_INGREDIENT_COUNT} or fewer`),
     shadeHex: hexColorSchema.nullable(),
     price: z.number().min(0).max(100_000_000).nullable(),
     currency: z.string().regex(/^[A-Z]{3}$/, 'Use a three-letter currency code such as USD'),
@@ -33,8 +38,5 @@ export const productSchema = z
     isAntiAging: z.boolean().nullable(),
     published: z.boolean(),
   })
-  .refine((product) => !product.published || product.isAntiAging !== null, {
-    path: ['isAntiAging'],
-    error: 'Say whether this is an anti-aging product before publishing',
-  });
+  .check(antiAgingAnswerCheck);
 export type Product = z.infer<typeof productSchema>;

@@ -17,6 +17,7 @@ export function createDraftLesson(overrides: Partial<Lesson> = {}): Lesson {
     title: 'Soft blush',
     authorRole: 'Artist',
     steps,
+    isAntiAging: false,
     ...overrides,
   };
 }
@@ -31,5 +32,12 @@ export function createDraftArchetype(overrides: Partial<Archetype> = {}): Archet
 }
 
 export function createDraftTip(overrides: Partial<Tip> = {}): Tip {
-  return { ...BLANK_ITEMS.tips, id: 'pat-dry', title: 'Pat dry', text: 'Pat, never rub.', ...overrides };
+  return {
+    ...BLANK_ITEMS.tips,
+    id: 'pat-dry',
+    title: 'Pat dry',
+    text: 'Pat, never rub.',
+    isAntiAging: false,
+    ...overrides,
+  };
 }

@@ -12,11 +12,20 @@ export function createTestLesson(overrides: Partial<Lesson> = {}): Lesson {
     title: 'Untitled',
     steps: [createTestStep(), createTestStep(), createTestStep()],
     authorRole: 'Tonelle starter guide',
+    isAntiAging: false,
     published: true,
     ...overrides,
   };
 }
 
 export function createTestTip(overrides: Partial<Tip> = {}): Tip {
-  return { ...BLANK_ITEMS.tips, id: 'tip', title: 'Tip', text: 'Text', published: true, ...overrides };
+  return {
+    ...BLANK_ITEMS.tips,
+    id: 'tip',
+    title: 'Tip',
+    text: 'Text',
+    isAntiAging: false,
+    published: true,
+    ...overrides,
+  };
 }
