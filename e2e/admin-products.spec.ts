@@ -52,3 +52,59 @@ test('the export holds the products that match the search', async ({ admin }) =>
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.trim().split('\r\n').slice(1)).toEqual([expect.stringMatching(/^"Tint","Zircon",/)]);
 });
+
+test('deleting a selection spares the products that left the filter', async ({ admin }) => {
+  const { page, api } = admin;
+  for (const id of ['zircon-tint', 'zircon-balm', 'zircon-mist']) {
+    await api.saveItem('products', createDraftProduct({ id, name: id, isAntiAging: false }));
+  }
+  await admin.openAsEditor('/products?status=draft');
+  await page.getByLabel('Select zircon-tint').check();
+  await pressButton(page, 'Publish');
+  await expect(page.getByLabel('Select zircon-tint')).toBeHidden();
+
+  await page.getByLabel('Select zircon-balm').check();
+  await pressButton(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await admin.expectText('Deleted');
+  expect(await api.listIds('products', 'search=zircon&sort=title')).toEqual(['zircon-mist', 'zircon-tint']);
+});
+
+test('an ambiguous price is an unsaved change with an error', async ({ admin }) => {
+  await admin.api.saveItem('products', createDraftProduct({ id: 'zircon-tint' }));
+  await admin.openAsEditor('/products/zircon-tint');
+
+  await admin.page.getByLabel('Price').fill('1,250');
+  await admin.page.keyboard.press('Tab');
+
+  await admin.expectText('Unsaved changes');
+  await admin.expectText('Use a plain amount such as 1250 or 12.50');
+});
+
+test('saving completes a bare link', async ({ admin }) => {
+  await admin.openAsEditor('/products/new');
+  await admin.page.getByLabel('Name').fill('Zircon tint');
+  await admin.page.getByLabel('Link').fill('shop.example/tint');
+
+  await pressButton(admin.page, 'Save draft');
+
+  await expect(admin.page.getByLabel('Link')).toHaveValue('https://shop.example/tint');
+});
+
+test('the product form names the active that it detects', async ({ admin }) => {
+  await admin.openAsEditor('/products/new');
+
+  await admin.page.getByRole('combobox', { name: 'Key ingredients' }).fill('Retinol');
+  await admin.page.keyboard.press('Enter');
+
+  await admin.expectText('Contains a retinoid');
+});
+
+test('the product form warns of an active that only the description names', async ({ admin }) => {
+  await admin.openAsEditor('/products/new');
+
+  await admin.page.getByLabel('Description').fill('Night cream with retinol');
+
+  await admin.expectText('The description mentions a retinoid');
+});

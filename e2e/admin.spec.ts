@@ -19,6 +19,7 @@ test('a member plays a lesson that an editor has published', async ({ admin, pho
   await admin.writeSteps(['Tap it on', 'Blend it up']);
   await admin.page.getByRole('button', { name: 'Use the video’s position' }).first().click();
   await admin.page.getByLabel('Chapter starts at').last().fill('0:04');
+  await admin.chooseChip('No, for all ages');
   await pressButton(admin.page, 'Publish');
   await admin.expectText('Members can see it now');
 
@@ -84,6 +85,32 @@ test('a length that the editor typed stays when the steps change', async ({ admi
   await admin.page.getByLabel('Duration').blur();
 
   await expect(admin.page.getByLabel('Length in minutes')).toHaveValue('7');
+});
+
+test('a new lesson is not published without the anti-aging answer', async ({ admin }) => {
+  await admin.openAsEditor('/lessons/new');
+  await admin.page.getByLabel('Title').fill('Soften fine lines');
+  await admin.page.getByLabel('Author’s role').fill('Facialist');
+  await admin.writeSteps(['Pat it in']);
+
+  await pressButton(admin.page, 'Publish');
+
+  await expect(admin.page.getByText('Say whether it’s anti-aging')).toBeInViewport();
+});
+
+test('removed steps can be restored after further removals and additions', async ({ admin }) => {
+  const { page } = admin;
+  await admin.openAsEditor('/lessons/new');
+  await admin.writeSteps(['Cleanse', 'Tone']);
+  await pressButton(page, 'Remove step 2');
+  await pressButton(page, 'Remove step 1');
+  await pressButton(page, 'Add step');
+
+  await pressButton(page, 'Restore step 1');
+  await pressButton(page, 'Restore step 2');
+
+  await expect(page.getByLabel('Heading').nth(0)).toHaveValue('Cleanse');
+  await expect(page.getByLabel('Heading').nth(1)).toHaveValue('Tone');
 });
 
 test('a member cannot sign in to the admin page', async ({ admin }) => {

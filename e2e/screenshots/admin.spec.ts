@@ -1,4 +1,4 @@
-import { createDraftTip } from '@tonelle/engine/admin/testing/content-fixtures';
+import { createDraftProduct, createDraftTip } from '@tonelle/engine/admin/testing/content-fixtures';
 import type { AdminBrowser } from '../support/admin-browser';
 import { test } from '../support/admin-fixtures';
 import { expect } from '../support/fixtures';
@@ -68,6 +68,23 @@ test('admin form problems', async ({ admin }) => {
   await admin.api.saveItem('tips', createDraftTip({ title: 'Pat gently' }), 1);
   await pressButton(page, 'Save draft');
   await inspectPage(admin, 'conflict', 'There’s a newer version');
+});
+
+test('admin product notices', async ({ admin }) => {
+  const product = createDraftProduct({
+    id: 'night-cream',
+    name: 'Overnight renewal cream',
+    category: 'moisturizer',
+    description: 'A night cream with retinol and glycolic acid.',
+    keyIngredients: ['Retinol', 'Squalane'],
+  });
+  await admin.api.saveItem('products', product);
+  await admin.openAsEditor('/products/night-cream');
+  await inspectPage(admin, 'product-actives', 'Contains a retinoid');
+
+  await admin.openPath('/products/import');
+  await admin.chooseCsvFile('Name,Price,Tonelle ID\nOvernight renewal cream,32,night-cream');
+  await inspectPage(admin, 'import-unversioned', 'has no “Tonelle version” column');
 });
 
 test('admin list states', async ({ admin }) => {

@@ -39,6 +39,10 @@ export class AdminBrowser {
     await this.page.getByRole('option', { name: option, exact: true }).click();
   }
 
+  async chooseChip(label: string): Promise<void> {
+    await this.page.locator('label').getByText(label, { exact: true }).click();
+  }
+
   /** Fills a new form's first step, and adds one for each further heading. */
   async writeSteps(headings: string[]): Promise<void> {
     for (const [index, heading] of headings.entries()) {

@@ -87,6 +87,53 @@ describe('prepareImport', () => {
   });
 });
 
+describe('prepareImport of an export', () => {
+  const exported = createDraftProduct({ price: 10, isAntiAging: false });
+  const changed = {
+    ...exported,
+    description: 'Newer text',
+    imageKey: 'uploads/tube.webp',
+    isAntiAging: true,
+  };
+
+  async function createEditedExport(): Promise<string> {
+    return (await exportProducts([exported])).replace('"10"', '"12"');
+  }
+
+  it('keeps a product that changed after the export when its row is unedited', async () => {
+    const { report } = await importCsv(await exportProducts([exported]), [changed]);
+
+    expect(report).toMatchObject({ counts: { update: 0, keep: 1 }, rejectedRows: [] });
+  });
+
+  it('rejects an edited row of a product that changed after the export', async () => {
+    expect(await importCsv(await createEditedExport(), [changed])).toMatchObject({
+      changedProducts: [],
+      report: { rejectedRows: [{ rowNumber: 2, messages: [expect.stringContaining('Export it again')] }] },
+    });
+  });
+
+  it('applies an edited row to a product that was only published after the export', async () => {
+    const { changedProducts } = await importCsv(await createEditedExport(), [
+      { ...exported, published: true },
+    ]);
+
+    expect(changedProducts).toEqual([{ ...exported, price: 12, published: true }]);
+  });
+
+  it('keeps a product that already has the row’s edit', async () => {
+    const { report } = await importCsv(await createEditedExport(), [{ ...exported, price: 12 }]);
+
+    expect(report).toMatchObject({ counts: { keep: 1 }, rejectedRows: [] });
+  });
+
+  it('applies a row that has an id and no version', async () => {
+    const { changedProducts } = await importCsv('Name,Price,Tonelle ID\nFoam,,gel-cleanser\n', [exported]);
+
+    expect(changedProducts).toEqual([{ ...exported, name: 'Foam', price: null }]);
+  });
+});
+
 describe('exportProducts', () => {
   const wordArbitrary = fc.string({
     unit: fc.constantFrom(...'aé涼1=+-@\'",;|<>'.split('')),

@@ -1,9 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { CsvTable } from '@tonelle/engine/admin/csv/header-row';
 import type { ImportReport, ImportRequest } from '@tonelle/engine/admin/csv/import-api';
 import { suggestMapping } from '@tonelle/engine/admin/csv/import-fields';
 import { attachNaturalKey, createRowPlanner, partitionOutcomes } from '@tonelle/engine/admin/csv/import-plan';
-import { createExportRow, EXPORT_HEADER } from '@tonelle/engine/admin/csv/product-export';
+import {
+  createExportRow,
+  EXPORT_HEADER,
+  formatProductCells,
+  normalizeCell,
+} from '@tonelle/engine/admin/csv/product-export';
 import type { Product } from '@tonelle/engine/schemas/product';
 import { stringify } from 'csv-stringify/sync';
 import { mapInBatches } from '../map-in-batches';
@@ -13,6 +18,16 @@ const SAMPLE_ROW_COUNT = 10;
 const SAMPLE_CELL_COUNT = 3;
 const SAMPLE_CELL_LENGTH = 80;
 const EXPORT_OPTIONS = { quoted: true, record_delimiter: 'windows' };
+const VERSION_DIGIT_COUNT = 12;
+
+/**
+ * Returns a digest of the exported fields. Unlike the record's version number, it ignores publishing and
+ * shows whether a row was edited. The prefix keeps a spreadsheet from reading it as a number.
+ */
+function computeVersion(product: Product): string {
+  const cells = Object.values(formatProductCells(product)).map(normalizeCell);
+  return `v${hash('sha256', JSON.stringify(cells)).slice(0, VERSION_DIGIT_COUNT)}`;
+}
 
 function describeColumns({ header, rows }: CsvTable): ImportReport['columns'] {
   return header.cells.map((heading, columnIndex) => {
@@ -44,6 +59,7 @@ export async function prepareImport(
     options,
     existingProducts: await mapInBatches(products, attachNaturalKey),
     createId: randomUUID,
+    computeVersion,
   });
   const { plannedRows, rejectedRows } = partitionOutcomes(await mapInBatches(table.rows, planRow));
   const createdRows = plannedRows.filter((row) => row.action === 'create');
@@ -63,7 +79,7 @@ export async function prepareImport(
 /** The byte-order mark makes Excel read the file as UTF-8. */
 export async function exportProducts(products: Product[]): Promise<string> {
   const lines = await mapInBatches(products, (product) =>
-    stringify([createExportRow(product)], EXPORT_OPTIONS),
+    stringify([createExportRow(product, computeVersion(product))], EXPORT_OPTIONS),
   );
   return stringify([EXPORT_HEADER], { ...EXPORT_OPTIONS, bom: true }) + lines.join('');
 }

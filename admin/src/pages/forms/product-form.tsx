@@ -14,6 +14,7 @@ import { PriceField } from '../../fields/parsed-fields';
 import { CategorySelect, CurrencySelect } from '../../fields/product-selects';
 import { TextListField } from '../../fields/text-list-field';
 import { joinDetails } from '../../format';
+import { ActivesNotice } from './actives-notice';
 import { CardPreview } from './card-preview';
 import { FormLayout, type FormProps } from './form-layout';
 
@@ -31,6 +32,7 @@ export function ProductForm({ form }: FormProps<'products'>): ReactNode {
         </SimpleGrid>
         <Textarea label="Description" placeholder="Optional" {...form.getInputProps('description')} />
         <TextListField label="Key ingredients" form={form} path="keyIngredients" />
+        <ActivesNotice product={product} />
         <ColorField
           label="Shade color"
           placeholder="Optional"
@@ -42,7 +44,12 @@ export function ProductForm({ form }: FormProps<'products'>): ReactNode {
         <ImageField label="Photo" {...form.getInputProps('imageKey')} />
       </TitledCard>
       <TitledCard title="Where to buy it">
-        <TextInput label="Link" type="url" placeholder="https://" {...form.getInputProps('linkUrl')} />
+        <TextInput
+          label="Link"
+          inputMode="url"
+          placeholder="shop.com/my-serum"
+          {...form.getInputProps('linkUrl')}
+        />
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <PriceField label="Price" currency={product.currency} {...form.getInputProps('price')} />
           <CurrencySelect {...form.getInputProps('currency')} />

@@ -26,7 +26,7 @@ export function DefaultsCard({
         <TextInput label="Brand" placeholder="None" {...form.getInputProps('defaults.brand')} />
         <TextInput
           label="Link"
-          type="url"
+          inputMode="url"
           placeholder="A web search for each product"
           value={form.values.defaults.linkUrl ?? ''}
           error={form.errors['defaults.linkUrl']}

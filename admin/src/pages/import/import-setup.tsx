@@ -96,6 +96,8 @@ export function ImportSetup({ fileName, csv, onCancel, onImported }: ImportSetup
     options.defaults.category === null &&
     report.sampleRows.length === 0;
   const isIncomplete = needsName || needsCategory;
+  const mayRevertEdits =
+    report.counts.update > 0 && report.mapping.includes('id') && !report.mapping.includes('version');
 
   const summary = (
     <TitledCard title="What will happen" description={fileName}>
@@ -107,6 +109,12 @@ export function ImportSetup({ fileName, csv, onCancel, onImported }: ImportSetup
         </Notice>
       ) : (
         <Counts report={report} />
+      )}
+      {mayRevertEdits && (
+        <Notice tone="warning">
+          This export has no “Tonelle version” column, so it will also undo any edits made since it was
+          exported. Check the preview, or start from a new export.
+        </Notice>
       )}
       {importMutation.isError && <Notice tone="danger">{describeError(importMutation.error)}</Notice>}
       <Stack gap="xs">

@@ -20,8 +20,11 @@ export const EXPORT_FIELDS = [
 ] as const;
 export type ExportField = (typeof EXPORT_FIELDS)[number];
 
-/** `shadeName` is appended to the name, since shade ranges usually give it a column of its own. */
-export const IMPORT_FIELDS = [...EXPORT_FIELDS, 'shadeName'] as const;
+/**
+ * Three columns are not product properties: `shadeName` is appended to the name, the harsh actives of
+ * `ingredients` to the key ingredients, and `version` identifies the state in which a product was exported.
+ */
+export const IMPORT_FIELDS = [...EXPORT_FIELDS, 'shadeName', 'ingredients', 'version'] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** The field that each column fills, by column index. */
@@ -41,15 +44,14 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   suitsUndertones: 'Undertones',
   targetConcerns: 'Concerns',
   keyIngredients: 'Key ingredients',
+  ingredients: 'Full ingredient list',
   isAntiAging: 'Anti-aging',
   imageKey: 'Tonelle image',
   id: 'Tonelle ID',
+  version: 'Tonelle version',
 };
 
-/**
- * Other headings of each field, best first. "ID" is absent because suppliers number their own rows, and
- * "Ingredients" because it usually holds the whole formula.
- */
+/** Other headings of each field, best first. "ID" is absent because suppliers number their own rows. */
 const HEADER_ALIASES: Record<ImportField, string[]> = {
   name: ['product name', 'product', 'product title', 'title', 'item name', 'item'],
   brand: ['brand name', 'brands', 'vendor', 'manufacturer'],
@@ -64,9 +66,18 @@ const HEADER_ALIASES: Record<ImportField, string[]> = {
   suitsUndertones: ['suits undertones', 'undertone'],
   targetConcerns: ['target concerns', 'skin concerns', 'concern'],
   keyIngredients: ['key ingredient', 'active ingredients', 'actives'],
+  ingredients: [
+    'ingredients',
+    'ingredient list',
+    'ingredients list',
+    'full ingredients',
+    'inci',
+    'inci list',
+  ],
   isAntiAging: ['is anti-aging', 'anti-ageing', 'is labelled anti-aging', 'is labeled anti-aging'],
   imageKey: [],
   id: [],
+  version: [],
 };
 
 /** Maps the columns whose headings name a field; a field takes at most one column. */

@@ -7,8 +7,10 @@ import { suggestMapping } from './import-fields';
 import { attachNaturalKey, createRowPlanner, partitionOutcomes } from './import-plan';
 import { createExportRow, EXPORT_HEADER } from './product-export';
 
+const VERSION = 'v1';
+
 function createExportRows(products: Product[]): string[][] {
-  return [EXPORT_HEADER, ...products.map(createExportRow)];
+  return [EXPORT_HEADER, ...products.map((product) => createExportRow(product, VERSION))];
 }
 
 function planRows(
@@ -23,6 +25,7 @@ function planRows(
     options: importOptionsSchema.parse(options),
     existingProducts: existingProducts.map(attachNaturalKey),
     createId: () => `new-${(idCount += 1)}`,
+    computeVersion: () => VERSION,
   });
   return partitionOutcomes(rows.map((cells, index) => planRow({ rowNumber: index + 2, cells })));
 }
@@ -45,13 +48,22 @@ describe('createRowPlanner for new products', () => {
     ['Colour', '#fa0', { shadeHex: '#FFAA00' }],
     ['skin_types', 'Oily|combination', { suitsSkinTypes: ['oily', 'combination'] }],
     ['Skin type', 'Dry and sensitive skin', { suitsSkinTypes: ['dry', 'sensitive'] }],
+    ['Skin type', 'Normal to dry', { suitsSkinTypes: ['normal', 'dry'] }],
+    ['Skin type', 'Combination to oily skin', { suitsSkinTypes: ['combination', 'oily'] }],
+    ['Skin type', 'Normal-to-oily', { suitsSkinTypes: ['normal', 'oily', 'combination'] }],
     ['Skin type', 'All skin types', { suitsSkinTypes: [] }],
     ['Concerns', 'acne; pores', { targetConcerns: ['breakouts', 'visible_pores'] }],
     ['Actives', 'Zinc, 1,2-Hexanediol', { keyIngredients: ['Zinc', '1,2-Hexanediol'] }],
+    ['Ingredients', 'Aqua, Glycerin, Retinol', { keyIngredients: ['Retinol'] }],
+    ['Description', 'Night cream with 0.5% retinol', { keyIngredients: ['0.5% retinol'] }],
     ['Anti-aging', 'TRUE', { isAntiAging: true }],
     ['Price', '12,50 €', { price: 12.5, currency: 'EUR' }],
     ['URL', 'www.shop.example/gel', { linkUrl: 'https://www.shop.example/gel' }],
+    ['URL', 'shop.example/gel', { linkUrl: 'https://shop.example/gel' }],
     ['Shade', '120W', { name: 'Gel cleanser, 120W' }],
+    ['Shade', 'N/A', { name: 'Gel cleanser' }],
+    ['Price', '–', { price: null }],
+    ['Currency', 'eur.', { currency: 'EUR' }],
     ['Published', 'Yes', { published: false }],
   ])('reads column %s with %j', (header, cell, expectedValues) => {
     expect(planCell(header, cell).plannedRows[0]?.product).toMatchObject(expectedValues);
@@ -62,7 +74,7 @@ describe('createRowPlanner for new products', () => {
     ['Hex', '120', 'Shade color: “120” isn’t a color'],
     ['Undertone', 'warm, peach', 'Undertones: “peach” isn’t one of Warm, Cool, Neutral, Olive.'],
     ['Anti-aging', 'maybe', 'Anti-aging: “maybe” isn’t Yes or No.'],
-    ['Link', 'javascript:alert(1)', 'Link: Use a link that starts with http:// or https://'],
+    ['Link', 'javascript:alert(1)', 'Link: Enter a web address'],
     ['Brand', '#REF!', 'Brand: “#REF!” is a spreadsheet error.'],
     ['Brand', 'b'.repeat(121), 'Brand: Use at most 120 characters.'],
     [
@@ -143,6 +155,26 @@ describe('createRowPlanner for existing products', () => {
     const { plannedRows } = planCell('Price', '12', [{ ...existing, currency: 'EUR' }]);
 
     expect(plannedRows[0]?.product.currency).toBe('EUR');
+  });
+
+  it('reads a dollar sign as the product’s own currency', () => {
+    const { plannedRows } = planCell('Price', '$12', [{ ...existing, currency: 'CAD' }]);
+
+    expect(plannedRows[0]?.product).toMatchObject({ price: 12, currency: 'CAD' });
+  });
+
+  it('rejects a dollar sign for a product that is priced in euros', () => {
+    const { rejectedRows } = planCell('Price', '$12', [{ ...existing, currency: 'EUR' }]);
+
+    expect(rejectedRows[0]?.messages[0]).toContain('“$12” isn’t in EUR');
+  });
+
+  it('adds the actives of an ingredient list to the stored key ingredients', () => {
+    const { plannedRows } = planCell('INCI', 'Aqua, Retinol', [
+      { ...existing, keyIngredients: ['Squalane'] },
+    ]);
+
+    expect(plannedRows[0]?.product.keyIngredients).toEqual(['Squalane', 'Retinol']);
   });
 
   it('keeps a value whose cell is empty', () => {

@@ -1,15 +1,17 @@
 import { productSchema, type Product } from '../../schemas/product';
 import { foldText } from '../../text/fold-text';
 import { createSearchUrl } from '../../text/search-url';
-import { cleanCell, escapeFormula, foldKeyword } from './cell-text';
+import { cleanCell, foldKeyword } from './cell-text';
 import type { CsvRow } from './header-row';
 import type { ImportDefaults, ImportOptions, PlannedRow, RejectedRow } from './import-api';
 import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ColumnMapping, type ExportField } from './import-fields';
-import { formatProductCells } from './product-export';
+import { formatProductCells, normalizeCell } from './product-export';
 import { parseProductRow } from './product-row';
 
 const MAX_REPORTED_NAME_LENGTH = 80;
 const TOTAL_KEYWORDS = ['total', 'totals', 'subtotal', 'grandtotal', 'sum'];
+const STALE_ROW_MESSAGE =
+  'This product has changed since the file was exported. Export it again and repeat your edit there.';
 
 const EMPTY_VALUES = {
   brand: '',
@@ -36,6 +38,8 @@ interface ImportContext {
   options: ImportOptions;
   existingProducts: KeyedProduct[];
   createId: () => string;
+  /** Returns a lowercase text that changes whenever one of the product's exported fields does. */
+  computeVersion: (product: Product) => string;
 }
 
 type RowOutcome = PlannedRow | RejectedRow;
@@ -71,15 +75,13 @@ function createDraft(values: Partial<Product>, defaults: ImportDefaults, id: str
   return { ...EMPTY_VALUES, ...defaults, id, linkUrl, ...values, published: false };
 }
 
-/** Differences that reading a cell removes, such as doubled spaces, are not changes. */
 function listChangedFields(existing: Product, updated: Product): ExportField[] {
   const existingCells = formatProductCells(existing);
   const updatedCells = formatProductCells(updated);
-  const normalize = (cell: string): string => cleanCell(escapeFormula(cell)).replace(/\s+/g, ' ');
   return EXPORT_FIELDS.filter(
     (field) =>
       existingCells[field] !== updatedCells[field] &&
-      normalize(existingCells[field]) !== normalize(updatedCells[field]),
+      normalizeCell(existingCells[field]) !== normalizeCell(updatedCells[field]),
   );
 }
 
@@ -102,18 +104,30 @@ function describeIssue(issue: { path: PropertyKey[]; message: string }, values: 
  * writes nothing. Call it once per row in file order: it rejects a row that repeats an earlier one.
  */
 export function createRowPlanner(context: ImportContext): (row: CsvRow) => RowOutcome {
-  const { header, mapping, options, existingProducts, createId } = context;
+  const { header, mapping, options, existingProducts, createId, computeVersion } = context;
   const productsById = new Map(existingProducts.map(({ product }) => [product.id, product]));
   const productsByKey = new Map(existingProducts.map(({ product, naturalKey }) => [naturalKey, product]));
   /** The row that first used each product id and natural key. */
   const rowNumbersByIdentity = new Map<string, number>();
 
+  function getRowKey(values: Partial<Product>): string {
+    return getNaturalKey({ brand: options.defaults.brand, ...values });
+  }
+
+  function findExisting(identity: Partial<Product>): Product | undefined {
+    return productsById.get(identity.id ?? '') ?? productsByKey.get(getRowKey(identity));
+  }
+
   function planRow({ rowNumber, cells }: CsvRow): PlannedRow | string[] {
-    const { values, messages } = parseProductRow(cells, mapping, options);
+    const { values, existing, exportedVersion, messages } = parseProductRow(
+      cells,
+      mapping,
+      options,
+      findExisting,
+    );
     if (messages.length > 0) return messages;
 
-    const naturalKey = getNaturalKey({ brand: options.defaults.brand, ...values });
-    const existing = productsById.get(values.id ?? '') ?? productsByKey.get(naturalKey);
+    const naturalKey = getRowKey(values);
     const earlierRowNumber = rowNumbersByIdentity.get(existing?.id ?? values.id ?? naturalKey);
     if (earlierRowNumber !== undefined) {
       return values.id === undefined
@@ -123,7 +137,13 @@ export function createRowPlanner(context: ImportContext): (row: CsvRow) => RowOu
           ];
     }
 
-    const changes = existing && options.shouldUpdateExisting ? getChanges(existing, values, mapping) : {};
+    let changes = existing && options.shouldUpdateExisting ? getChanges(existing, values, mapping) : {};
+    const isStale = existing && exportedVersion !== undefined && exportedVersion !== computeVersion(existing);
+    if (isStale && Object.keys(changes).length > 0) {
+      const isRowEdited = computeVersion({ ...existing, ...changes }) !== exportedVersion;
+      if (isRowEdited) return [STALE_ROW_MESSAGE];
+      changes = {};
+    }
     const result = productSchema.safeParse(
       existing ? { ...existing, ...changes } : createDraft(values, options.defaults, createId()),
     );

@@ -46,7 +46,11 @@ const CATEGORY_INDEX = indexKeywords(PRODUCT_CATEGORIES, {
   lipstick: ['lip gloss', 'lip color'],
   tool: ['brush', 'brushes'],
 });
-const SKIN_TYPE_INDEX = indexKeywords(SKIN_TYPES, { combination: ['combo'] });
+const SKIN_TYPE_INDEX = indexKeywords(SKIN_TYPES, {
+  combination: ['combo'],
+  dry: ['very dry'],
+  oily: ['very oily'],
+});
 const UNDERTONE_INDEX = indexKeywords(UNDERTONES, {});
 const CONCERN_INDEX = indexKeywords(CONCERN_TYPES, {
   breakouts: ['acne', 'blemishes'],
@@ -57,7 +61,20 @@ const CONCERN_INDEX = indexKeywords(CONCERN_TYPES, {
 
 const TRUE_KEYWORDS = ['yes', 'y', 'true', '1'];
 const FALSE_KEYWORDS = ['no', 'n', 'false', '0'];
-const EVERYONE_KEYWORDS = ['all', 'any', 'everyone', 'allskintypes', 'allundertones'];
+const EVERYONE_KEYWORDS = [
+  'all',
+  'any',
+  'everyone',
+  'allskin',
+  'allskintypes',
+  'allskintypesincludingsensitive',
+  'allundertones',
+];
+
+const LIST_SEPARATOR_PATTERN = /[,;|/&+\n]|\b(?:and|or|to)\b/i;
+const RANGE_PATTERN = /(\w+)(?: skin)?[ -]to[ -](?:very )?(\w+)/gi;
+/** From least to most oil. */
+const SKIN_TYPE_SCALE: SkinType[] = ['dry', 'normal', 'combination', 'oily'];
 
 export function parseCategory(cell: string): ProductCategory {
   const category = CATEGORY_INDEX.get(foldKeyword(cell));
@@ -75,17 +92,26 @@ function parseKeywordList<Value extends string>(
   labels: Record<Value, string>,
 ): Value[] {
   if (EVERYONE_KEYWORDS.includes(foldKeyword(cell))) return [];
-  const entries = cell.split(/[,;|/&+\n]| and /i).filter((entry) => entry.trim() !== '');
+  const entries = cell.split(LIST_SEPARATOR_PATTERN).filter((entry) => entry.trim() !== '');
   const values = entries.map((entry) => {
-    const value = index.get(foldKeyword(entry).replace(/skin$/, ''));
+    const value = index.get(foldKeyword(entry).replace(/skin(types?)?$/, ''));
     if (value !== undefined) return value;
     throw new CellError(entry.trim(), `isn’t one of ${Object.values(labels).join(', ')}.`);
   });
   return [...new Set(values)];
 }
 
+function listSkinTypesBetween(keywords: string[]): SkinType[] {
+  const indices = keywords.map((keyword) =>
+    SKIN_TYPE_SCALE.findIndex((skinType) => skinType === SKIN_TYPE_INDEX.get(foldKeyword(keyword))),
+  );
+  return indices.includes(-1) ? [] : SKIN_TYPE_SCALE.slice(Math.min(...indices) + 1, Math.max(...indices));
+}
+
+/** A range such as "normal to oily" includes the skin types between its ends. */
 export function parseSkinTypes(cell: string): SkinType[] {
-  return parseKeywordList(cell, SKIN_TYPE_INDEX, SKIN_TYPE_LABELS);
+  const impliedTypes = [...cell.matchAll(RANGE_PATTERN)].flatMap(([, ...ends]) => listSkinTypesBetween(ends));
+  return [...new Set([...parseKeywordList(cell, SKIN_TYPE_INDEX, SKIN_TYPE_LABELS), ...impliedTypes])];
 }
 
 export function parseUndertones(cell: string): Undertone[] {

@@ -38,7 +38,7 @@ function findCurrency(text: string): string | undefined {
 }
 
 export function parseCurrency(cell: string): string {
-  const currency = findCurrency(cell);
+  const currency = findCurrency(cell.replace(/\.$/, ''));
   if (currency === undefined) throw new CellError(cell, 'isn’t a currency code such as USD or EUR.');
   return currency;
 }
@@ -76,7 +76,7 @@ export function parsePrice(cell: string, currency: string, decimalSeparator: Dec
   if (CURRENCIES_BY_SHARED_SYMBOL.get(symbol)?.includes(currency)) return { price, currency };
   const symbolCurrency = findCurrency(symbol);
   if (symbolCurrency === undefined) {
-    throw new CellError(cell, `isn’t in ${currency}. Choose its currency, or write a code such as 12 CAD.`);
+    throw new CellError(cell, `isn’t in ${currency}. Write its currency’s code, such as 12 CAD.`);
   }
   return { price, currency: symbolCurrency };
 }

@@ -5,7 +5,7 @@ import {
   UNDERTONE_LABELS,
 } from '../../schemas/labels';
 import type { Product } from '../../schemas/product';
-import { escapeFormula, joinList } from './cell-text';
+import { cleanCell, escapeFormula, joinList } from './cell-text';
 import { EXPORT_FIELDS, IMPORT_FIELD_LABELS, type ExportField } from './import-fields';
 
 function formatBoolean(value: boolean): string {
@@ -38,10 +38,23 @@ export function formatProductCells(product: Product): Record<ExportField, string
   };
 }
 
-/** An import ignores the last column. */
-export const EXPORT_HEADER = [...EXPORT_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]), 'Published'];
+/** Removes the differences that reading a cell removes, such as doubled spaces. */
+export function normalizeCell(cell: string): string {
+  return cleanCell(escapeFormula(cell)).replace(/\s+/g, ' ');
+}
 
-export function createExportRow(product: Product): string[] {
+/** An import ignores the "Published" column. */
+export const EXPORT_HEADER = [
+  ...EXPORT_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]),
+  'Published',
+  IMPORT_FIELD_LABELS.version,
+];
+
+export function createExportRow(product: Product, version: string): string[] {
   const cells = formatProductCells(product);
-  return [...EXPORT_FIELDS.map((field) => escapeFormula(cells[field])), formatBoolean(product.published)];
+  return [
+    ...EXPORT_FIELDS.map((field) => escapeFormula(cells[field])),
+    formatBoolean(product.published),
+    version,
+  ];
 }

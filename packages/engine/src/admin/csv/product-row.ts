@@ -1,8 +1,9 @@
-import { contentIdSchema, isPhotoKey, mediaKeySchema } from '../../schemas/primitives';
+import { contentIdSchema, isPhotoKey, mediaKeySchema, webUrlSchema } from '../../schemas/primitives';
 import type { Product } from '../../schemas/product';
 import { CellError, cleanCell, splitList } from './cell-text';
 import type { ImportOptions } from './import-api';
 import { IMPORT_FIELD_LABELS, type ColumnMapping, type ImportField } from './import-fields';
+import { appendActives, listDescribedActives, parseActiveIngredients } from './ingredient-cells';
 import {
   parseBoolean,
   parseCategory,
@@ -14,12 +15,18 @@ import {
 import { parseCurrency, parsePrice } from './price-cell';
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0|ERROR)!)$/;
+/** What suppliers write in place of an empty cell. */
+const PLACEHOLDER_PATTERN = /^(n\/a|n\.a\.|tb[acd]|[-–—]+)$/i;
 /** Longer than any valid field; it bounds the work that the cell parsers do. */
 const MAX_CELL_LENGTH = 6000;
 
 export interface ParsedRow {
   /** Only the fields whose cells are filled and readable. */
   values: Partial<Product>;
+  /** The stored product that the row names. */
+  existing: Product | undefined;
+  /** The version that the product had when the row was exported. */
+  exportedVersion: string | undefined;
   messages: string[];
 }
 
@@ -27,8 +34,9 @@ function joinLines(cell: string): string {
   return cell.replace(/\s+/g, ' ');
 }
 
+/** Returns an invalid link unchanged; validating the product reports it. */
 function parseLink(cell: string): string {
-  return /^www\./i.test(cell) ? `https://${cell}` : cell;
+  return webUrlSchema.safeParse(cell).data ?? cell;
 }
 
 function parseId(cell: string): string {
@@ -42,13 +50,24 @@ function parseImageKey(cell: string): string {
   throw new CellError(cell, 'didn’t come from a Tonelle export. Add images on the product’s page.');
 }
 
+function omitUndefined(values: Partial<Product>): Partial<Product> {
+  return Object.fromEntries(Object.entries<unknown>(values).filter(([, value]) => value !== undefined));
+}
+
 /** Reads the mapped cells of one row, and collects a message for each cell that cannot be read. */
-export function parseProductRow(cells: string[], mapping: ColumnMapping, options: ImportOptions): ParsedRow {
+export function parseProductRow(
+  cells: string[],
+  mapping: ColumnMapping,
+  options: ImportOptions,
+  findExisting: (identity: Partial<Product>) => Product | undefined,
+): ParsedRow {
   const messages: string[] = [];
+  const getCell = (field: ImportField): string => cleanCell(cells[mapping.indexOf(field)] ?? '');
+  const isExportedRow = getCell('id') !== '';
 
   function readField<Value>(field: ImportField, parse: (cell: string) => Value): Value | undefined {
-    const cell = cleanCell(cells[mapping.indexOf(field)] ?? '');
-    if (cell === '') return undefined;
+    const cell = getCell(field);
+    if (cell === '' || (!isExportedRow && PLACEHOLDER_PATTERN.test(cell))) return undefined;
     try {
       if (cell.length > MAX_CELL_LENGTH) throw new CellError(cell, 'is too long.');
       if (SPREADSHEET_ERROR_PATTERN.test(cell)) throw new CellError(cell, 'is a spreadsheet error.');
@@ -62,20 +81,26 @@ export function parseProductRow(cells: string[], mapping: ColumnMapping, options
 
   const name = readField('name', joinLines);
   const shadeName = readField('shadeName', joinLines);
+  const identity = omitUndefined({
+    id: readField('id', parseId),
+    name: name !== undefined && shadeName !== undefined ? `${name}, ${shadeName}` : name,
+    brand: readField('brand', joinLines),
+    shadeHex: readField('shadeHex', parseHexColor),
+  });
+  const existing = findExisting(identity);
+
   const currency = readField('currency', parseCurrency);
   const price = readField('price', (cell) => {
-    const parsed = parsePrice(cell, currency ?? options.defaults.currency, options.decimalSeparator);
+    const expectedCurrency = currency ?? existing?.currency ?? options.defaults.currency;
+    const parsed = parsePrice(cell, expectedCurrency, options.decimalSeparator);
     if (currency === undefined || (parsed.currency ?? currency) === currency) return parsed;
     throw new CellError(cell, `doesn’t agree with the currency ${currency}.`);
   });
 
-  const values: Partial<Product> = {
-    id: readField('id', parseId),
-    name: name !== undefined && shadeName !== undefined ? `${name}, ${shadeName}` : name,
-    brand: readField('brand', joinLines),
+  const values = omitUndefined({
+    ...identity,
     category: readField('category', parseCategory),
     description: readField('description', (cell) => cell),
-    shadeHex: readField('shadeHex', parseHexColor),
     currency,
     ...price,
     linkUrl: readField('linkUrl', parseLink),
@@ -85,7 +110,18 @@ export function parseProductRow(cells: string[], mapping: ColumnMapping, options
     keyIngredients: readField('keyIngredients', splitList),
     isAntiAging: readField('isAntiAging', parseBoolean),
     imageKey: readField('imageKey', parseImageKey),
-  };
-  const filledEntries = Object.entries<unknown>(values).filter(([, value]) => value !== undefined);
-  return { values: Object.fromEntries(filledEntries), messages };
+  });
+
+  // The routine rules find harsh actives in the key ingredients. An exported row has those already.
+  const activeIngredients = [
+    ...(readField('ingredients', parseActiveIngredients) ?? []),
+    ...(isExportedRow ? [] : listDescribedActives(values.description ?? '')),
+  ];
+  if (activeIngredients.length > 0) {
+    values.keyIngredients = appendActives(
+      values.keyIngredients ?? existing?.keyIngredients ?? [],
+      activeIngredients,
+    );
+  }
+  return { values, existing, exportedVersion: readField('version', (cell) => cell.toLowerCase()), messages };
 }
