@@ -60,3 +60,12 @@ test('a favorite that was added offline survives a restart', async ({ page, phon
 
   await expect(page.getByRole('button', { name: LOOK_CARD_NAME })).toHaveText([/Watercolor/]);
 });
+
+test('"My photo" suggests a rescan when the server no longer has the photo', async ({ page, phone }) => {
+  await page.route('**/media/urls', (route) => route.fulfill({ json: { urls: {} } }));
+  await phone.openAsMember({ scans: SCANS }, '/look/candlelight');
+
+  await page.getByRole('radio', { name: 'My photo' }).click();
+
+  await expect(page.getByText(/^Your scan photo is no longer available/)).toBeVisible();
+});

@@ -50,7 +50,8 @@ export function useVideoSource(lessonId: string, videoKey: string): VideoSource 
   useEffect(() => {
     let isMounted = true;
     const resolveSource = async (): Promise<void> => {
-      const uri = (await downloads.findVideoUri(lessonId, videoKey)) ?? (await media.getSignedUrl(videoKey));
+      const uri =
+        (await downloads.findVideoUri(lessonId, videoKey)) ?? (await media.signer.signUrl(videoKey));
       if (uri !== null) stopRetrying();
       if (isMounted) setSource(uri === null ? { status: 'unavailable' } : { status: 'ready', uri });
     };

@@ -32,3 +32,8 @@ export function useMediaUri(key: string | null): MediaUri {
   if (result?.key === key) return { uri: result.uri, hasFailed: result.uri === null };
   return { uri: media.peekUri(key), hasFailed: false };
 }
+
+/** Returns whether the server no longer has the image. Read it once `useMediaUri` reports a failure. */
+export function useIsMediaMissing(key: string): boolean {
+  return useMemberServices().media.signer.isKeyRefused(key);
+}

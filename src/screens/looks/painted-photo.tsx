@@ -11,7 +11,7 @@ import { SkeletonBlock } from '../../components/ui/skeleton';
 import { Text } from '../../components/ui/text';
 import { createThemedStyles } from '../../components/ui/theme';
 import { SPACE } from '../../constants/tokens';
-import { useMediaUri } from '../../state/media';
+import { useIsMediaMissing, useMediaUri } from '../../state/media';
 import { getPhotoFrame } from '../shared/photo-frame';
 import { CanvasButton } from './canvas-button';
 
@@ -38,15 +38,18 @@ export function PaintedPhoto({
 }: PaintedPhotoProps): ReactNode {
   const styles = useStyles();
   const { uri, hasFailed } = useMediaUri(traits.scan.photoKeys.face_shape);
+  const isMissing = useIsMediaMissing(traits.scan.photoKeys.face_shape);
   const [isDecoded, setIsDecoded] = useState(false);
   const [isBare, setIsBare] = useState(false);
 
   if (hasFailed) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.unavailable]}>
-        <Icon name="cloud-offline-outline" size={28} color="brand" />
+        <Icon name={isMissing ? 'image-outline' : 'cloud-offline-outline'} size={28} color="brand" />
         <Text variant="small" color="secondaryText" align="center" maxFontSizeMultiplier={1.3}>
-          Your photo isn’t on this phone yet. It will appear when you’re back online.
+          {isMissing
+            ? 'Your scan photo is no longer available. Rescan from your profile to see looks on your photo.'
+            : 'Your photo isn’t on this phone yet. It will appear when you’re back online.'}
         </Text>
       </View>
     );

@@ -84,7 +84,7 @@ export class DownloadManager {
   private async transferVideo(lessonId: string, videoKey: string, signal: AbortSignal): Promise<void> {
     const { media, storage } = this.core;
     const isAborted = (): boolean => signal.aborted;
-    const url = await media.getSignedUrl(videoKey);
+    const url = await media.signer.signUrl(videoKey);
     if (isAborted()) return;
     if (url === null) throw new Error(`No signed URL is available for videoKey ${videoKey}`);
 

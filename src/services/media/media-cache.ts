@@ -1,4 +1,5 @@
 import type { FileStore } from '../../platform/storage';
+import type { UrlSigner } from './url-signer';
 
 function getPath(key: string): string {
   return `media/${key}`;
@@ -11,8 +12,7 @@ export class MediaCache {
 
   constructor(
     private readonly cache: FileStore,
-    /** Resolves a media key to an expiring URL for streaming or downloading, or to null when offline. */
-    readonly getSignedUrl: (key: string) => Promise<string | null>,
+    readonly signer: UrlSigner,
   ) {}
 
   /** Returns the URI from an earlier `loadUri`, so that a remounted image draws on its first frame. */
@@ -46,7 +46,7 @@ export class MediaCache {
     let file = await this.cache.find(path);
     if (file === null) {
       this.lastUris.delete(key);
-      const url = await this.getSignedUrl(key);
+      const url = await this.signer.signUrl(key);
       if (url === null) return null;
       await this.cache.download(url, path);
       file = await this.cache.find(path);

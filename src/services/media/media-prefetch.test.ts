@@ -1,3 +1,4 @@
+import { createJsonResponse } from '../../../dev/memory/memory-api';
 import { enableMediaSigning } from '../../testing/media-signing';
 import { createPicksDevice } from '../../testing/picks-device';
 import { startTestMember } from '../../testing/test-device';
@@ -28,5 +29,18 @@ describe('startMediaPrefetch', () => {
     await jest.advanceTimersByTimeAsync(100);
 
     expect(await uri).toContain(key);
+  });
+
+  it('does not ask again for media that the server no longer has', async () => {
+    const device = createPicksDevice();
+    device.api.setHandler('POST /media/urls', () => createJsonResponse({ urls: {} }));
+    const { member } = await startTestMember(device);
+    await jest.advanceTimersByTimeAsync(100);
+    device.api.requests.length = 0;
+
+    await member.sync.run();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(device.api.requests.map(({ route }) => route)).not.toContain('POST /media/urls');
   });
 });

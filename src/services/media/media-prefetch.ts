@@ -43,7 +43,8 @@ export function startMediaPrefetch(core: MemberCore, picks: PicksCache): void {
       ...listProductImageKeys(core, picks),
     ];
     for (const key of keys) {
-      if (core.media.peekUri(key) === null) void core.media.loadUri(key);
+      if (core.media.peekUri(key) === null && !core.media.signer.isKeyRefused(key))
+        void core.media.loadUri(key);
     }
   }
   unsubscribeOnAbort(core.stopSignal, [

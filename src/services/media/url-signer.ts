@@ -9,18 +9,30 @@ interface Batch {
   paths: Promise<Record<string, string>>;
 }
 
-/** Returns a function that resolves a media key to a signed URL, or to null when none can be had. */
-export function createUrlSigner(api: ApiClient, apiUrl: string): (key: string) => Promise<string | null> {
+export interface UrlSigner {
+  /** Resolves with an expiring URL for streaming or downloading, or with null when offline or refused. */
+  signUrl: (key: string) => Promise<string | null>;
+  /** Returns whether the server's latest answer was that it has no such media. */
+  isKeyRefused: (key: string) => boolean;
+}
+
+export function createUrlSigner(api: ApiClient, apiUrl: string): UrlSigner {
+  const refusedKeys = new Set<string>();
   let openBatch: Batch | null = null;
 
   async function sendBatch(keys: string[]): Promise<Record<string, string>> {
     await new Promise((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
     if (openBatch?.keys === keys) openBatch = null;
     const result = await api.requestJson('POST', '/media/urls', signedUrlsResponseSchema, { body: { keys } });
-    return result.ok ? result.data.urls : {};
+    if (!result.ok) return {};
+    for (const key of keys) {
+      if (key in result.data.urls) refusedKeys.delete(key);
+      else refusedKeys.add(key);
+    }
+    return result.data.urls;
   }
 
-  return async (key) => {
+  async function signUrl(key: string): Promise<string | null> {
     if (openBatch === null || openBatch.keys.length === MAX_SIGNED_URL_COUNT) {
       const keys: string[] = [];
       openBatch = { keys, paths: sendBatch(keys) };
@@ -28,5 +40,7 @@ export function createUrlSigner(api: ApiClient, apiUrl: string): (key: string) =
     openBatch.keys.push(key);
     const path = (await openBatch.paths)[key];
     return path === undefined ? null : apiUrl + path;
-  };
+  }
+
+  return { signUrl, isKeyRefused: (key) => refusedKeys.has(key) };
 }
