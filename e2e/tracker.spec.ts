@@ -122,3 +122,13 @@ test.describe('with the real analyzer', () => {
     await expect(getChart(page)).toHaveAccessibleName(/\. 1 check, latest \d+ /);
   });
 });
+
+test('the daily check keeps its zoom across a restart', async ({ page, phone, setCameraImage }) => {
+  await setCameraImage();
+  await phone.openAsMember(SCANNED_MEMBER, '/check/new');
+  await pressButton(page, 'Zoom in');
+
+  await page.reload();
+
+  await expect(page.getByText('1.25×')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { loadCheckCamera, type CameraSettings } from './checks/check-camera';
 import { loadCheckQueue, type CheckQueue } from './checks/check-queue';
 import { loadDownloadManager, type DownloadManager } from './downloads/download-manager';
 import { startMediaPrefetch } from './media/media-prefetch';
@@ -7,9 +8,11 @@ import { ReminderScheduler } from './reminders/reminder-scheduler';
 import { startRoutineGeneration } from './routine/routine-generation';
 import { loadStepDeletions, type StepDeletions } from './routine/step-deletions';
 import { ScanWorkflow } from './scan/scan-workflow';
+import type { PersistedValue } from './storage/persisted-value';
 import { loadUvService, type UvService } from './uv/uv-service';
 
 export interface MemberServices extends MemberCore {
+  checkCamera: PersistedValue<CameraSettings>;
   checkQueue: CheckQueue;
   downloads: DownloadManager;
   picks: PicksCache;
@@ -22,7 +25,8 @@ export interface MemberServices extends MemberCore {
 /** Loads a member's services from local storage, and starts synchronizing without waiting for it. */
 export async function startMemberServices(context: MemberContext): Promise<MemberServices> {
   const core = await loadMemberCore(context);
-  const [checkQueue, downloads, picks, scan, stepDeletions, uv] = await Promise.all([
+  const [checkCamera, checkQueue, downloads, picks, scan, stepDeletions, uv] = await Promise.all([
+    loadCheckCamera(core),
     loadCheckQueue(core),
     loadDownloadManager(core),
     loadPicksCache(core),
@@ -34,5 +38,5 @@ export async function startMemberServices(context: MemberContext): Promise<Membe
   startRoutineGeneration(core);
   startMediaPrefetch(core, picks);
   void core.sync.run();
-  return { ...core, checkQueue, downloads, picks, reminders, scan, stepDeletions, uv };
+  return { ...core, checkCamera, checkQueue, downloads, picks, reminders, scan, stepDeletions, uv };
 }

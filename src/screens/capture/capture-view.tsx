@@ -55,7 +55,7 @@ export function CaptureView({
   const styles = useStyles();
   const isFocused = useIsFocused();
   const permission = usePermission('camera');
-  const camera = useCamera();
+  const camera = useCamera(kind);
   const intake = usePhotoIntake(kind, onCaptured);
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [isHelpVisible, setIsHelpVisible] = useState(false);

@@ -1,6 +1,8 @@
 import { clampValue } from '@tonelle/engine/math/scalar';
-import type { CameraType, CameraView, CameraViewProps } from 'expo-camera';
+import type { CaptureKind } from '@tonelle/engine/schemas/vocabulary';
+import type { CameraView, CameraViewProps } from 'expo-camera';
 import { useCallback, useState } from 'react';
+import { useCameraSettings } from '../../state/captures';
 
 /** At this magnification a 12-megapixel photo still has the 1,600 px that are uploaded. */
 export const MAX_CAMERA_ZOOM = 2.5;
@@ -21,10 +23,9 @@ interface Camera {
   clearFailure: () => void;
 }
 
-export function useCamera(): Camera {
+export function useCamera(kind: CaptureKind): Camera {
   const [view, setView] = useState<CameraView | null>(null);
-  const [facing, setFacing] = useState<CameraType>('front');
-  const [zoom, setZoom] = useState(1);
+  const [{ facing, zoom }, updateSettings] = useCameraSettings(kind);
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -47,11 +48,9 @@ export function useCamera(): Camera {
       if (view === null) throw new Error('takePicture requires a mounted CameraView');
       return (await view.takePictureAsync({ quality: 1, shutterSound: false })).uri;
     },
-    switchFacing: () => {
-      setFacing(facing === 'front' ? 'back' : 'front');
-      setZoom(1);
-    },
-    stepZoom: (direction) => setZoom(clampValue(zoom + direction * ZOOM_STEP, 1, MAX_CAMERA_ZOOM)),
+    switchFacing: () => updateSettings({ facing: facing === 'front' ? 'back' : 'front', zoom: 1 }),
+    stepZoom: (direction) =>
+      updateSettings({ facing, zoom: clampValue(zoom + direction * ZOOM_STEP, 1, MAX_CAMERA_ZOOM) }),
     clearFailure: () => setHasFailed(false),
   };
 }
