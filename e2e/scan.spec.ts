@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { revokeSession } from '@tonelle/server/auth/sessions';
 import sharp from 'sharp';
 import { renderPortrait } from '../dev/portraits/render-portrait';
 import { expect, test } from './support/fixtures';
@@ -144,4 +145,33 @@ test('retaking one photo from the review uploads only that one', async ({ page, 
 
   await expectHeading(page, 'All six, ready');
   await expect.poll(() => uploadUrls).toEqual([expect.stringContaining('kind=jaw')]);
+});
+
+test('the next photo of a scan starts unzoomed', async ({ page, phone, setCameraImage }) => {
+  await setCameraImage();
+  await phone.openAsMember({}, '/scan');
+  const zoomLabels = new Set<string>();
+
+  await captureScan(page, async () => {
+    zoomLabels.add(await page.getByText(/^[\d.]+×$/).innerText());
+    await pressButton(page, 'Zoom in');
+    await phone.choosePhoto((await renderPortrait()).jpeg);
+  });
+
+  expect([...zoomLabels]).toEqual(['1×']);
+});
+
+test('a scan that an expired session interrupted offers to sign in again', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const { token } = await phone.openAsMember({}, '/scan');
+  const { jpeg } = await renderPortrait();
+  await captureScan(page, () => phone.choosePhoto(jpeg));
+  await revokeSession(server.database, token);
+
+  await pressButton(page, 'Analyze my scan');
+
+  await expect(page.getByRole('button', { name: 'Sign in again' })).toBeVisible();
 });

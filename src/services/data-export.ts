@@ -12,8 +12,9 @@ interface ExportOptions {
 export async function shareDataExport(
   { adapters, api, storage, sync }: MemberCore,
   options: ExportOptions,
-): Promise<'shared' | 'offline'> {
-  if (!(await sync.run())) return 'offline';
+): Promise<'shared' | 'offline' | 'unauthorized'> {
+  if (!(await sync.run()))
+    return sync.store.getState().outcome === 'unauthorized' ? 'unauthorized' : 'offline';
   await storage.cache.download(`${adapters.apiUrl}/me/export`, ARCHIVE_PATH, {
     ...options,
     headers: await api.getAuthorizationHeader(),

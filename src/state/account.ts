@@ -39,6 +39,11 @@ export function useDeleteAccount(): () => Promise<boolean> {
   return async () => (await session.deleteAccount()) === null;
 }
 
+const EXPORT_FAILURE_MESSAGES = {
+  offline: 'We can’t reach Tonelle. Your export needs a connection.',
+  unauthorized: 'Sign in again to export your data.',
+};
+
 interface DataExport {
   /** Null unless an export is running. */
   downloadedBytes: number | null;
@@ -62,8 +67,7 @@ export function useDataExport(): DataExport {
         signal: controller.signal,
         onProgress: ({ bytesWritten }) => setDownloadedBytes(bytesWritten),
       });
-      if (outcome === 'offline')
-        services.reportProblem('We can’t reach Tonelle. Your export needs a connection.');
+      if (outcome !== 'shared') services.reportProblem(EXPORT_FAILURE_MESSAGES[outcome]);
     } catch {
       if (!controller.signal.aborted)
         services.reportProblem('We couldn’t prepare your export. Please try again later.');

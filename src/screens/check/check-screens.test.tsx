@@ -41,6 +41,16 @@ function submitPhoto() {
 beforeEach(() => setToday('2027-04-05'));
 
 describe('a daily check', () => {
+  it('offers to sign in again when the session has expired', async () => {
+    const { api } = await openCamera([]);
+    for (const route of ['POST /media', 'GET /sync/pull'])
+      api.setHandler(route, () => createErrorResponse(401, 'unauthorized'));
+
+    await submitPhoto();
+
+    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+  });
+
   it('announces the first one as the baseline', async () => {
     await openCamera([]);
 

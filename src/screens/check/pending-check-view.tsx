@@ -11,11 +11,15 @@ import { useAnnouncement } from '../../components/ui/use-announcement';
 import { SPACE } from '../../constants/tokens';
 import { useCaptureUri } from '../../state/captures';
 import { MAX_PENDING_CHECK_COUNT, useCheckQueue, useIsSendingChecks } from '../../state/check-queue';
+import { useSession } from '../../state/session';
 import { useSyncOutcome } from '../../state/sync';
+import { SIGN_IN_ACTION } from '../shared/sign-in-action';
 
 function WaitingView({ title, message }: { title: string; message: string }): ReactNode {
   const queue = useCheckQueue();
   const isSending = useIsSendingChecks();
+  const { isExpired } = useSession();
+  const retryAction = { label: 'Retry', isLoading: isSending, onPress: () => void queue.flush() };
   return (
     <Screen header={<NavigationHeader title="Skin check" leading="close" />}>
       <EmptyState
@@ -23,7 +27,7 @@ function WaitingView({ title, message }: { title: string; message: string }): Re
         title={title}
         message={message}
         action={{ label: 'Done', onPress: navigateBack }}
-        secondaryAction={{ label: 'Retry', isLoading: isSending, onPress: () => void queue.flush() }}
+        secondaryAction={isExpired ? SIGN_IN_ACTION : retryAction}
       />
     </Screen>
   );
@@ -43,6 +47,7 @@ export function PendingCheckView({ checkId }: { checkId: string }): ReactNode {
   const uri = useCaptureUri(parseDatedId(checkId).uuid);
   const isSending = useIsSendingChecks();
   const isOffline = useSyncOutcome() === 'offline';
+  const { isExpired } = useSession();
   const isWaiting = !isSending || isOffline;
   useAnnouncement(isWaiting ? 'Saved for later' : 'Reading your skin');
 
@@ -50,7 +55,11 @@ export function PendingCheckView({ checkId }: { checkId: string }): ReactNode {
     return (
       <WaitingView
         title="Saved for later"
-        message="We can’t reach Tonelle right now. Your photo keeps today’s date, and is scored as soon as we can."
+        message={
+          isExpired
+            ? 'You’ve been signed out. Your photo keeps today’s date, and is scored once you sign in again.'
+            : 'We can’t reach Tonelle right now. Your photo keeps today’s date, and is scored as soon as we can.'
+        }
       />
     );
   }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/empty-state';
+import { ListGroup } from '../../components/ui/list';
 import { Screen } from '../../components/ui/screen';
 import { SkeletonList } from '../../components/ui/skeleton';
 import { useAccountStage, useSession } from '../../state/session';
 import { useRefresh, useSyncOutcome } from '../../state/sync';
+import { SignOutRow } from '../settings/sign-out-row';
 
 /** Withholds `children` after sign-in until the first pull tells whether the member already has a profile. */
 export function FirstSyncGuard({ children }: { children: ReactNode }): ReactNode {
@@ -15,9 +17,10 @@ export function FirstSyncGuard({ children }: { children: ReactNode }): ReactNode
 function FirstSyncScreen(): ReactNode {
   const outcome = useSyncOutcome();
   const { isRefreshing, onRefresh } = useRefresh();
+  const hasFailed = outcome === 'offline' || outcome === 'failed';
   return (
     <Screen>
-      {outcome === 'offline' || outcome === 'failed' ? (
+      {hasFailed ? (
         <EmptyState
           icon="cloud-offline-outline"
           title="We can’t reach Tonelle"
@@ -26,6 +29,11 @@ function FirstSyncScreen(): ReactNode {
         />
       ) : (
         <SkeletonList label="Loading your profile" heights={[150, 50, 92, 220]} />
+      )}
+      {hasFailed && (
+        <ListGroup>
+          <SignOutRow />
+        </ListGroup>
       )}
     </Screen>
   );

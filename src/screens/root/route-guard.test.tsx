@@ -108,6 +108,16 @@ describe('RouteGuard', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
+  it('offers to sign out when the first pull fails', async () => {
+    const device = createTestDevice();
+    device.api.setHandler('GET /sync/pull', () => createErrorResponse(503, 'database_unavailable'));
+    await renderApp(device);
+
+    await pressControl('button', 'Sign out');
+
+    expect(screen.getByText('Sign out?')).toBeOnTheScreen();
+  });
+
   it('returns to the welcome screen when the account was deleted on another device', async () => {
     const device = createTestDevice();
     const app = await renderApp(device, '/scan');

@@ -1,6 +1,7 @@
 import { SINGLETON_ID } from '@tonelle/engine/schemas/collections';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { createErrorResponse } from '../../../dev/memory/memory-api';
 import { advanceTime, pressControl, renderApp } from '../../testing/render-app';
 import { createTestDevice } from '../../testing/test-device';
 import { TEST_ANTI_AGING_STEP, TEST_STEP, TEST_STEP_ID } from '../../testing/test-records';
@@ -27,6 +28,16 @@ describe('Settings', () => {
     await pressControl('radio', '13–17');
 
     expect(screen.queryByRole('checkbox', { name: 'Fine lines' })).toBeNull();
+  });
+
+  it('says that an export needs a sign-in when the session has expired', async () => {
+    const device = createTestDevice();
+    await renderApp(device, '/settings');
+    device.api.setHandler('GET /sync/pull', () => createErrorResponse(401, 'unauthorized'));
+
+    await pressControl('button', 'Export my data');
+
+    expect(screen.getByText('Sign in again to export your data.')).toBeOnTheScreen();
   });
 
   it('says that an export needs a connection', async () => {

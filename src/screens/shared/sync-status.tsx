@@ -1,5 +1,4 @@
 import { formatCount } from '@tonelle/engine/text/format-number';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/icon';
@@ -8,6 +7,7 @@ import { Text } from '../../components/ui/text';
 import { SPACE } from '../../constants/tokens';
 import { useSession } from '../../state/session';
 import { useSyncOutcome, useUnsentCount } from '../../state/sync';
+import { SIGN_IN_ACTION } from './sign-in-action';
 
 /** One quiet line while changes cannot reach the server, and nothing otherwise. */
 export function SyncStatus(): ReactNode {
@@ -22,7 +22,7 @@ export function SyncStatus(): ReactNode {
         icon="lock-closed-outline"
         title="You’ve been signed out"
         message="Your changes are safe on this phone, and will sync when you sign in again."
-        action={{ label: 'Sign in again', onPress: () => router.push('/welcome') }}
+        action={SIGN_IN_ACTION}
       />
     );
   }

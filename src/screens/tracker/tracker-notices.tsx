@@ -11,8 +11,10 @@ import {
   usePendingChecks,
 } from '../../state/check-queue';
 import { useToday } from '../../state/clock';
+import { useSession } from '../../state/session';
 import type { CheckRecord } from '../../state/tracker';
 import { getErrorGuidance } from '../capture/capture-text';
+import { SIGN_IN_ACTION } from '../shared/sign-in-action';
 import { getUncountedGuidance } from './tracker-text';
 
 /** What needs the member's attention: unscored checks, a day without a counted check, a new baseline. */
@@ -21,9 +23,12 @@ export function TrackerNotices({ checks }: { checks: readonly CheckRecord[] }): 
   const queue = useCheckQueue();
   const pendingChecks = usePendingChecks();
   const isSending = useIsSendingChecks();
+  const { isExpired } = useSession();
   const isNewBaselineRequested = useIsNewBaselineRequested();
 
   const waitingCount = pendingChecks.filter(({ errorCode }) => errorCode === null).length;
+  const waitingText = `Saved on this phone. Scores arrive when ${isExpired ? 'you sign in again' : 'you’re back online'}.`;
+  const waitingAction = isExpired ? SIGN_IN_ACTION : { label: 'Retry', onPress: () => void queue.flush() };
   const todayChecks = checks.filter(({ date }) => date === today);
   const todayCheck = todayChecks.find(({ quality }) => quality === 'ok') ?? todayChecks.at(-1);
   const guidance = todayCheck && getUncountedGuidance(todayCheck);
@@ -34,8 +39,8 @@ export function TrackerNotices({ checks }: { checks: readonly CheckRecord[] }): 
         <Notice
           icon="cloud-upload-outline"
           title={`${formatCount(waitingCount, 'check')} waiting to be scored`}
-          message={isSending ? 'Sending now…' : 'Saved on this phone. Scores arrive when you’re back online.'}
-          action={isSending ? undefined : { label: 'Retry', onPress: () => void queue.flush() }}
+          message={isSending ? 'Sending now…' : waitingText}
+          action={isSending ? undefined : waitingAction}
         />
       )}
       {pendingChecks.map(

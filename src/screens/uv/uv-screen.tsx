@@ -22,12 +22,11 @@ import { usePreferences } from '../../state/member';
 import { useRoutineMember } from '../../state/routine';
 import { useUv, useUvLocation } from '../../state/uv';
 import { ProductCard } from '../shared/product-card';
+import { SIGN_IN_ACTION } from '../shared/sign-in-action';
 import { AdviceCard } from './advice-card';
 import { HourlyChart } from './hourly-chart';
 import { ReapplyControls } from './reapply-controls';
 import { FAILURE_MESSAGES, formatUpdateTime, getDayAdvice, type ReadingView } from './uv-text';
-
-const SIGN_IN_ACTION = { label: 'Sign in again', onPress: (): void => router.push('/welcome') };
 
 function openCitySearch(): void {
   router.push('/uv/city');

@@ -34,6 +34,7 @@ export const EMPTY_SCAN_DRAFT: ScanDraft = {
   errorCode: null,
 };
 
-export function isScanUnfinished({ status, captures }: ScanDraft): boolean {
-  return status !== 'failed' && Object.keys(captures).length > 0;
+/** After `analysis_error` the same photos can be submitted again; any other failure needs new ones. */
+export function isScanUnfinished({ status, errorCode, captures }: ScanDraft): boolean {
+  return (status !== 'failed' || errorCode === 'analysis_error') && Object.keys(captures).length > 0;
 }
