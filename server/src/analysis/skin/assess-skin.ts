@@ -1,4 +1,3 @@
-import { clampValue } from '@tonelle/engine/math/scalar';
 import type { ScanAnswers, ScanResult } from '@tonelle/engine/schemas/scan';
 import type { Metric } from '@tonelle/engine/schemas/vocabulary';
 import { sum } from 'simple-statistics';
@@ -9,7 +8,7 @@ import { measureBlotchiness, measureExcessRedness, measureUnderEyeDarkness } fro
 import { extractPatch } from './patch';
 import { removePigmentSpots } from './pigment-spots';
 import { countRedSpots } from './red-spots';
-import { LOWER_FACE_OUTLINES } from './regions';
+import { LOWER_FACE_OUTLINES, REGION_OUTLINES } from './regions';
 import { measureRegionTerm } from './scores';
 import { averageZones, classifySkinType, estimateOiliness, type Oiliness } from './skin-type';
 import { findVisibleSkin } from './visible-skin';
@@ -23,14 +22,14 @@ import {
 /** The between-person SD of each zone's terms in the hydration standard score, in the London Set. */
 const SHEEN_SDS: Oiliness = { tZone: 0.91, cheeks: 0.39 };
 
-/** Sums each zone's terms, clamped to `minTerm`..`maxTerm`. */
+/** Sums the hydration terms of each zone's patches, after `scaleTerm`. */
 function measureZoneSheen(
   { forehead, nose, cheeks }: WeightedRegions,
   tone: number,
-  { minTerm = -Infinity, maxTerm = Infinity } = {},
+  scaleTerm: (term: number, patch: WeightedPatch) => number,
 ): Oiliness {
   const measureTerm = (patch: WeightedPatch): number =>
-    patch.weight * clampValue(measureRegionTerm('hydration', patch.region, patch, tone), minTerm, maxTerm);
+    scaleTerm(measureRegionTerm('hydration', patch.region, patch, tone), patch);
   return {
     tZone: sum([...forehead, ...nose].map(measureTerm)) / SHEEN_SDS.tZone,
     cheeks: sum(cheeks.map(measureTerm)) / SHEEN_SDS.cheeks,
@@ -50,8 +49,8 @@ export function assessSkin(
   const { allPatches, patches } = findVisibleSkin(face);
   const regions = createWeightedRegions(patches);
   // As in `sumExcess`, each concern reads one sign only, so that covering a patch cannot raise it.
-  const glossyPart = measureZoneSheen(regions, tone, { minTerm: 0 });
-  const mattePart = measureZoneSheen(regions, tone, { maxTerm: 0 });
+  const glossyPart = measureZoneSheen(regions, tone, (term, { weight }) => weight * Math.max(term, 0));
+  const mattePart = measureZoneSheen(regions, tone, (term, { weight }) => weight * Math.min(term, 0));
   const measureDeficit = (metric: Metric): number =>
     sumExcess(
       Object.values(regions).flat(),
@@ -74,6 +73,7 @@ export function assessSkin(
     dark_circles: measureUnderEyeDarkness(wholeCheeks, regions),
     fine_lines: measureDeficit('aging'),
   });
-  const oiliness = estimateOiliness(measureZoneSheen(regions, tone), answers);
-  return { skinType: classifySkinType(oiliness, concerns, answers), concerns };
+  // Compression changes which spots are detected, so the weights would make the skin type less stable.
+  const sheen = measureZoneSheen(regions, tone, (term, { region }) => term / REGION_OUTLINES[region].length);
+  return { skinType: classifySkinType(estimateOiliness(sheen, answers), concerns, answers), concerns };
 }
