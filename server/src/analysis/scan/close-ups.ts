@@ -23,22 +23,28 @@ export interface CloseUp {
   image: RgbaImage;
 }
 
-/** Returns the median hue of the white-balanced close-ups relative to `faceSkin`, or 0 when there are none. */
-export function measureCloseUpHueOffset(
+/** Returns the hue of each white-balanced close-up relative to `faceSkin`, in degrees. */
+export function measureCloseUpHueOffsets(
   closeUps: readonly CloseUp[],
   cast: Chromaticity,
   faceSkin: Lab,
-): number {
-  const offsets = closeUps.map(({ kind, image }) => {
+): number[] {
+  return closeUps.map(({ kind, image }) => {
     const colors = sampleArea(image, getSkinGuideArea(image)).filter(isSkinColor).map(convertRgbToLinear);
     const skin = convertLinearToLab(removeCast(averageQuantileRange(colors, BARE_SKIN_QUANTILES), cast, 1));
     return computeHueDifferenceDegrees(faceSkin, skin) - SITE_HUE_OFFSET_DEGREES[kind];
   });
-  return offsets.length === 0 ? 0 : median(offsets);
 }
 
-/** Rotates the hue of the facial skin color part of the way toward the close-ups. */
-export function blendCloseUpHue(faceSkin: Lab, hueOffsetDegrees: number): Lab {
+/** Takes magnitudes, so that opposite offsets do not cancel, and their median, so that one outlier passes. */
+export function computeHueDisagreement(hueOffsets: readonly number[]): number {
+  return hueOffsets.length === 0 ? 0 : median(hueOffsets.map(Math.abs));
+}
+
+/** Rotates the hue of the facial skin color part of the way toward the close-ups, as far as all agree. */
+export function blendCloseUpHue(faceSkin: Lab, hueOffsets: readonly number[]): Lab {
+  if (hueOffsets.length === 0) return faceSkin;
+  const commonOffset = clampValue(0, Math.min(...hueOffsets), Math.max(...hueOffsets));
   const limit = MAX_HUE_ADJUSTMENT_DEGREES;
-  return rotateHue(faceSkin, clampValue(CLOSE_UP_WEIGHT * hueOffsetDegrees, -limit, limit));
+  return rotateHue(faceSkin, clampValue(CLOSE_UP_WEIGHT * commonOffset, -limit, limit));
 }

@@ -14,6 +14,7 @@ import {
 import type { FacePhoto } from '../face-photo';
 import { measureHeadPose } from '../landmarks/head-pose';
 import { measureProportions } from '../landmarks/proportions';
+import { computeHueDisagreement } from './close-ups';
 
 /** The value at which each defect alone brings confidence down to the pass mark. */
 const LIMITS = {
@@ -35,7 +36,7 @@ interface ScanEvidence {
   /** The face on which colors were measured. */
   colorFace: FacePhoto;
   paperColor: LinearRgb | null;
-  closeUpHueOffsetDegrees: number;
+  closeUpHueOffsets: readonly number[];
 }
 
 function listLightSeverities({ colorFace, paperColor }: ScanEvidence): number[] {
@@ -50,17 +51,13 @@ function listLightSeverities({ colorFace, paperColor }: ScanEvidence): number[] 
   ];
 }
 
-function listDisagreementSeverities({
-  shapeFace,
-  skinFace,
-  closeUpHueOffsetDegrees,
-}: ScanEvidence): number[] {
+function listDisagreementSeverities({ shapeFace, skinFace, closeUpHueOffsets }: ScanEvidence): number[] {
   const firstSkin = measureSkinColor(shapeFace);
   const secondSkin = measureSkinColor(skinFace);
   const first = measureProportions(shapeFace.landmarks);
   const second = measureProportions(skinFace.landmarks);
   return [
-    Math.abs(closeUpHueOffsetDegrees) / LIMITS.closeUpHueDegrees,
+    computeHueDisagreement(closeUpHueOffsets) / LIMITS.closeUpHueDegrees,
     computeChromaticityDistance(getChromaticity(firstSkin), getChromaticity(secondSkin)) /
       LIMITS.skinChromaticityDistance,
     computeLuminanceDistance(firstSkin, secondSkin) / LIMITS.skinLuminanceDistance,

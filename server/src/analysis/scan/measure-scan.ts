@@ -9,7 +9,7 @@ import { averageProportions, measureProportions } from '../landmarks/proportions
 import type { Models } from '../models/models';
 import { assessSkin } from '../skin/assess-skin';
 import { estimateTone } from '../skin/tone';
-import { blendCloseUpHue, measureCloseUpHueOffset, type CloseUp } from './close-ups';
+import { blendCloseUpHue, measureCloseUpHueOffsets, type CloseUp } from './close-ups';
 import { computeConfidence } from './confidence';
 import { computeColorFeatures, type ScanFeatures } from './features';
 import { assignLabels } from './labels';
@@ -68,8 +68,8 @@ export async function measureScan(models: Models, captures: ScanCaptures): Promi
     paperColor && { color: paperColor, isSameFrame: faceBesidePaper !== null },
   );
   const faceColoring = await measureColoring(models.segmenter, colorFace, illuminant);
-  const closeUpHueOffsetDegrees = measureCloseUpHueOffset(closeUps, illuminant.cast, faceColoring.skin);
-  const coloring = { ...faceColoring, skin: blendCloseUpHue(faceColoring.skin, closeUpHueOffsetDegrees) };
+  const closeUpHueOffsets = measureCloseUpHueOffsets(closeUps, illuminant.cast, faceColoring.skin);
+  const coloring = { ...faceColoring, skin: blendCloseUpHue(faceColoring.skin, closeUpHueOffsets) };
 
   const features = {
     ...proportions,
@@ -80,7 +80,7 @@ export async function measureScan(models: Models, captures: ScanCaptures): Promi
     skinFace,
     colorFace,
     paperColor,
-    closeUpHueOffsetDegrees,
+    closeUpHueOffsets,
   });
   const result: ScanResult = {
     ...assignLabels(features),
