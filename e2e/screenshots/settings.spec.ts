@@ -1,3 +1,4 @@
+import { revokeSession } from '@tonelle/server/auth/sessions';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
 import { inspectScreen } from '../support/screen-inspection';
@@ -39,6 +40,17 @@ test('signing out with unsent changes', async ({ page, phone }) => {
   await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
 
   await inspectScreen(page, 'settings-sign-out-unsent');
+});
+
+test('signing out with an expired session', async ({ page, phone, server }) => {
+  const { token } = await phone.openAsMember(MEMBER, '/settings');
+  await expectHeading(page, 'Settings');
+  await revokeSession(server.database, token);
+  await page.reload();
+  await pressButton(page, 'Sign out');
+  await expectHeading(page, 'Sign in again first?');
+
+  await inspectScreen(page, 'settings-sign-out-expired');
 });
 
 test('account deletion dialog', async ({ page, phone }) => {

@@ -82,6 +82,18 @@ describe('signing out', () => {
     expect(device.api.findRecord('routineSteps', TEST_STEP_ID)).toBeNull();
   });
 
+  it('warns that nothing can be checked while the session has expired', async () => {
+    const device = createTestDevice();
+    await renderApp(device, '/settings');
+    device.api.setHandler('GET /sync/pull', () => createErrorResponse(401, 'unauthorized'));
+    act(() => device.adapters.foregroundEntries.emit());
+    await advanceTime(0);
+
+    await pressControl('button', 'Sign out');
+
+    expect(screen.getByText('Sign in again first?')).toBeOnTheScreen();
+  });
+
   it('asks with the count of changes that it could not send', async () => {
     await signOutWithOneEdit(true);
 
