@@ -92,8 +92,11 @@ test('a render error on Today', async ({ page, phone }) => {
   await phone.openAsMember({}, '/learn');
   await expectHeading(page, 'A path made for you');
   await page.evaluate(() => {
+    // Only the greeting's call throws, since an error outside a render would be uncaught.
     Date.prototype.getHours = () => {
-      throw new Error('Injected render error');
+      const error = new Error('Injected render error');
+      if (error.stack?.includes('getGreeting')) throw error;
+      return 12;
     };
   });
   await page.getByRole('tab', { name: 'Today' }).click();

@@ -1,3 +1,4 @@
+import { revokeSession } from '@tonelle/server/auth/sessions';
 import { randomUUID } from 'node:crypto';
 import { addCalendarDays } from '@tonelle/engine/dates/local-date';
 import { createChecks } from '@tonelle/engine/tracker/testing/checks';
@@ -166,4 +167,14 @@ test('tracker before the first scan', async ({ page, phone }) => {
   await page.goto('/check/compare');
   await expectHeading(page, 'It takes two photos');
   await inspectScreen(page, 'check-comparison-empty');
+});
+
+test('a check taken with an expired session', async ({ page, phone, server, setCameraImage }) => {
+  await setCameraImage();
+  const { token } = await phone.openAsMember({ scans: [{ ageDays: 0 }] }, '/check/new');
+  await expectHeading(page, 'Same spot, same light');
+  await revokeSession(server.database, token);
+  await phone.takePhoto();
+  await expect(page.getByRole('button', { name: 'Sign in again' })).toBeVisible();
+  await inspectScreen(page, 'check-session-expired');
 });

@@ -20,6 +20,8 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** False when no content scrolls behind `footer`. */
+  hasFooterFade?: boolean;
   /** False when `children` scroll themselves or fill the screen. They then get no padding. */
   isScrollable?: boolean;
   /** True on a tab, whose bar covers the bottom inset. */
@@ -39,6 +41,7 @@ export function Screen({
   statusBar,
   backdrop,
   footer,
+  hasFooterFade = true,
   isScrollable = true,
   isTab = false,
   refresh,
@@ -87,7 +90,7 @@ export function Screen({
             {children}
           </View>
         )}
-        {hasFooter && <Footer hasFade={isScrollable}>{footer}</Footer>}
+        {hasFooter && <Footer hasFade={hasFooterFade}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { RADIUS, SCREEN_INSET, SPACE } from '../../constants/tokens';
 import { Button } from './button';
 import { Icon } from './icon';
-import { Text } from './text';
+import { FontScaleLimit, Text } from './text';
 import { AlwaysDark, createThemedStyles } from './theme';
 
 const SHORT_DURATION_MS = 3000;
@@ -69,7 +69,9 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <AlwaysDark>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <FontScaleLimit>
+        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      </FontScaleLimit>
     </AlwaysDark>
   );
 }
@@ -86,7 +88,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: SPACE.sm,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: `${palette.accent}66`,
     backgroundColor: palette.input,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)',
   },

@@ -146,6 +146,7 @@ export function CaptureView({
         />
       }
       footer={renderControls()}
+      hasFooterFade={false}
       contentStyle={styles.content}
     >
       <FontScaleLimit>{banner}</FontScaleLimit>

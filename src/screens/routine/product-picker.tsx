@@ -38,7 +38,6 @@ export function ProductPicker({
       <SearchField label="Search by name or ingredient" value={query} onChangeText={setQuery} />
       {results.length === 0 ? (
         <Notice
-          icon="search-outline"
           message="Nothing in the catalog matches that."
           action={{ label: 'Add it as my own product', onPress: () => onSelectOwn(query.trim()) }}
         />
