@@ -48,7 +48,7 @@ test('signing out with an expired session', async ({ page, phone, server }) => {
   await revokeSession(server.database, token);
   await page.reload();
   await pressButton(page, 'Sign out');
-  await expectHeading(page, 'Sign in again first?');
+  await expectHeading(page, 'You may lose changes');
 
   await inspectScreen(page, 'settings-sign-out-expired');
 });

@@ -17,6 +17,11 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'must list IP addresses or CIDR ranges',
 });
 
+function createIntegerSchema(minValue: number, maxValue: number): z.ZodType<number> {
+  const error = `must be an integer from ${minValue} to ${maxValue}`;
+  return z.coerce.number({ error }).int(error).min(minValue, error).max(maxValue, error);
+}
+
 const APPLE_KEY_VARIABLES = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
 
 const appleIdSchema = z
@@ -53,24 +58,14 @@ const variablesSchema = z.object({
   MEDIA_DIRECTORY: requiredTextSchema,
   DELETION_LOG_DIRECTORY: z.string().trim().optional(),
   HOST: z.string().trim().default('127.0.0.1'),
-  PORT: z.coerce
-    .number({ error: 'must be an integer from 0 to 65535' })
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(3000),
+  PORT: createIntegerSchema(0, 65_535).default(3000),
   TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)),
   APPLE_CLIENT_IDS: commaSeparatedListSchema,
   APPLE_TEAM_ID: appleIdSchema.optional(),
   APPLE_KEY_ID: appleIdSchema.optional(),
   APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
   GOOGLE_CLIENT_IDS: commaSeparatedListSchema,
-  ANALYSIS_WORKER_COUNT: z.coerce
-    .number({ error: 'must be an integer from 1 to 64' })
-    .int()
-    .min(1)
-    .max(64)
-    .default(getDefaultWorkerCount),
+  ANALYSIS_WORKER_COUNT: createIntegerSchema(1, 64).default(getDefaultWorkerCount),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], {
       error: 'must be debug, info, warn, error or silent',

@@ -91,7 +91,7 @@ describe('signing out', () => {
 
     await pressControl('button', 'Sign out');
 
-    expect(screen.getByText('Sign in again first?')).toBeOnTheScreen();
+    expect(screen.getByText('You may lose changes')).toBeOnTheScreen();
   });
 
   it('asks with the count of changes that it could not send', async () => {

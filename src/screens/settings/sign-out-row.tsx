@@ -13,9 +13,8 @@ const SIGN_OUT_TEXT = {
 
 /** Without a session, the phone cannot learn whether a server restore made it the only copy. */
 const EXPIRED_SESSION_TEXT: typeof SIGN_OUT_TEXT = {
-  title: 'Sign in again first?',
-  message:
-    'Until you do, we can’t check that everything on this phone is in your account. Whatever isn’t will be lost.',
+  title: 'You may lose changes',
+  message: 'Sign in again first, so we can check that everything is in your account.',
   confirmLabel: 'Sign out anyway',
 };
 
