@@ -108,3 +108,27 @@ test('the product form warns of an active that only the description names', asyn
 
   await admin.expectText('The description mentions a retinoid');
 });
+
+test('the save shortcut includes an ingredient that is still being typed', async ({ admin }) => {
+  await admin.api.saveItem('products', createDraftProduct({ id: 'zircon-tint' }));
+  await admin.openAsEditor('/products/zircon-tint');
+  await admin.page.getByRole('combobox', { name: 'Key ingredients' }).fill('Retinol');
+
+  await admin.page.keyboard.press('ControlOrMeta+s');
+
+  await admin.expectText('Saved.');
+  const { item } = await admin.api.readRecord('products', 'zircon-tint');
+  expect(item).toMatchObject({ keyIngredients: ['Retinol'] });
+});
+
+test('emptying the last page shows the page before it', async ({ admin }) => {
+  for (const id of ['zircon-balm', 'zircon-tint']) {
+    await admin.api.saveItem('products', createDraftProduct({ id, name: id, isAntiAging: false }));
+  }
+  await admin.openAsEditor('/products?status=draft&sort=title&pageSize=1&page=2');
+  await admin.page.getByLabel('Select zircon-tint').check();
+
+  await pressButton(admin.page, 'Publish');
+
+  await expect(admin.page.getByRole('link', { name: 'zircon-balm' })).toBeVisible();
+});

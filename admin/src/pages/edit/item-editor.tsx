@@ -51,6 +51,14 @@ function BackButton({ section }: { section: Section }): ReactNode {
   );
 }
 
+/** A tags field adds its typed text to the form's values only when it loses focus. */
+function commitFocusedField(): void {
+  const field = document.activeElement;
+  if (!(field instanceof HTMLInputElement)) return;
+  field.blur();
+  field.focus();
+}
+
 interface ItemEditorProps<Kind extends ContentKind> {
   section: Section<Kind>;
   /** Read once, on mount. */
@@ -82,7 +90,8 @@ export function ItemEditor<Kind extends ContentKind>({
   }
 
   function saveChanges(): void {
-    if (canSave) saveForm(isPublished);
+    commitFocusedField();
+    if (!isUploading) saveForm(isPublished);
   }
 
   useHotkeys([['mod+S', saveChanges]], []);

@@ -60,7 +60,7 @@ function EntryText({ section, record: { item } }: EntryProps): ReactNode {
       <Link to={`${section.path}/${item.id}`} state={{ isFromList: true }} className={classes.title}>
         {getContentTitle(item)}
       </Link>
-      <Text size="sm" c="dimmed" truncate>
+      <Text size="sm" c="dimmed" lineClamp={2}>
         {describeItem(item)}
       </Text>
     </Box>

@@ -1,7 +1,7 @@
 import { Button, Skeleton, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ContentFilter } from '@tonelle/engine/admin/api';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { IoAdd, IoCloudUploadOutline, IoDownloadOutline, IoSwapVertical } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useContentPage } from '../../api/content';
@@ -48,6 +48,13 @@ export function ListPage({ section }: { section: Section }): ReactNode {
   const filter = { ...selectedFilter, lessonKind: section.lessonKind };
   const isFiltered = Object.keys(selectedFilter).length > 0;
   const results = useContentPage(section.kind, { ...query, ...filter });
+  const pageCount = Math.max(1, Math.ceil((results.data?.totalCount ?? 0) / pageSize));
+  const isPastLastPage = results.isSuccess && !results.isFetching && page > pageCount;
+
+  // Publishing or deleting can empty the last page.
+  useEffect(() => {
+    if (isPastLastPage) setParameter('page', String(pageCount));
+  }, [isPastLastPage, pageCount, setParameter]);
 
   const newItemButton = (
     <Button component={Link} to={`${section.path}/new`} leftSection={<IoAdd size={19} aria-hidden />}>
@@ -67,7 +74,7 @@ export function ListPage({ section }: { section: Section }): ReactNode {
 
   function renderResults(): ReactNode {
     if (results.isLoadingError) return <LoadError query={results} />;
-    if (results.isPending) {
+    if (results.isPending || page > pageCount) {
       return (
         <Stack gap="xs" mt={60} role="status" aria-label="Loading">
           {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
@@ -88,13 +95,13 @@ export function ListPage({ section }: { section: Section }): ReactNode {
           />
           <Pager
             page={page}
-            pageCount={Math.ceil(results.data.totalCount / pageSize)}
+            pageCount={pageCount}
             onChange={(nextPage) => setParameter('page', String(nextPage))}
           />
         </>
       );
     }
-    return isFiltered || page > 1 ? (
+    return isFiltered ? (
       <StateMessage title="No matches" message="Try fewer words, or take a filter off.">
         <Button onClick={clearParameters}>Show all {section.noun}s</Button>
       </StateMessage>
