@@ -127,6 +127,12 @@ describe('prepareImport of an export', () => {
     expect(report).toMatchObject({ counts: { keep: 1 }, rejectedRows: [] });
   });
 
+  it('rejects a row without a version that would show an anti-aging product to minors', async () => {
+    const { report } = await importCsv('Anti-aging,Tonelle ID\nNo,gel-cleanser\n', [changed]);
+
+    expect(report.rejectedRows[0]?.messages[0]).toContain('would show the product to under-18s');
+  });
+
   it('applies a row that has an id and no version', async () => {
     const { changedProducts } = await importCsv('Name,Price,Tonelle ID\nFoam,,gel-cleanser\n', [exported]);
 

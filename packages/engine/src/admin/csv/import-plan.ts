@@ -12,6 +12,8 @@ const MAX_REPORTED_NAME_LENGTH = 80;
 const TOTAL_KEYWORDS = ['total', 'totals', 'subtotal', 'grandtotal', 'sum'];
 const STALE_ROW_MESSAGE =
   'This product has changed since the file was exported. Export it again and repeat your edit there.';
+const UNVERSIONED_AGE_CHANGE_MESSAGE =
+  'Anti-aging: This would show the product to under-18s, and the file may be out of date. Change it in a new export.';
 
 const EMPTY_VALUES = {
   brand: '',
@@ -144,6 +146,11 @@ export function createRowPlanner(context: ImportContext): (row: CsvRow) => RowOu
       if (isRowEdited) return [STALE_ROW_MESSAGE];
       changes = {};
     }
+    const isUnversionedExport = values.id !== undefined && exportedVersion === undefined;
+    if (isUnversionedExport && existing?.isAntiAging && changes.isAntiAging === false) {
+      return [UNVERSIONED_AGE_CHANGE_MESSAGE];
+    }
+
     const result = productSchema.safeParse(
       existing ? { ...existing, ...changes } : createDraft(values, options.defaults, createId()),
     );
