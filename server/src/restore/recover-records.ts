@@ -13,7 +13,7 @@ import { findVersions, getRecordKey, type StoredVersion } from '../sync/member-r
 import { pushMutations } from '../sync/push-mutations';
 import { validateVersion } from '../sync/validate-mutation';
 
-/** The schema does not bound a check's polygons. The analyzer's checks take about 1,200 characters. */
+/** The schema does not bound a check's polygons. The analyzer's have about 60 points in total. */
 const MAX_CHECK_JSON_LENGTH = 8000;
 
 function refuseAtRecordLimit(error: unknown): false {
