@@ -83,7 +83,9 @@ export function useItemForm<Kind extends ContentKind>(
         if (outcome.status !== 'saved') return;
         setBase(outcome.record);
         // Keeps whatever was typed while the request was in flight.
-        form.setValues(mergeItems(submittedValues, form.getValues(), outcome.record.item).item);
+        form.setValues<ContentItem<Kind>>(
+          mergeItems(submittedValues, form.getValues(), outcome.record.item).item,
+        );
         onSaved(outcome.record, base);
       },
     });
@@ -91,7 +93,7 @@ export function useItemForm<Kind extends ContentKind>(
 
   function rebaseForm(nextBase: FormBase<Kind>, values: ContentItem<Kind>): void {
     setBase(nextBase);
-    form.setValues(values);
+    form.setValues<ContentItem<Kind>>(values);
     setRebaseCount(rebaseCount + 1);
     saveMutation.reset();
   }
