@@ -5,7 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 export const OPENAPI_OPTIONS: FastifyDynamicSwaggerOptions = {
   openapi: {
     openapi: '3.1.0',
-    info: { title: 'Tonelle API', version: '1.0.0' },
+    info: { title: 'Tonelle API', version: '1.1.0' },
     components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
   },
   /** Documents each route's access level and the shared error format. */
