@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { sessionSchema } from '@tonelle/engine/schemas/api';
+import { sessionSchema, type Account } from '@tonelle/engine/schemas/api';
 import { purgeDeletedMedia } from '@tonelle/server/media/media-deletions';
 import { ApiClient, readBody, readError } from '@tonelle/server/testing/api-client';
 import { readAllRows } from '@tonelle/server/testing/database-rows';
+import { requestCode } from '@tonelle/server/testing/sign-in-requests';
 import { createTestMember } from '@tonelle/server/testing/test-members';
 import { createMutation, createStepMutation } from '@tonelle/server/testing/test-mutations';
 import { describe, expect, test } from 'vitest';
@@ -96,15 +97,16 @@ describe('a phone that synced after the backup', () => {
     await createTestMember(deployment.server);
     await deployment.createBackup();
     const member = await createTestMember(deployment.server);
-    const { userId, email } = member;
-    const device = await SimulatedDevice.start(member.url, member);
+    const signIn = async (previousAccount?: Account) => {
+      const body = { ...(await requestCode(deployment.server, member.email)), previousAccount };
+      return readBody(await member.post('/auth/verify', body), sessionSchema);
+    };
+    const lostSession = await signIn();
+    const device = await SimulatedDevice.start(member.url, lostSession);
     await renameStep(device, 'First step');
     await deployment.restoreBackup();
 
-    await member.post('/auth/code', { email });
-    const code = await deployment.server.inbox.waitForCode(email);
-    const response = await member.post('/auth/verify', { email, code, previousAccount: { userId, email } });
-    const session = await readBody(response, sessionSchema);
+    const session = await signIn(lostSession);
     await device.continueInAccount(session);
 
     expect(session.previousAccountStatus).toBe('lost');

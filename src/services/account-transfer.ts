@@ -1,4 +1,6 @@
 import { parseDatedId } from '@tonelle/engine/schemas/primitives';
+import { scanSchema } from '@tonelle/engine/schemas/scan';
+import { skinCheckSchema } from '@tonelle/engine/schemas/skin-check';
 import { DOWNLOADS_KEY } from './downloads/download-manager';
 import type { MemberServices } from './member-services';
 import { createAccountStorage } from './storage/account-storage';
@@ -11,12 +13,19 @@ function listUnsentCaptureIds({ checkQueue, scan }: MemberServices): string[] {
   ];
 }
 
+async function listPhotoKeys({ records }: MemberServices): Promise<string[]> {
+  return (await records.loadConfirmedVersions()).flatMap(({ collection, data }) => {
+    if (collection === 'skinChecks') return skinCheckSchema.parse(data).photoKey;
+    return collection === 'scans' ? Object.values(scanSchema.parse(data).photoKeys) : [];
+  });
+}
+
 /**
- * Copies the records, unsent edits and unsent photos of an account that a server restore lost into the
+ * Copies the records, unsent edits and photos of an account that a server restore lost into the
  * storage of `newUserId`, whose first sync sends them. Downloaded videos are not copied.
  */
 export async function transferAccountData(lostMember: MemberServices, newUserId: string): Promise<void> {
-  const { adapters, storage, captures } = lostMember;
+  const { adapters, storage, captures, media } = lostMember;
   const newStorage = createAccountStorage(adapters, newUserId);
   for (const key of await storage.values.getKeys()) {
     const value = await storage.values.get(key);
@@ -25,6 +34,7 @@ export async function transferAccountData(lostMember: MemberServices, newUserId:
   for (const captureId of listUnsentCaptureIds(lostMember)) {
     await captures.copyToStore(captureId, newStorage.documents);
   }
+  for (const photoKey of await listPhotoKeys(lostMember)) await media.copyToStore(photoKey, newStorage.cache);
 
   const checkpoint = await loadSyncCheckpoint(newStorage.values);
   await checkpoint.set({

@@ -1,3 +1,4 @@
+import { createCheck } from '@tonelle/engine/tracker/testing/checks';
 import { createErrorResponse } from '../../dev/memory/memory-api';
 import { createTestDevice, startTestMember, TEST_SESSION } from '../testing/test-device';
 import { TEST_STEP, TEST_STEP_ID } from '../testing/test-records';
@@ -124,6 +125,21 @@ describe('a sign-in that opens a different account', () => {
     await session.signIn({ ...SUCCESSOR_SESSION, previousAccountStatus: 'lost' });
 
     expect(await session.store.getState().member?.storage.documents.find(path)).toHaveProperty('uri');
+  });
+
+  it('keeps the cached photo of a lost account’s check', async () => {
+    const device = createTestDevice();
+    const check = createCheck({ date: '2027-06-11' });
+    device.api.putRecord('skinChecks', `2027-06-11_${TEST_STEP_ID}`, check);
+    const { session, member } = await startTestMember(device);
+    await member.media.add(check.photoKey, 'file:///check.jpg');
+    device.api.isOffline = true;
+
+    await session.signIn({ ...SUCCESSOR_SESSION, previousAccountStatus: 'lost' });
+
+    expect(await session.store.getState().member?.media.loadUri(check.photoKey)).toContain(
+      SUCCESSOR_SESSION.userId,
+    );
   });
 
   it('says nothing when the address differs', async () => {

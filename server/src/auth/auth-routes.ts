@@ -10,7 +10,7 @@ import {
 import { exchangeAppleCode } from '../apple/apple-authorizations';
 import type { RoutePlugin } from '../dependencies';
 import { enforceRateLimit } from '../http/rate-limits';
-import { resolvePreviousAccount } from '../restore/previous-account';
+import { resolvePreviousAccount, signAccount } from '../restore/previous-account';
 import { getBearerToken } from './access';
 import { createSession, revokeSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
@@ -20,9 +20,9 @@ import { findOrCreateUser } from './users';
 export const authRoutes: RoutePlugin = (app, dependencies, done) => {
   const { database, clock, pendingWork } = dependencies;
 
-  async function addPreviousAccountStatus(session: Session, previousAccount?: Account): Promise<Session> {
+  async function addRecoveryFields(session: Session, previousAccount?: Account): Promise<Session> {
     const previousAccountStatus = await resolvePreviousAccount(dependencies, session, previousAccount);
-    return { ...session, previousAccountStatus };
+    return { ...session, signature: signAccount(dependencies.secret, session), previousAccountStatus };
   }
 
   app.post(
@@ -51,7 +51,7 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
       await enforceRateLimit(dependencies, 'signInsPerClient', normalizeIP(request.ip));
       await redeemSignInCode(dependencies, email, code);
       const session = await createSession(database, await findOrCreateUser(database, email), clock.now());
-      return addPreviousAccountStatus(session, previousAccount);
+      return addRecoveryFields(session, previousAccount);
     },
   );
 
@@ -76,7 +76,7 @@ export const authRoutes: RoutePlugin = (app, dependencies, done) => {
             request.log.error({ err: error }, 'Failed to delete a refused Apple code'),
           );
       }
-      return addPreviousAccountStatus(session, request.body.previousAccount);
+      return addRecoveryFields(session, request.body.previousAccount);
     },
   );
 

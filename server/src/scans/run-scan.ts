@@ -31,7 +31,7 @@ async function readScanPhotos(
   };
 }
 
-function createFinishedScan(fields: ScanFields, analysis: ScanAnalysis): Scan {
+function createFinishedScan(fields: ScanFields, analysis: ScanAnalysis, analyzerVersion: number): Scan {
   if (analysis.errorCode !== null) {
     return { ...fields, status: 'failed', errorCode: analysis.errorCode, confidence: 0 };
   }
@@ -39,7 +39,7 @@ function createFinishedScan(fields: ScanFields, analysis: ScanAnalysis): Scan {
   if (confidence < MIN_SCAN_CONFIDENCE) {
     return { ...fields, status: 'failed', errorCode: 'low_confidence', confidence };
   }
-  return { ...fields, ...result, status: 'done', confidence };
+  return { ...fields, ...result, status: 'done', confidence, analyzerVersion };
 }
 
 /** Analyzes the uploaded photos and returns the scan as `done` or `failed`. Safe to repeat. */
@@ -60,7 +60,7 @@ export async function runScan(
   let scan: Scan;
   try {
     const analysis = await analyzer.analyzeScan({ photos, answers: request.answers });
-    scan = scanSchema.parse(createFinishedScan(fields, analysis));
+    scan = scanSchema.parse(createFinishedScan(fields, analysis, analyzer.version));
   } catch (error) {
     if (error instanceof AnalyzerBusyError) {
       await saveScan(dependencies, userId, scanId, null);

@@ -199,3 +199,12 @@ describe('Past scans', () => {
     expect(screen.queryByText('April 20')).not.toBeOnTheScreen();
   });
 });
+
+it('does not compare scans of different analyzer versions', async () => {
+  const device = createTestDevice({ scan: { analyzerVersion: 2 } });
+  device.api.putRecord('scans', EARLIER_SCAN_ID, TEST_SCAN);
+
+  await renderApp(device, '/scans');
+
+  expect(await screen.findByText(/updated our analysis/)).toBeOnTheScreen();
+});

@@ -28,6 +28,11 @@ const NO_CHANGE_LINE: ChangeLine = {
   tone: 'brand',
   text: 'Steady: nothing changed since the scan before.',
 };
+const NEW_ANALYZER_LINE: ChangeLine = {
+  icon: 'information-circle-outline',
+  tone: 'brand',
+  text: 'We’ve updated our analysis since the scan before, so the two aren’t compared.',
+};
 
 function describeConcernChange({ type, previous, current, isImprovement }: ConcernChange): ChangeLine {
   const label = CONCERN_LABELS[type];
@@ -56,6 +61,7 @@ export function ScanChangeList({
 
   function listLines(): ChangeLine[] {
     if (previousScan === undefined) return [FIRST_SCAN_LINE];
+    if (previousScan.analyzerVersion !== scan.analyzerVersion) return [NEW_ANALYZER_LINE];
     const changes = compareScans(previousScan, scan, ageBand);
     const traitLines = changes.traitNames.map((name): ChangeLine => {
       const previousLabel = getTraitLabel(name, previousScan[name], archetypes);

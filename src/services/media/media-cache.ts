@@ -36,6 +36,12 @@ export class MediaCache {
     return this.cache.copyFrom(sourceUri, getPath(key));
   }
 
+  /** Does nothing when the image is not on this phone. */
+  async copyToStore(key: string, otherCache: FileStore): Promise<void> {
+    const file = await this.cache.find(getPath(key));
+    if (file) await otherCache.copyFrom(file.uri, getPath(key));
+  }
+
   remove(key: string): Promise<void> {
     this.lastUris.delete(key);
     return this.cache.remove(getPath(key));

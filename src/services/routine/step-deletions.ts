@@ -40,7 +40,7 @@ export async function loadStepDeletions(core: MemberCore): Promise<StepDeletions
   async function stopTrials(stepId: string): Promise<void> {
     const switches = selectRecords(records.store.getState(), 'productSwitches');
     const today = toLocalDate(new Date(adapters.getTime()));
-    for (const update of listPauseUpdates(switches, { id: stepId, active: false }, today)) {
+    for (const update of listPauseUpdates(switches, { id: stepId, active: false, product: null }, today)) {
       await records.save('productSwitches', update.id, update);
     }
   }

@@ -17,7 +17,12 @@ export function normalizeSignInCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 
-export const accountSchema = z.object({ userId: z.uuid(), email: z.string().nullable() });
+export const accountSchema = z.object({
+  userId: z.uuid(),
+  email: z.string().nullable(),
+  /** The server's proof that `userId` belonged to `email`. Absent in sessions from version 1.0.0. */
+  signature: z.string().max(100).optional(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 export const codeRequestSchema = z.object({ email: emailSchema });

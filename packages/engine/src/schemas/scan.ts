@@ -95,6 +95,8 @@ export const scanSchema = z.discriminatedUnion('status', [
   scanBaseSchema.extend({
     status: z.literal('done'),
     confidence: confidenceSchema,
+    /** Absent in the scans of analyzer version 1. */
+    analyzerVersion: z.int().optional(),
     ...scanResultSchema.shape,
   }),
 ]);

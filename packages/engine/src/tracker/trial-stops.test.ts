@@ -58,6 +58,12 @@ describe('markStoppedSwitches', () => {
     expect(findOatStop([createRiceSwitch('2027-03-15')], step)).toBeUndefined();
   });
 
+  it('keeps the verdict of a product that was put back on the same day, once it is replaced for good', () => {
+    const switches = [createRiceSwitch('2027-03-15'), createRiceSwitch('2027-06-01')];
+
+    expect(findOatStop(switches, createMorningStep('Rice wash', '2027-06-01'))).toBeUndefined();
+  });
+
   it('stops a product on the day that its step was paused or deleted', () => {
     expect(markStoppedSwitches([{ ...OAT_SWITCH, pausedOn: '2027-03-17' }], [])[0]?.stoppedOn).toBe(
       '2027-03-17',
@@ -72,9 +78,18 @@ describe('listPauseUpdates', () => {
     ['dates a pause', OAT_SWITCH, false, '2027-03-17', [pausedSwitch]],
     ['keeps the date of an earlier pause', pausedSwitch, false, '2027-03-20', []],
     ['clears a pause on resuming', pausedSwitch, true, '2027-03-20', [OAT_SWITCH]],
+    [
+      'keeps the pause of a replaced product',
+      { ...createRiceSwitch('2027-03-10'), pausedOn: '2027-03-12' },
+      true,
+      '2027-03-20',
+      [],
+    ],
     ['leaves a finished trial alone', pausedSwitch, true, '2027-04-13', []],
     ['leaves another step’s switch alone', { ...OAT_SWITCH, stepId: 'evening' }, false, '2027-03-17', []],
   ])('%s', (_, productSwitch, active, today, expectedUpdates) => {
-    expect(listPauseUpdates([productSwitch], { id: 'morning', active }, today)).toEqual(expectedUpdates);
+    const step = { id: 'morning', active, product: OAT_SWITCH.newProduct };
+
+    expect(listPauseUpdates([productSwitch], step, today)).toEqual(expectedUpdates);
   });
 });

@@ -18,6 +18,15 @@ function groupByOldProduct(switches: readonly SwitchRecord[]): Map<string, Switc
   return groups;
 }
 
+/** A replacement was undone on its own day when the step's next switch replaces the same product again. */
+function wasUndone(
+  { stepId, oldProduct, startedOn }: SwitchRecord,
+  oldestFirst: readonly SwitchRecord[],
+): boolean {
+  const nextSwitch = oldestFirst.find((other) => other.stepId === stepId && other.startedOn > startedOn);
+  return nextSwitch !== undefined && isSameProduct(nextSwitch.oldProduct, oldProduct);
+}
+
 /**
  * Returns the day on which one of `replacements` took the product off its step. A switch of both periods
  * is recorded on one step only, so another step's record counts when this step has none.
@@ -28,9 +37,7 @@ function findReplacementDate(
   replacements: readonly SwitchRecord[],
 ): LocalDate | undefined {
   if (step && step.startedOn <= startedOn && isSameProduct(step.product, newProduct)) return undefined;
-  const laterSwitches = replacements
-    .filter((other) => other.startedOn >= startedOn)
-    .sort((first, second) => first.startedOn.localeCompare(second.startedOn));
+  const laterSwitches = replacements.filter((other) => other.startedOn >= startedOn);
   return (laterSwitches.find((other) => other.stepId === stepId) ?? laterSwitches[0])?.startedOn;
 }
 
@@ -40,9 +47,12 @@ export function markStoppedSwitches(
   steps: readonly StepRecord[],
 ): SwitchRecord[] {
   const stepsById = new Map(steps.map((step) => [step.id, step]));
-  const switchesByOldProduct = groupByOldProduct(switches);
+  const oldestFirst = [...switches].sort((first, second) => first.startedOn.localeCompare(second.startedOn));
+  const switchesByOldProduct = groupByOldProduct(oldestFirst);
   return switches.map((productSwitch) => {
-    const replacements = switchesByOldProduct.get(getProductKey(productSwitch.newProduct)) ?? [];
+    const replacements = (switchesByOldProduct.get(getProductKey(productSwitch.newProduct)) ?? []).filter(
+      (other) => other.startedOn !== productSwitch.startedOn || !wasUndone(other, oldestFirst),
+    );
     const replacedOn = findReplacementDate(productSwitch, stepsById.get(productSwitch.stepId), replacements);
     const [stoppedOn] = [replacedOn, productSwitch.pausedOn].filter((date) => date !== undefined).sort();
     return stoppedOn && isDuringTrial(stoppedOn, productSwitch)
@@ -54,11 +64,20 @@ export function markStoppedSwitches(
 /** Returns the running switches to write when their step is paused, deleted (`active` false) or resumed. */
 export function listPauseUpdates(
   switches: readonly SwitchRecord[],
-  { id, active }: Pick<StepRecord, 'id' | 'active'>,
+  { id, active, product }: Pick<StepRecord, 'id' | 'active' | 'product'>,
   today: LocalDate,
 ): SwitchRecord[] {
-  return switches
-    .filter((productSwitch) => productSwitch.stepId === id && isDuringTrial(today, productSwitch))
-    .filter(({ pausedOn }) => (active ? pausedOn !== undefined : pausedOn === undefined))
-    .map((productSwitch) => ({ ...productSwitch, pausedOn: active ? undefined : today }));
+  const runningSwitches = switches.filter((other) => other.stepId === id && isDuringTrial(today, other));
+  if (!active) {
+    return runningSwitches
+      .filter(({ pausedOn }) => pausedOn === undefined)
+      .map((productSwitch) => ({ ...productSwitch, pausedOn: today }));
+  }
+  // A product that was replaced during the pause stays stopped.
+  return runningSwitches
+    .filter(
+      ({ pausedOn, newProduct }) =>
+        pausedOn !== undefined && (product === null || isSameProduct(product, newProduct)),
+    )
+    .map((productSwitch) => ({ ...productSwitch, pausedOn: undefined }));
 }
