@@ -8,7 +8,7 @@ const MAX_QUERY_LENGTH = 100;
 const MIN_COMPOUND_TERM_LENGTH = 5;
 
 /** What people type, and the word that lessons use for it. */
-const SYNONYMS = [
+const SYNONYMS = new Map([
   ['colour', 'color'],
   ['moisturis', 'moisturiz'],
   ['ageing', 'aging'],
@@ -23,7 +23,8 @@ const SYNONYMS = [
   ['sunblock', 'sunscreen'],
   ['hyperpigmentation', 'dark spot'],
   ['pregnancy', 'pregnant'],
-] as const;
+]);
+const SYNONYM_PATTERN = new RegExp(` (${[...SYNONYMS.keys()].join('|')})(\\w*)`, 'g');
 
 interface SearchEntry<Item> {
   item: Item;
@@ -31,18 +32,22 @@ interface SearchEntry<Item> {
   fields: string[];
 }
 
-function replaceSynonyms(foldedText: string): string {
-  return SYNONYMS.reduce((text, [synonym, term]) => text.replaceAll(synonym, term), foldedText);
+/** Every word of `text` must be preceded by a space. */
+function replaceSynonyms(text: string): string {
+  return text.replace(
+    SYNONYM_PATTERN,
+    (_, synonym: string, suffix: string) => ` ${SYNONYMS.get(synonym) ?? synonym}${suffix}`,
+  );
 }
 
 /**
- * Keeps the original words beside their replacements, so that a partly typed synonym matches too. The
+ * Appends the replacements and keeps the original words, so that a partly typed synonym matches too. The
  * leading space lets a pattern anchor on the start of any word, including the first.
  */
 function normalizeField(field: string): string {
-  const foldedText = foldText(field);
-  const replacedText = replaceSynonyms(foldedText);
-  return replacedText === foldedText ? ` ${foldedText}` : ` ${foldedText} ${replacedText}`;
+  const text = ` ${foldText(field)}`;
+  const synonyms = text.match(SYNONYM_PATTERN) ?? [];
+  return text + replaceSynonyms(synonyms.join(''));
 }
 
 function listSearchFields(lesson: Lesson): string[] {
@@ -94,7 +99,9 @@ function computeFieldRank(fields: readonly string[], patterns: readonly RegExp[]
  * order. Characters past `MAX_QUERY_LENGTH` are ignored, and a query without terms matches every item.
  */
 export function searchLessons<Item>(index: readonly SearchEntry<Item>[], query: string): Item[] {
-  const terms = replaceSynonyms(foldText(query.slice(0, MAX_QUERY_LENGTH))).split(' ');
+  const terms = replaceSynonyms(` ${foldText(query.slice(0, MAX_QUERY_LENGTH))}`)
+    .trim()
+    .split(' ');
   const patternSets = [terms.map(createTermPattern)];
   // The joined terms let "sun screen" find "sunscreen".
   if (terms.length > 1) patternSets.push([createTermPattern(terms.join(''))]);
